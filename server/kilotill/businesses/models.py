@@ -1,0 +1,18 @@
+from datetime import datetime
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kilotill.core.dates import get_now
+from kilotill.core.models import Record, TaxRateColumn
+
+
+class Business(Record):
+    __tablename__ = "businesses"
+
+    name: Mapped[str]
+    currency: Mapped[str]
+    default_tax_rate: Mapped[TaxRateColumn]
+    time_zone: Mapped[str]
+    tax_id: Mapped[str | None]
+    address: Mapped[str | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_now)

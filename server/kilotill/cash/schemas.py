@@ -1,0 +1,73 @@
+from datetime import datetime
+from uuid import UUID
+
+from kilotill.cash.models import CashCorrectionKind, CashSessionStatus
+from kilotill.core.idempotency import IdempotentRequest
+from kilotill.core.inputs import AmountInput, DateRangeQuery, NoteInput, SignedAmountInput
+from kilotill.core.pagination import PageQuery
+from kilotill.core.schemas import Money, Schema
+
+
+class CashSessionOpening(IdempotentRequest):
+    store_id: UUID
+    opening_float: AmountInput
+
+
+class CashSessionClosing(Schema):
+    counted: AmountInput
+
+
+class CashMovementCreate(IdempotentRequest):
+    amount: SignedAmountInput
+    reason: NoteInput
+
+
+class CashSessionListQuery(PageQuery, DateRangeQuery):
+    store_id: UUID | None = None
+    status: CashSessionStatus | None = None
+
+
+class CashMovementResponse(Schema):
+    id: UUID
+    cash_session_id: UUID
+    amount: Money
+    reason: str
+    sale_id: UUID | None
+    member_name: str
+    at: datetime
+
+
+class CashCorrectionResponse(Schema):
+    id: UUID
+    kind: CashCorrectionKind
+    amount: Money
+    sale_id: UUID | None
+    at: datetime
+
+
+class CashSessionResponse(Schema):
+    """An employee's view: it has no figures, so their count is blind."""
+
+    id: UUID
+    store_id: UUID
+    status: CashSessionStatus
+    opened_at: datetime
+    closed_at: datetime | None
+
+
+class OwnerCashSessionResponse(CashSessionResponse):
+    opened_by: UUID
+    opened_by_name: str
+    closed_by_name: str | None
+    opening_float: Money
+    sales_total: Money
+    movement_total: Money
+    expected: Money
+    counted: Money | None
+    difference: Money | None
+    adjusted_difference: Money | None
+
+
+class CashSessionDetail(OwnerCashSessionResponse):
+    movements: list[CashMovementResponse]
+    corrections: list[CashCorrectionResponse]

@@ -1,0 +1,45 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from kilotill.businesses.models import Business
+from kilotill.core.dates import get_now
+from kilotill.core.models import BusinessRecord, MoneyColumn
+from kilotill.core.money import ZERO
+
+
+class MemberRole(StrEnum):
+    OWNER = "owner"
+    EMPLOYEE = "employee"
+
+
+class MemberStatus(StrEnum):
+    INVITED = "invited"
+    ACTIVE = "active"
+    DISABLED = "disabled"
+
+
+class Member(BusinessRecord):
+    __tablename__ = "members"
+    __table_args__ = (Index(None, "business_id"),)
+
+    auth_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("auth_users.id"), unique=True)
+    name: Mapped[str]
+    role: Mapped[MemberRole]
+    status: Mapped[MemberStatus]
+    can_sell: Mapped[bool]
+    hourly_cost: Mapped[MoneyColumn] = mapped_column(default=ZERO)
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
+
+    business: Mapped[Business] = relationship(lazy="raise")
+
+    @property
+    def is_owner(self) -> bool:
+        return self.role is MemberRole.OWNER
+
+    @property
+    def is_seller(self) -> bool:
+        return self.is_owner or self.can_sell

@@ -1,0 +1,429 @@
+"""Create accounts, items, stock, cash and sales"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "attempt_counters",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_attempt_counters")),
+    )
+    op.create_table(
+        "auth_users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_auth_users_email")),
+    )
+    op.create_table(
+        "businesses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("default_tax_rate", sa.Numeric(precision=6, scale=3), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("tax_id", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_businesses")),
+    )
+    op.create_table(
+        "categories",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_categories_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_categories")),
+    )
+    op.create_index(
+        "uq_categories_name",
+        "categories",
+        ["business_id", sa.literal_column("lower(name)")],
+        unique=True,
+    )
+    op.create_table(
+        "members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_user_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("owner", "employee", name="memberrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "invited", "active", "disabled", name="memberstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("can_sell", sa.Boolean(), nullable=False),
+        sa.Column("hourly_cost", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_user_id"], ["auth_users.id"], name=op.f("fk_members_auth_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_members_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
+        sa.UniqueConstraint("auth_user_id", name=op.f("uq_members_auth_user_id")),
+    )
+    op.create_index(op.f("ix_members_business_id"), "members", ["business_id"], unique=False)
+    op.create_table(
+        "stores",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("last_ticket_number", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_stores_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stores")),
+    )
+    op.create_index(op.f("ix_stores_business_id"), "stores", ["business_id"], unique=False)
+    op.create_index(
+        "uq_stores_active_name",
+        "stores",
+        ["business_id", sa.literal_column("lower(name)")],
+        unique=True,
+        postgresql_where=sa.text("active"),
+    )
+    op.create_table(
+        "cash_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("opened_by", sa.Uuid(), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_by", sa.Uuid(), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("opening_float", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("counted", sa.Numeric(precision=18, scale=2), nullable=True),
+        sa.Column("sales_total", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("movement_total", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("correction_total", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.CheckConstraint(
+            "(closed_at IS NULL) = (counted IS NULL)",
+            name=op.f("ck_cash_sessions_counted_when_closed"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_cash_sessions_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["closed_by"], ["members.id"], name=op.f("fk_cash_sessions_closed_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["opened_by"], ["members.id"], name=op.f("fk_cash_sessions_opened_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_cash_sessions_store_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cash_sessions")),
+        sa.UniqueConstraint(
+            "business_id", "client_id", name=op.f("uq_cash_sessions_business_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_cash_sessions_store_id_closed_at"),
+        "cash_sessions",
+        ["store_id", "closed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_cash_sessions_store_id_opened_at_id"),
+        "cash_sessions",
+        ["store_id", "opened_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_cash_sessions_open",
+        "cash_sessions",
+        ["store_id"],
+        unique=True,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_table(
+        "items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("category_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("search_name", sa.Text(), nullable=False),
+        sa.Column(
+            "unit",
+            sa.Enum("kg", "unit", name="itemunit", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("price", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("cost", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("tax_rate", sa.Numeric(precision=6, scale=3), nullable=False),
+        sa.Column("barcode", sa.Text(), nullable=True),
+        sa.Column("plu", sa.Integer(), nullable=True),
+        sa.Column("min_stock", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("price >= 0.01", name=op.f("ck_items_price_positive")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_items_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["category_id"], ["categories.id"], name=op.f("fk_items_category_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_items")),
+    )
+    op.create_index(
+        op.f("ix_items_business_id_search_name_id"),
+        "items",
+        ["business_id", "search_name", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_items_category_id"), "items", ["category_id"], unique=False)
+    op.create_index(
+        "uq_items_barcode",
+        "items",
+        ["business_id", "barcode"],
+        unique=True,
+        postgresql_where=sa.text("active"),
+    )
+    op.create_index(
+        "uq_items_plu",
+        "items",
+        ["business_id", "plu"],
+        unique=True,
+        postgresql_where=sa.text("active"),
+    )
+    op.create_table(
+        "refresh_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_refresh_tokens_member_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refresh_tokens")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_refresh_tokens_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_refresh_tokens_member_id"), "refresh_tokens", ["member_id"], unique=False
+    )
+    op.create_table(
+        "sales",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("cash_session_id", sa.Uuid(), nullable=True),
+        sa.Column("ticket_number", sa.Integer(), nullable=False),
+        sa.Column("total", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("unrounded_profit", sa.Numeric(precision=21, scale=5), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("cash", "card", name="salemethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("completed", "voided", name="salestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("app", "scale", name="salesource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("void_reason", sa.Text(), nullable=True),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_sales_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["cash_session_id"], ["cash_sessions.id"], name=op.f("fk_sales_cash_session_id")
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_sales_member_id")),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_sales_store_id")),
+        sa.ForeignKeyConstraint(["voided_by"], ["members.id"], name=op.f("fk_sales_voided_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sales")),
+        sa.UniqueConstraint(
+            "business_id", "client_id", name=op.f("uq_sales_business_id_client_id")
+        ),
+        sa.UniqueConstraint(
+            "business_id",
+            "ticket_number",
+            "store_id",
+            name=op.f("uq_sales_business_id_ticket_number_store_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_sales_business_id_at_id"), "sales", ["business_id", "at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_sales_cash_session_id"), "sales", ["cash_session_id"], unique=False)
+    op.create_index(
+        op.f("ix_sales_member_id_at_id"), "sales", ["member_id", "at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_sales_store_id_at_id"), "sales", ["store_id", "at", "id"], unique=False
+    )
+    op.create_table(
+        "stock_levels",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("quantity", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_stock_levels_item_id")),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_stock_levels_store_id")),
+        sa.PrimaryKeyConstraint("store_id", "item_id", name=op.f("pk_stock_levels")),
+    )
+    op.create_table(
+        "stock_movements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("delta", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "sale",
+                "void",
+                "receipt",
+                "adjustment",
+                "transferOut",
+                "transferIn",
+                name="stockmovementkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_stock_movements_business_id")
+        ),
+        sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_stock_movements_item_id")),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_stock_movements_member_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_stock_movements_store_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_movements")),
+    )
+    op.create_index(
+        op.f("ix_stock_movements_item_id_store_id_at_id"),
+        "stock_movements",
+        ["item_id", "store_id", "at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "cash_corrections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("cash_session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("lateSale", "void", name="cashcorrectionkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("sale_id", sa.Uuid(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_cash_corrections_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["cash_session_id"],
+            ["cash_sessions.id"],
+            name=op.f("fk_cash_corrections_cash_session_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["sale_id"], ["sales.id"], name=op.f("fk_cash_corrections_sale_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cash_corrections")),
+    )
+    op.create_index(
+        op.f("ix_cash_corrections_cash_session_id"),
+        "cash_corrections",
+        ["cash_session_id"],
+        unique=False,
+    )
+    op.create_table(
+        "cash_movements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("cash_session_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("sale_id", sa.Uuid(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_cash_movements_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["cash_session_id"],
+            ["cash_sessions.id"],
+            name=op.f("fk_cash_movements_cash_session_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_cash_movements_member_id")
+        ),
+        sa.ForeignKeyConstraint(["sale_id"], ["sales.id"], name=op.f("fk_cash_movements_sale_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cash_movements")),
+        sa.UniqueConstraint(
+            "business_id", "client_id", name=op.f("uq_cash_movements_business_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_cash_movements_cash_session_id"),
+        "cash_movements",
+        ["cash_session_id"],
+        unique=False,
+    )
+    op.create_table(
+        "sale_lines",
+        sa.Column("sale_id", sa.Uuid(), nullable=False),
+        sa.Column("line_index", sa.Integer(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "unit",
+            sa.Enum("kg", "unit", name="itemunit", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("quantity", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("price", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("cost", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("tax_rate", sa.Numeric(precision=6, scale=3), nullable=False),
+        sa.Column("line_total", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_sale_lines_item_id")),
+        sa.ForeignKeyConstraint(["sale_id"], ["sales.id"], name=op.f("fk_sale_lines_sale_id")),
+        sa.PrimaryKeyConstraint("sale_id", "line_index", name=op.f("pk_sale_lines")),
+    )

@@ -1,0 +1,99 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, Numeric, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from kilotill.core.models import (
+    Base,
+    IdempotentRecord,
+    MoneyColumn,
+    QuantityColumn,
+    TaxRateColumn,
+)
+from kilotill.core.money import TaxTotal, calculate_included_taxes, round_money
+from kilotill.items.models import ItemUnit
+from kilotill.members.models import Member
+
+REFERENCE_LENGTH = 6
+
+
+class SaleMethod(StrEnum):
+    CASH = "cash"
+    CARD = "card"
+
+
+class SaleStatus(StrEnum):
+    COMPLETED = "completed"
+    VOIDED = "voided"
+
+
+class SaleSource(StrEnum):
+    APP = "app"
+    SCALE = "scale"
+
+
+class SaleLine(Base):
+    """A sold quantity, with the item's values at the time of the sale."""
+
+    __tablename__ = "sale_lines"
+
+    sale_id: Mapped[UUID] = mapped_column(ForeignKey("sales.id"), primary_key=True)
+    line_index: Mapped[int] = mapped_column(primary_key=True)
+    item_id: Mapped[UUID] = mapped_column(ForeignKey("items.id"))
+    name: Mapped[str]
+    unit: Mapped[ItemUnit]
+    quantity: Mapped[QuantityColumn]
+    price: Mapped[MoneyColumn]
+    cost: Mapped[MoneyColumn]
+    tax_rate: Mapped[TaxRateColumn]
+    line_total: Mapped[MoneyColumn]
+
+
+class Sale(IdempotentRecord):
+    __tablename__ = "sales"
+    __table_args__ = (
+        UniqueConstraint("business_id", "client_id"),
+        UniqueConstraint("business_id", "ticket_number", "store_id"),
+        Index(None, "business_id", "at", "id"),
+        Index(None, "store_id", "at", "id"),
+        Index(None, "member_id", "at", "id"),
+    )
+
+    store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))
+    member_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
+    cash_session_id: Mapped[UUID | None] = mapped_column(ForeignKey("cash_sessions.id"), index=True)
+    ticket_number: Mapped[int]
+    total: Mapped[MoneyColumn]
+    # Exact, so that a sum of any number of sales is rounded only once.
+    unrounded_profit: Mapped[Decimal] = mapped_column(Numeric(21, 5))
+    method: Mapped[SaleMethod]
+    status: Mapped[SaleStatus]
+    source: Mapped[SaleSource]
+    at: Mapped[datetime]
+    recorded_at: Mapped[datetime]
+    void_reason: Mapped[str | None]
+    voided_at: Mapped[datetime | None]
+    voided_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
+
+    lines: Mapped[list[SaleLine]] = relationship(order_by=SaleLine.line_index, lazy="raise")
+    member: Mapped[Member | None] = relationship(foreign_keys=member_id, lazy="raise")
+
+    @property
+    def reference(self) -> str:
+        """The short code that identifies a ticket before the server numbers it."""
+        return self.client_id.hex[:REFERENCE_LENGTH].upper()
+
+    @property
+    def member_name(self) -> str | None:
+        return self.member.name if self.member else None
+
+    @property
+    def taxes(self) -> list[TaxTotal]:
+        return calculate_included_taxes((line.tax_rate, line.line_total) for line in self.lines)
+
+    @property
+    def gross_profit(self) -> Decimal:
+        return round_money(self.unrounded_profit)

@@ -1,0 +1,43 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kilotill.core.models import Base, BusinessRecord, QuantityColumn
+
+
+class StockMovementKind(StrEnum):
+    SALE = "sale"
+    VOID = "void"
+    RECEIPT = "receipt"
+    ADJUSTMENT = "adjustment"
+    TRANSFER_OUT = "transferOut"
+    TRANSFER_IN = "transferIn"
+
+
+class StockLevel(Base):
+    """The sum of an item's movements in a store. A missing row means zero."""
+
+    __tablename__ = "stock_levels"
+
+    store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"), primary_key=True)
+    item_id: Mapped[UUID] = mapped_column(ForeignKey("items.id"), primary_key=True)
+    quantity: Mapped[QuantityColumn]
+
+
+class StockMovement(BusinessRecord):
+    """An append-only change of stock. `ref_id` names the document that `kind` implies."""
+
+    __tablename__ = "stock_movements"
+    __table_args__ = (Index(None, "item_id", "store_id", "at", "id"),)
+
+    store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))
+    item_id: Mapped[UUID] = mapped_column(ForeignKey("items.id"))
+    delta: Mapped[QuantityColumn]
+    kind: Mapped[StockMovementKind]
+    ref_id: Mapped[UUID]
+    member_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
+    reason: Mapped[str | None]
+    at: Mapped[datetime]

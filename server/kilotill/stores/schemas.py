@@ -1,0 +1,24 @@
+from uuid import UUID
+
+from kilotill.core.inputs import NameInput
+from kilotill.core.schemas import OMITTED, PatchSchema, Schema
+
+
+class StoreCreate(Schema):
+    name: NameInput
+
+
+class StoreUpdate(PatchSchema):
+    name: NameInput = OMITTED
+    active: bool = OMITTED
+
+
+class StoreQuery(Schema):
+    store_id: UUID
+
+
+class StoreResponse(Schema):
+    id: UUID
+    business_id: UUID
+    name: str
+    active: bool

@@ -1,0 +1,86 @@
+"""Each pytest process migrates a database of its own, and each test registers its own business."""
+
+import os
+from uuid import uuid4
+
+import pytest
+
+from dev import databases
+from dev.environment import load_development_environment
+from kilotill.main import create_app
+from tests.support import accounts
+from tests.support.cash import open_cash_session
+from tests.support.http import create_client, get_results
+from tests.support.items import create_item
+from tests.support.servers import serve_app, wait_until
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    load_development_environment()
+    name = f"kilotill_test_{uuid4().hex}"
+    url = databases.replace_database_name(os.environ["DATABASE_URL"], name)
+    os.environ.update(DATABASE_URL=url, BCRYPT_ROUNDS="4", TASK_QUEUE=name)
+    databases.create_database_if_missing(url)
+    try:
+        databases.run_alembic(url, "upgrade", "head")
+        yield url
+    finally:
+        databases.drop_database(url)
+
+
+@pytest.fixture(scope="session")
+async def app(database_url):
+    """The started application. It also listens on `app.state.address`, for WebSocket tests."""
+    app = create_app()
+    async with serve_app(app) as address:
+        app.state.address = address
+        await wait_until(lambda: app.state.event_bus.is_connected)
+        yield app
+
+
+@pytest.fixture
+def engine(app):
+    return app.state.engine
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return create_client(app)
+
+
+@pytest.fixture
+async def owner_client(app):
+    return await accounts.register_owner(app)
+
+
+@pytest.fixture
+async def other_business_client(app):
+    return await accounts.register_owner(app)
+
+
+@pytest.fixture
+async def employee_client(owner_client):
+    return await accounts.create_employee(owner_client, can_sell=True)
+
+
+@pytest.fixture
+async def store(owner_client):
+    return (await get_results(owner_client, "/stores"))[0]
+
+
+@pytest.fixture
+async def second_store(owner_client):
+    return await accounts.create_store(owner_client, name="High Street")
+
+
+@pytest.fixture
+async def item(owner_client):
+    """Mince at 12.00 per kg, with a cost of 7.00 and 10% tax."""
+    return await create_item(owner_client)
+
+
+@pytest.fixture
+async def cash_session(owner_client, store):
+    """An open session with a float of 50.00."""
+    return await open_cash_session(owner_client, store=store)

@@ -1,0 +1,41 @@
+import asyncio
+
+from sqlalchemy import func, select
+
+from kilotill.auth.models import RefreshToken
+from kilotill.auth.service import purge_expired_tokens
+from kilotill.core.database import open_transaction
+from tests.support.accounts import register_owner
+from tests.support.clock import set_clock
+from tests.support.servers import run_module, wait_until
+
+
+async def count_refresh_tokens(client):
+    async with open_transaction(client.app.state.engine) as db:
+        return await db.scalar(
+            select(func.count()).where(RefreshToken.member_id == client.member["id"])
+        )
+
+
+async def test_worker_runs_the_scheduled_purge_of_expired_tokens(app):
+    from kilotill.worker import app as celery_app  # Reads the test settings on import.
+
+    with set_clock("2020-01-01T00:00:00Z"):
+        client = await register_owner(app)
+    task_name = celery_app.conf.beat_schedule["purge_expired_tokens"]["task"]
+
+    async def is_purged():
+        return await count_refresh_tokens(client) == 0
+
+    async with run_module("celery", "--quiet", "-A", "kilotill.worker", "worker", "--pool=solo"):
+        await asyncio.to_thread(celery_app.send_task, task_name)
+        await wait_until(is_purged)
+
+    assert await count_refresh_tokens(client) == 0
+
+
+async def test_purge_keeps_a_valid_token(engine, owner_client):
+    async with open_transaction(engine) as db:
+        await purge_expired_tokens(db)
+
+    assert await count_refresh_tokens(owner_client) == 1
