@@ -1,0 +1,50 @@
+import { StyleSheet } from 'react-native';
+
+import { radii, spacing } from '../../constants/theme';
+import { AppText } from '../base/AppText';
+import { Icon } from '../base/Icon';
+import { Column } from '../base/Stack';
+import { Surface } from '../base/Surface';
+
+/** An icon, a title and one line of help. `children` are the buttons of the next action. */
+export function EmptyState({ icon, tone = 'blue', title, message, children }) {
+  return (
+    <Column gap="sm" align="center" style={styles.container}>
+      <Surface color={`${tone}Tint`} style={styles.circle}>
+        <Icon
+          icon={icon}
+          color={tone === 'blue' ? 'primary' : tone}
+          size={60}
+          variant="Bulk"
+        />
+      </Surface>
+      <AppText role="heading" variant="title" align="center">
+        {title}
+      </AppText>
+      <AppText color="muted" align="center">
+        {message}
+      </AppText>
+      <Column gap="md" style={styles.actions}>
+        {children}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 20,
+    paddingVertical: spacing.xl,
+  },
+  circle: {
+    width: 120,
+    height: 120,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.md,
+    borderRadius: radii.pill,
+  },
+  actions: { alignSelf: 'stretch', marginTop: spacing.md },
+});

@@ -1,0 +1,14 @@
+export { useAction } from './useAction';
+export { useAppForm } from './useAppForm';
+export { useAppStore } from './useAppStore';
+export { useDebouncedValue } from './useDebouncedValue';
+export { useDevice } from './useDevice';
+export { useDisclosure } from './useDisclosure';
+export { useErrorMessage } from './useErrorMessage';
+export { useField } from './useField';
+export { useFormatter } from './useFormatter';
+export { useIsOffline } from './useIsOffline';
+export { usePriceText } from './usePriceText';
+export { useQuery } from './useQuery';
+export { useShareView } from './useShareView';
+export { useTheme } from './useTheme';

@@ -1,0 +1,23 @@
+import { getEnv, types } from 'mobx-state-tree';
+
+import * as cashApi from '../../services/api/cashSessions';
+import { definePagedQuery, defineQuery } from '../core/queries';
+
+const TOPICS = ['cashSession', 'cashMovement', 'sale'];
+
+export const CashStore = types
+  .model('CashStore', {
+    latestSession: defineQuery(cashApi.getLatestCashSession, TOPICS),
+    session: defineQuery(cashApi.getCashSession, TOPICS),
+    sessions: definePagedQuery(cashApi.listCashSessions, TOPICS),
+  })
+  .actions(self => {
+    const { http } = getEnv(self);
+    return {
+      openSession: body => cashApi.openCashSession(http, body),
+      createMovement: (sessionId, body) =>
+        cashApi.createCashMovement(http, sessionId, body),
+      closeSession: (sessionId, body) =>
+        cashApi.closeCashSession(http, sessionId, body),
+    };
+  });

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+
+import { BoxAddIcon } from '../../assets/icons';
+import { Button, EmptyState } from '../../components';
+import { ROUTES } from '../../constants/routes';
+import { useAppStore } from '../../hooks';
+
+export const FirstItemPrompt = observer(function FirstItemPrompt() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { profile } = useAppStore();
+
+  if (!profile.isOwner) {
+    return (
+      <EmptyState
+        icon={BoxAddIcon}
+        title={t('items.noItems')}
+        message={t('items.noItemsHelp')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={BoxAddIcon}
+      title={t('items.addFirstItem')}
+      message={t('items.addFirstItemHelp')}
+    >
+      <Button
+        title={t('items.addItem')}
+        requiresConnection
+        onPress={() => navigation.navigate(ROUTES.ITEM_FORM)}
+      />
+    </EmptyState>
+  );
+});

@@ -1,0 +1,80 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ArchiveButton,
+  FormScreen,
+  PendingFormScreen,
+  showToast,
+} from '../../components';
+import { useAppForm, useAppStore, useFormatter, useQuery } from '../../hooks';
+import { pickChanges } from '../../utils/changes';
+import { ItemFields } from './ItemFields';
+import { buildItemBody, buildItemFormValues } from './itemFormValues';
+
+export const ItemFormScreen = observer(function ItemFormScreen({
+  navigation,
+  route,
+}) {
+  const { itemId, initialValues } = route.params ?? {};
+  const { t } = useTranslation();
+  const { items } = useAppStore();
+  const result = useQuery(items.detail, itemId, { isEnabled: Boolean(itemId) });
+
+  if (itemId && !result.data) {
+    return <PendingFormScreen title={t('items.editItem')} result={result} />;
+  }
+  return (
+    <ItemForm
+      item={result.data}
+      initialValues={initialValues}
+      onDone={navigation.goBack}
+    />
+  );
+});
+
+const ItemForm = observer(function ItemForm({ item, initialValues, onDone }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { items, profile } = useAppStore();
+  const savedValues = {
+    ...buildItemFormValues(
+      item ?? { taxRate: profile.business.defaultTaxRate },
+      formatter,
+    ),
+    ...initialValues,
+  };
+  const form = useAppForm({
+    values: savedValues,
+    async onSubmit(values) {
+      const body = buildItemBody(values);
+      // Only the edited fields are sent, so a cost that a delivery changed meanwhile is kept.
+      const { name } = item
+        ? await items.updateItem(
+            item.id,
+            pickChanges(body, buildItemBody(savedValues)),
+          )
+        : await items.createItem(body);
+      showToast(t('common.recordSaved', { name }));
+      onDone();
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={item ? t('items.editItem') : t('items.newItem')}
+      submitTitle={t('items.saveItem')}
+    >
+      <ItemFields form={form} />
+      {item && (
+        <ArchiveButton
+          record={item}
+          message={t('items.archiveMessage')}
+          onChange={active => items.updateItem(item.id, { active })}
+          onDone={onDone}
+        />
+      )}
+    </FormScreen>
+  );
+});

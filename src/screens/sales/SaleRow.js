@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, ListRow } from '../../components';
+import { ROUTES } from '../../constants/routes';
+import { useFormatter } from '../../hooks';
+import { getFirstName, joinDetails } from '../../utils/text';
+import { SALE_METHODS } from './saleMethods';
+
+const MAX_NAMED_ITEM_COUNT = 2;
+
+/** `detail` is appended to the time, seller and method. */
+export function SaleRow({ sale, detail }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatTime } = useFormatter();
+  const navigation = useNavigation();
+  const { icon, tone } = SALE_METHODS[sale.method];
+  const isVoided = sale.status === 'voided';
+
+  return (
+    <ListRow
+      icon={icon}
+      tone={isVoided ? 'muted' : tone}
+      title={summarizeLines(sale.lines)}
+      subtitle={joinDetails(
+        formatTime(sale.at),
+        sale.memberName && getFirstName(sale.memberName),
+        t(`sales.methods.${sale.method}`),
+        detail,
+      )}
+      value={formatMoney(sale.total)}
+      isValueStruck={isVoided}
+      badge={isVoided && <Badge title={t('sales.voided')} tone="danger" />}
+      onPress={() => navigation.push(ROUTES.SALE_DETAIL, { saleId: sale.id })}
+    />
+  );
+}
+
+/** Returns the first item names and the number of others, as in "Mince, Ribeye +1". */
+export function summarizeLines(lines) {
+  const names = [...new Set(lines.map(line => line.name))];
+  const otherCount = names.length - MAX_NAMED_ITEM_COUNT;
+  return (
+    names.slice(0, MAX_NAMED_ITEM_COUNT).join(', ') +
+    (otherCount > 0 ? ` +${otherCount}` : '')
+  );
+}

@@ -1,0 +1,45 @@
+import { normalizeBarcode } from './barcodes';
+import { createSearchMatcher, normalizeSearchText } from './text';
+
+/** Builds the lookups of a catalogue once, so that each keystroke only scans prepared names. */
+export function createItemIndex(items) {
+  const itemsById = new Map(items.map(item => [item.id, item]));
+  const itemsByPlu = new Map(items.map(item => [item.plu, item]));
+  const itemsByBarcode = new Map(items.map(item => [item.barcode, item]));
+  const searchNames = items.map(item => normalizeSearchText(item.name));
+
+  /** Returns the item whose barcode or PLU is exactly `code`. */
+  function findByCode(code) {
+    const itemWithPlu = /^\d+$/.test(code)
+      ? itemsByPlu.get(Number(code))
+      : undefined;
+    return itemsByBarcode.get(normalizeBarcode(code)) ?? itemWithPlu;
+  }
+
+  /** Matches names by words and PLUs by prefix. An exact code comes first. */
+  function searchItems(search) {
+    const exactItem = findByCode(search);
+    const matchesName = createSearchMatcher(search);
+    const matches = items.filter(
+      (item, index) =>
+        item !== exactItem &&
+        (matchesName(searchNames[index]) ||
+          item.plu?.toString().startsWith(search)),
+    );
+    return exactItem ? [exactItem, ...matches] : matches;
+  }
+
+  /** Returns the items of a category, or all items without `categoryId`. */
+  function listItems(categoryId) {
+    return categoryId
+      ? items.filter(item => item.categoryId === categoryId)
+      : items;
+  }
+
+  return {
+    findById: itemId => itemsById.get(itemId),
+    findByCode,
+    searchItems,
+    listItems,
+  };
+}

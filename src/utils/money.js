@@ -1,0 +1,78 @@
+import Big from 'big.js';
+
+// Amounts are decimal strings. Binary floating point never takes part in arithmetic.
+
+export function roundMoney(value) {
+  return new Big(value).round(2, Big.roundHalfUp).toFixed(2);
+}
+
+export function sumMoney(amounts) {
+  return roundMoney(
+    amounts.reduce((sum, amount) => sum.plus(amount), new Big(0)),
+  );
+}
+
+export function subtractMoney(minuend, subtrahend) {
+  return roundMoney(new Big(minuend).minus(subtrahend));
+}
+
+/** Returns -1, 0 or 1. */
+export function getSign(value) {
+  return new Big(value).cmp(0);
+}
+
+export function hasWholeCents(value) {
+  return new Big(value).eq(roundMoney(value));
+}
+
+export function calculateLineTotal(quantity, price) {
+  return roundMoney(new Big(quantity).times(price));
+}
+
+/** Groups lines by `taxRate` and rounds the tax included in their `lineTotal` once per rate. */
+export function calculateIncludedTaxes(lines) {
+  const rates = [
+    ...new Set(lines.map(line => new Big(line.taxRate).toString())),
+  ];
+  return rates
+    .sort((first, second) => new Big(first).cmp(second))
+    .map(rate => {
+      const total = sumMoney(
+        lines
+          .filter(line => new Big(rate).eq(line.taxRate))
+          .map(line => line.lineTotal),
+      );
+      const tax = roundMoney(
+        new Big(total).times(rate).div(new Big(rate).plus(100)),
+      );
+      return { rate, base: subtractMoney(total, tax), tax, total };
+    });
+}
+
+/** Returns the change in whole percent, or null when `previous` is zero. */
+export function calculatePercentChange(current, previous) {
+  if (getSign(previous) === 0) {
+    return null;
+  }
+  const change = new Big(current)
+    .minus(previous)
+    .times(100)
+    .div(new Big(previous).abs());
+  return change.round(0, Big.roundHalfUp).toFixed(0);
+}
+
+/** Returns the two round amounts above `total` that a customer most likely hands over. */
+export function suggestCashAmounts(total) {
+  const amount = new Big(total);
+  // The steps grow with the total, so that they suit currencies of any magnitude.
+  const magnitude = new Big(10).pow(Math.max(amount.e - 1, 0));
+  const steps = amount.lt(magnitude.times(20))
+    ? [5, 10, 20, 50]
+    : [10, 50, 100, 200];
+  const suggestions = steps
+    .map(step => magnitude.times(step))
+    .map(step => amount.div(step).round(0, Big.roundUp).times(step))
+    .filter(suggestion => suggestion.gt(amount))
+    .map(roundMoney);
+  return [...new Set(suggestions)].slice(0, 2);
+}

@@ -1,0 +1,31 @@
+import Big from 'big.js';
+
+const GRAMS_PER_KG = 1000;
+// 999.999 kg and 99,999 units.
+const MAX_DIGIT_COUNTS = { kg: 6, unit: 5 };
+
+export const BACKSPACE_KEY = 'backspace';
+
+export function sumQuantities(quantities) {
+  return quantities
+    .reduce((sum, quantity) => sum.plus(quantity), new Big(0))
+    .toFixed(3);
+}
+
+/** Applies a keypad key to `digits`, which fill from the right as on a scale. */
+export function applyKeypadKey(digits, key, unit) {
+  if (key === BACKSPACE_KEY) {
+    return digits.slice(0, -1);
+  }
+  const nextDigits = `${digits}${key}`.replace(/^0+/, '');
+  return nextDigits.length > MAX_DIGIT_COUNTS[unit] ? digits : nextDigits;
+}
+
+/** Reads keypad digits as grams for a weighed item, and as a count otherwise. */
+export function convertDigitsToQuantity(digits, unit) {
+  return new Big(digits || 0).div(unit === 'kg' ? GRAMS_PER_KG : 1).toFixed(3);
+}
+
+export function convertQuantityToDigits(quantity, unit) {
+  return new Big(quantity).times(unit === 'kg' ? GRAMS_PER_KG : 1).toFixed(0);
+}
