@@ -14,7 +14,7 @@ from dev.demo.stock import restock_low_items
 from kilotill.cash import service as cash_service
 from kilotill.cash.models import CashSession
 from kilotill.cash.schemas import CashMovementCreate, CashSessionClosing, CashSessionOpening
-from kilotill.core.dates import get_now
+from kilotill.core.dates import get_local_date, get_now
 from kilotill.core.errors import AppError
 from kilotill.sales.drafts import SaleDraft
 from kilotill.sales.recording import record_sales
@@ -35,10 +35,9 @@ async def simulate_trading_day(
 ) -> None:
     """Run the services with the clock set to each step's time, up to the real current time."""
     now = get_now()
-    opens_at = datetime.combine(day, time(7, shop.random.randint(50, 59)), ZoneInfo(TIME_ZONE))
+    opening_time = time(7, shop.random.randint(50, 59))
+    opens_at = min(datetime.combine(day, opening_time, ZoneInfo(TIME_ZONE)), now)
     closes_at = opens_at + timedelta(hours=12, minutes=shop.random.randint(5, 20))
-    if opens_at > now:
-        return
 
     with time_machine.travel(opens_at.timestamp()):
         opening = CashSessionOpening(client_id=uuid4(), store_id=store.id, opening_float="120.00")
@@ -56,7 +55,8 @@ async def simulate_trading_day(
                     db, member=shop.owner, cash_session_id=session.id, body=movement
                 )
 
-    if closes_at < now:
+    # Today's till stays open, so that the demo can take cash at any hour.
+    if day < get_local_date(now, TIME_ZONE):
         with time_machine.travel(closes_at.timestamp()):
             await _close_session(db, shop, session=session)
 

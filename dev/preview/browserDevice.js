@@ -1,0 +1,42 @@
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
+import { toPng } from 'html-to-image';
+
+const INPUT_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+const INPUT_STYLE = {
+  padding: 12,
+  border: '1px solid #D5D9E6',
+  borderRadius: 12,
+  font: '17px Inter-Regular',
+};
+
+function DateTimePicker({ accessibilityLabel, mode, value, onValueChange }) {
+  const pattern = INPUT_PATTERNS[mode];
+  return (
+    <input
+      aria-label={accessibilityLabel}
+      type={mode}
+      defaultValue={format(value, pattern)}
+      onChange={event =>
+        event.target.value &&
+        onValueChange(event, parse(event.target.value, pattern, value))
+      }
+      style={INPUT_STYLE}
+    />
+  );
+}
+
+function downloadFile(url, fileName) {
+  Object.assign(document.createElement('a'), {
+    href: url,
+    download: fileName,
+  }).click();
+}
+
+/** The browser's version of `src/services/device`. Sharing downloads the file. */
+export const browserDevice = {
+  DateTimePicker,
+  captureView: viewRef => toPng(viewRef.current),
+  shareImage: async ({ dataUri, fileName }) =>
+    downloadFile(dataUri, `${fileName}.png`),
+};
