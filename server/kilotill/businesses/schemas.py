@@ -9,6 +9,7 @@ from pydantic import AfterValidator, StringConstraints
 from kilotill.businesses.errors import UnknownCurrencyError, UnknownTimeZoneError
 from kilotill.core.inputs import CodeInput, NameInput, NoteInput, TaxRateInput
 from kilotill.core.schemas import OMITTED, PatchSchema, Schema, TaxRate
+from kilotill.labels.scale_labels import LabelLayout
 
 TIME_ZONES = available_timezones() - {"localtime", "Factory"}
 
@@ -50,6 +51,7 @@ class BusinessResponse(Schema):
     time_zone: str
     tax_id: str | None
     address: str | None
+    label_layouts: list[LabelLayout]
     created_at: datetime
 
 

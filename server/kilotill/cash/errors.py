@@ -31,3 +31,20 @@ class RefundAnswerRequiredError(AppError):
         en="That till is already closed. Say whether cash is changing hands now.",
         es="Esa caja ya está cerrada. Indica si ahora hay entrega de efectivo.",
     )
+
+
+class ScaleCardAmountTooLargeError(AppError):
+    code = "scale_card_amount_too_large"
+    field = "scaleCardAmount"
+    user_message = Translation(
+        en="That is more than the scale tickets without a payment method add up to.",
+        es="Es más de lo que suman los tickets de balanza sin forma de pago.",
+    )
+
+
+class CashSessionStillOpenError(AppError):
+    code = "cash_session_still_open"
+    user_message = Translation(
+        en="This till is still open. Enter the card amount when you close it.",
+        es="Esta caja sigue abierta. Indica el importe con tarjeta al cerrarla.",
+    )

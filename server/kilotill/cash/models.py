@@ -16,16 +16,21 @@ class CashSessionStatus(StrEnum):
     CLOSED = "closed"
 
 
-class CashCorrectionKind(StrEnum):
+class CashEntryKind(StrEnum):
+    """The cause of a movement or correction. It implies the document that `ref_id` names."""
+
+    MANUAL = "manual"
     LATE_SALE = "lateSale"
     VOID = "void"
+    PAYMENT_REVERSAL = "paymentReversal"
+    SCALE_CARD = "scaleCard"
 
 
 class CashSession(IdempotentRecord):
     """One opening of a store's till.
 
-    The totals change only under the store's lock. Once the session is closed, only
-    `correction_total` changes.
+    The totals change only under the store's lock. Once the session is closed, the terms
+    of `expected` never change.
     """
 
     __tablename__ = "cash_sessions"
@@ -50,8 +55,13 @@ class CashSession(IdempotentRecord):
     opening_float: Mapped[MoneyColumn]
     counted: Mapped[MoneyColumn | None]
     sales_total: Mapped[MoneyColumn] = mapped_column(default=ZERO)
+    collection_total: Mapped[MoneyColumn] = mapped_column(default=ZERO)
+    supplier_payment_total: Mapped[MoneyColumn] = mapped_column(default=ZERO)
     movement_total: Mapped[MoneyColumn] = mapped_column(default=ZERO)
     correction_total: Mapped[MoneyColumn] = mapped_column(default=ZERO)
+    # Scale tickets without a method, and the part of them declared as paid by card.
+    assumed_cash_total: Mapped[MoneyColumn] = mapped_column(default=ZERO)
+    scale_card_total: Mapped[MoneyColumn] = mapped_column(default=ZERO)
 
     opener: Mapped[Member] = relationship(foreign_keys=opened_by, lazy="raise")
     closer: Mapped[Member | None] = relationship(foreign_keys=closed_by, lazy="raise")
@@ -66,7 +76,13 @@ class CashSession(IdempotentRecord):
 
     @property
     def expected(self) -> Decimal:
-        return self.opening_float + self.sales_total + self.movement_total
+        return (
+            self.opening_float
+            + self.sales_total
+            + self.collection_total
+            - self.supplier_payment_total
+            + self.movement_total
+        )
 
     @property
     def difference(self) -> Decimal | None:
@@ -98,8 +114,8 @@ class CashMovement(IdempotentRecord):
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
     amount: Mapped[MoneyColumn]
     reason: Mapped[str]
-    # The voided sale that this movement refunds.
-    sale_id: Mapped[UUID | None] = mapped_column(ForeignKey("sales.id"))
+    kind: Mapped[CashEntryKind]
+    ref_id: Mapped[UUID | None]
     at: Mapped[datetime]
 
     member: Mapped[Member] = relationship(lazy="raise")
@@ -115,7 +131,8 @@ class CashCorrection(BusinessRecord):
     __tablename__ = "cash_corrections"
 
     cash_session_id: Mapped[UUID] = mapped_column(ForeignKey("cash_sessions.id"), index=True)
-    kind: Mapped[CashCorrectionKind]
+    kind: Mapped[CashEntryKind]
     amount: Mapped[MoneyColumn]
-    sale_id: Mapped[UUID | None] = mapped_column(ForeignKey("sales.id"))
+    # For `SCALE_CARD`, the member who declared the amount.
+    ref_id: Mapped[UUID]
     at: Mapped[datetime]

@@ -2,7 +2,7 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import Select, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -15,6 +15,8 @@ from kilotill.core.pagination import RecordPage, fetch_page
 from kilotill.stores.models import Store
 from kilotill.stores.service import get_store
 
+MAX_LISTED_CORRECTION_COUNT = 50
+
 
 async def find_open_session(db: AsyncSession, *, store: Store) -> CashSession | None:
     sessions = await db.scalars(
@@ -25,14 +27,17 @@ async def find_open_session(db: AsyncSession, *, store: Store) -> CashSession | 
     return sessions.one_or_none()
 
 
-async def list_sessions_since(
-    db: AsyncSession, *, store_ids: Collection[UUID], instant: datetime
+async def list_sessions_between(
+    db: AsyncSession, *, store_ids: Collection[UUID], start: datetime, end: datetime
 ) -> list[CashSession]:
-    """List the sessions that are open or were closed after `instant`."""
+    """List the sessions that are open, or were open at some time from `start` to `end`."""
     sessions = await db.scalars(
         select(CashSession).where(
             CashSession.store_id.in_(store_ids),
-            or_(CashSession.closed_at.is_(None), CashSession.closed_at > instant),
+            or_(
+                CashSession.closed_at.is_(None),
+                and_(CashSession.closed_at > start, CashSession.opened_at <= end),
+            ),
         )
     )
     return list(sessions)
@@ -83,6 +88,7 @@ async def get_session_detail(
         select(CashCorrection)
         .where(CashCorrection.cash_session_id == session.id)
         .order_by(CashCorrection.at.desc())
+        .limit(MAX_LISTED_CORRECTION_COUNT)
     )
     return CashSessionDetail(
         **dict(OwnerCashSessionResponse.model_validate(session)),

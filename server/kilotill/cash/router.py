@@ -16,6 +16,7 @@ from kilotill.cash.schemas import (
     CashSessionOpening,
     CashSessionResponse,
     OwnerCashSessionResponse,
+    ScaleCardCorrection,
 )
 from kilotill.core.dependencies import Database
 from kilotill.core.pagination import Page
@@ -67,6 +68,18 @@ async def close_cash_session(
         db, member=seller, cash_session_id=cash_session_id, body=body
     )
     return await _serialize_session(db, session=session, viewer=seller)
+
+
+@router.post("/{cash_session_id}/scale-card")
+async def correct_scale_card_total(
+    db: Database, owner: CurrentOwner, cash_session_id: UUID, body: ScaleCardCorrection
+) -> CashSessionDetail:
+    await service.correct_scale_card_total(
+        db, member=owner, cash_session_id=cash_session_id, amount=body.scale_card_amount
+    )
+    return await queries.get_session_detail(
+        db, business_id=owner.business_id, cash_session_id=cash_session_id
+    )
 
 
 async def _serialize_session(

@@ -1,7 +1,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from kilotill.cash.models import CashCorrectionKind, CashSessionStatus
+from pydantic import Field
+
+from kilotill.cash.models import CashEntryKind, CashSessionStatus
 from kilotill.core.idempotency import IdempotentRequest
 from kilotill.core.inputs import AmountInput, DateRangeQuery, NoteInput, SignedAmountInput
 from kilotill.core.pagination import PageQuery
@@ -15,6 +17,13 @@ class CashSessionOpening(IdempotentRequest):
 
 class CashSessionClosing(Schema):
     counted: AmountInput
+    scale_card_amount: AmountInput | None = Field(
+        None, description="The part of the scale tickets without a method that was paid by card."
+    )
+
+
+class ScaleCardCorrection(Schema):
+    scale_card_amount: AmountInput = Field(description="The session's new total paid by card.")
 
 
 class CashMovementCreate(IdempotentRequest):
@@ -32,16 +41,17 @@ class CashMovementResponse(Schema):
     cash_session_id: UUID
     amount: Money
     reason: str
-    sale_id: UUID | None
+    kind: CashEntryKind
+    ref_id: UUID | None
     member_name: str
     at: datetime
 
 
 class CashCorrectionResponse(Schema):
     id: UUID
-    kind: CashCorrectionKind
+    kind: CashEntryKind
     amount: Money
-    sale_id: UUID | None
+    ref_id: UUID
     at: datetime
 
 
@@ -61,7 +71,12 @@ class OwnerCashSessionResponse(CashSessionResponse):
     closed_by_name: str | None
     opening_float: Money
     sales_total: Money
+    collection_total: Money
+    supplier_payment_total: Money
     movement_total: Money
+    correction_total: Money
+    assumed_cash_total: Money
+    scale_card_total: Money
     expected: Money
     counted: Money | None
     difference: Money | None
@@ -70,4 +85,4 @@ class OwnerCashSessionResponse(CashSessionResponse):
 
 class CashSessionDetail(OwnerCashSessionResponse):
     movements: list[CashMovementResponse]
-    corrections: list[CashCorrectionResponse]
+    corrections: list[CashCorrectionResponse] = Field(description="The latest 50.")

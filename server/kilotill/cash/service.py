@@ -1,15 +1,16 @@
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kilotill.cash.errors import CashSessionAlreadyOpenError, CashSessionClosedError
-from kilotill.cash.models import CashMovement, CashSession
+from kilotill.cash import errors
+from kilotill.cash.ledger import add_cash_event, add_correction, add_movement
+from kilotill.cash.models import CashEntryKind, CashMovement, CashSession
 from kilotill.cash.schemas import CashMovementCreate, CashSessionClosing, CashSessionOpening
 from kilotill.core.database import flush_or_raise, get_record
 from kilotill.core.dates import get_now
 from kilotill.core.idempotency import find_repeated_record
-from kilotill.events.schemas import Audience, Event
-from kilotill.events.service import add_event
+from kilotill.events.schemas import Audience
 from kilotill.members.models import Member
 from kilotill.stores.service import check_store_active, lock_store
 
@@ -50,7 +51,7 @@ async def open_cash_session(
     )
     db.add(session)
     await flush_or_raise(
-        db, {"uq_cash_sessions_open": CashSessionAlreadyOpenError(store_name=store.name)}
+        db, {"uq_cash_sessions_open": errors.CashSessionAlreadyOpenError(store_name=store.name)}
     )
     add_cash_event(db, "cashSession.opened", session=session, audience=Audience.SELLERS)
     return session
@@ -73,22 +74,19 @@ async def create_cash_movement(
         await db.refresh(repeated_movement, ["member"])
         return repeated_movement
     if not session.is_open:
-        raise CashSessionClosedError(cash_session_id=cash_session_id)
+        raise errors.CashSessionClosedError(cash_session_id=cash_session_id)
 
-    movement = CashMovement(
-        business_id=member.business_id,
-        client_id=body.client_id,
-        request_hash=request_hash,
-        cash_session_id=session.id,
+    movement = add_movement(
+        db,
+        session=session,
         member=member,
+        kind=CashEntryKind.MANUAL,
         amount=body.amount,
         reason=body.reason,
-        at=get_now(),
+        client_id=body.client_id,
+        request_hash=request_hash,
     )
-    db.add(movement)
-    session.movement_total += body.amount
     await db.flush()
-    add_cash_event(db, "cashMovement.created", session=session, audience=Audience.OWNERS)
     return movement
 
 
@@ -102,8 +100,18 @@ async def close_cash_session(
     if session.closed_by == member.id and session.counted == body.counted:
         return session
     if not session.is_open:
-        raise CashSessionClosedError(cash_session_id=cash_session_id)
+        raise errors.CashSessionClosedError(cash_session_id=cash_session_id)
 
+    if body.scale_card_amount:
+        _set_scale_card_total(session, body.scale_card_amount)
+        add_movement(
+            db,
+            session=session,
+            member=member,
+            kind=CashEntryKind.SCALE_CARD,
+            amount=-body.scale_card_amount,
+            reason="",
+        )
     session.closed_by = member.id
     session.closed_at = get_now()
     session.counted = body.counted
@@ -112,16 +120,25 @@ async def close_cash_session(
     return session
 
 
-def add_cash_event(
-    db: AsyncSession, event_type: str, *, session: CashSession, audience: Audience
+async def correct_scale_card_total(
+    db: AsyncSession, *, member: Member, cash_session_id: UUID, amount: Decimal
 ) -> None:
-    add_event(
-        db,
-        Event(
-            type=event_type,
-            business_id=session.business_id,
-            store_id=session.store_id,
-            ids=[session.id],
-            audience=audience,
-        ),
+    """Restate what a closed session's scale tickets took by card, as a correction."""
+    session = await lock_cash_session(
+        db, business_id=member.business_id, cash_session_id=cash_session_id
     )
+    if session.is_open:
+        raise errors.CashSessionStillOpenError(cash_session_id=cash_session_id)
+    if change := amount - session.scale_card_total:
+        _set_scale_card_total(session, amount)
+        add_correction(
+            db, session=session, kind=CashEntryKind.SCALE_CARD, amount=-change, ref_id=member.id
+        )
+        await db.flush()
+        add_cash_event(db, "cashSession.corrected", session=session, audience=Audience.OWNERS)
+
+
+def _set_scale_card_total(session: CashSession, amount: Decimal) -> None:
+    if amount > session.assumed_cash_total:
+        raise errors.ScaleCardAmountTooLargeError(amount=amount)
+    session.scale_card_total = amount

@@ -21,6 +21,12 @@ class CatalogItem(Schema):
     is_low_stock: bool
 
 
+class CatalogCustomer(Schema):
+    id: UUID
+    name: str
+    available_credit: Money
+
+
 class CatalogResponse(Schema):
     """What a store's counter needs. Phones store it, so it holds no costs."""
 
@@ -28,3 +34,5 @@ class CatalogResponse(Schema):
     open_cash_session_id: UUID | None
     categories: list[CatalogCategory]
     items: list[CatalogItem]
+    top_seller_ids: list[UUID]
+    customers: list[CatalogCustomer]

@@ -6,7 +6,9 @@ from typing import Annotated
 from uuid import UUID, uuid4
 
 from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Numeric, Text
-from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry, validates
+
+from kilotill.core.text import normalize_search_text
 
 MoneyColumn = Annotated[Decimal, mapped_column(Numeric(18, 2))]
 QuantityColumn = Annotated[Decimal, mapped_column(Numeric(16, 3))]
@@ -53,6 +55,20 @@ class BusinessRecord(Record):
     __abstract__ = True
 
     business_id: Mapped[UUID] = mapped_column(ForeignKey("businesses.id"), sort_order=-2)
+
+
+class NamedRecord(BusinessRecord):
+    """A row that users search and sort by name, ignoring case and accents."""
+
+    __abstract__ = True
+
+    name: Mapped[str]
+    search_name: Mapped[str]
+
+    @validates("name")
+    def update_search_name(self, _key: str, name: str) -> str:
+        self.search_name = normalize_search_text(name)
+        return name
 
 
 class IdempotentRecord(BusinessRecord):

@@ -2,7 +2,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
-from typing import Literal
+from typing import Literal, get_args
 
 from babel.dates import format_date
 from babel.numbers import get_decimal_symbol
@@ -27,6 +27,10 @@ class Translation:
         return template.format_map(
             {name: _format_parameter(value, language) for name, value in parameters.items()}
         )
+
+    def format_texts(self, **parameters: object) -> dict[str, str]:
+        """Return the text by language, for storing."""
+        return {language: self.format_text(language, parameters) for language in get_args(Language)}
 
 
 def _format_parameter(value: object, language: Language) -> str:

@@ -5,8 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, query_expression, validates
 
-from kilotill.core.models import BusinessRecord, MoneyColumn, QuantityColumn, TaxRateColumn
-from kilotill.core.text import normalize_search_text
+from kilotill.core.models import MoneyColumn, NamedRecord, QuantityColumn, TaxRateColumn
 
 
 class ItemUnit(StrEnum):
@@ -14,7 +13,7 @@ class ItemUnit(StrEnum):
     UNIT = "unit"
 
 
-class Item(BusinessRecord):
+class Item(NamedRecord):
     __tablename__ = "items"
     __table_args__ = (
         Index(None, "business_id", "search_name", "id"),
@@ -30,11 +29,11 @@ class Item(BusinessRecord):
     )
 
     category_id: Mapped[UUID] = mapped_column(ForeignKey("categories.id"), index=True)
-    name: Mapped[str]
-    search_name: Mapped[str]
     unit: Mapped[ItemUnit]
     price: Mapped[MoneyColumn]
     cost: Mapped[MoneyColumn]
+    # The delivery note or cutting that set `cost`, or null if it was typed or imported.
+    cost_source_id: Mapped[UUID | None]
     tax_rate: Mapped[TaxRateColumn]
     barcode: Mapped[str | None]
     plu: Mapped[int | None]
@@ -44,7 +43,12 @@ class Item(BusinessRecord):
     # Set only by queries that name a store.
     stock_quantity: Mapped[Decimal | None] = query_expression()
 
-    @validates("name")
-    def update_search_name(self, _key: str, name: str) -> str:
-        self.search_name = normalize_search_text(name)
-        return name
+    @validates("cost")
+    def clear_cost_source(self, _key: str, cost: Decimal) -> Decimal:
+        if cost != self.cost:
+            self.cost_source_id = None
+        return cost
+
+    def set_cost(self, cost: Decimal, *, source_id: UUID | None) -> None:
+        self.cost = cost
+        self.cost_source_id = source_id

@@ -15,6 +15,9 @@ class SaleLineDraft:
     item_id: UUID
     quantity: Decimal
     price: Decimal
+    # The total on a scale's ticket. It is what the customer paid, so it replaces the formula.
+    printed_total: Decimal | None = None
+    label_barcode: str | None = None
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -33,14 +36,29 @@ class SaleDraft:
     source: SaleSource
     lines: list[SaleLineDraft]
     occurred_at: datetime | None
+    device_time: datetime | None = None
+    customer_id: UUID | None = None
+    # The owner who lets the sale exceed a credit limit or its seller's permission.
+    approved_by: UUID | None = None
+    terminal_ref: str | None = None
+    # True for a scale ticket without a method, which counts as cash until the closing.
+    is_method_assumed: bool = False
 
     @property
     def is_live(self) -> bool:
         return self.occurred_at is None
 
+    @property
+    def has_labels(self) -> bool:
+        return any(line.label_barcode for line in self.lines)
+
 
 def build_counter_draft(
-    body: SaleCreate, *, member: Member, occurred_at: datetime | None = None
+    body: SaleCreate,
+    *,
+    member: Member,
+    occurred_at: datetime | None = None,
+    device_time: datetime | None = None,
 ) -> SaleDraft:
     return SaleDraft(
         client_id=body.client_id,
@@ -49,9 +67,9 @@ def build_counter_draft(
         member=member,
         method=body.method,
         source=SaleSource.APP,
-        lines=[
-            SaleLineDraft(item_id=line.item_id, quantity=line.quantity, price=line.price)
-            for line in body.lines
-        ],
+        lines=[SaleLineDraft(**dict(line)) for line in body.lines],
         occurred_at=occurred_at,
+        device_time=device_time,
+        customer_id=body.customer_id,
+        approved_by=member.id if body.override_credit_limit and member.is_owner else None,
     )

@@ -24,3 +24,35 @@ class SaleAlreadyVoidedError(AppError):
         en="Ticket {ticket_number} has already been voided.",
         es="El ticket {ticket_number} ya está anulado.",
     )
+
+
+class SellingNotAllowedError(AppError):
+    status_code = 403
+    code = "selling_not_allowed"
+    user_message = Translation(
+        en="{name} is no longer allowed to sell.", es="{name} ya no tiene permiso para vender."
+    )
+
+
+class CustomerRequiredError(AppError):
+    code = "customer_required"
+    field = "customerId"
+    user_message = Translation(
+        en="Choose the customer for a sale on account.", es="Elige el cliente de la venta a cuenta."
+    )
+
+
+class LabelMismatchError(AppError):
+    code = "label_mismatch"
+    user_message = Translation(
+        en="The label doesn't match {name} at this weight and price. Scan it again.",
+        es="La etiqueta no corresponde a {name} con este peso y precio. Escanéala de nuevo.",
+    )
+
+
+class PaymentPointRequiredError(AppError):
+    code = "payment_point_required"
+    user_message = Translation(
+        en="{store_name} also gets scale tickets. An owner must first say where customers pay.",
+        es="{store_name} recibe tickets de balanza. Un propietario debe indicar dónde se paga.",
+    )

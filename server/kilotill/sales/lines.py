@@ -5,18 +5,21 @@ from decimal import Decimal
 from uuid import UUID
 
 from kilotill.core.errors import NotFoundError
-from kilotill.core.money import ZERO, calculate_line_total
+from kilotill.core.money import ZERO, calculate_line_total, round_money, round_quantity
 from kilotill.items.errors import ItemArchivedError
 from kilotill.items.models import Item, ItemUnit
 from kilotill.items.service import check_quantity_unit
+from kilotill.labels.scale_labels import LabelLayout, LabelReading, read_scale_label
 from kilotill.sales.drafts import SaleDraft, SaleLineDraft
-from kilotill.sales.errors import PriceChangedError, WeightTooLargeError
+from kilotill.sales.errors import LabelMismatchError, PriceChangedError, WeightTooLargeError
 from kilotill.sales.models import SaleLine
 
 MAX_WEIGHT = Decimal("999.999")
 
 
-def build_sale_lines(draft: SaleDraft, *, items: Mapping[UUID, Item]) -> list[SaleLine]:
+def build_sale_lines(
+    draft: SaleDraft, *, items: Mapping[UUID, Item], layouts: Sequence[LabelLayout]
+) -> list[SaleLine]:
     sale_lines = []
     for index, line in enumerate(draft.lines):
         item = items.get(line.item_id)
@@ -25,24 +28,54 @@ def build_sale_lines(draft: SaleDraft, *, items: Mapping[UUID, Item]) -> list[Sa
         _check_quantity(line, item=item, index=index)
         if draft.is_live:
             _check_current_offer(line, item=item, index=index)
-        sale_lines.append(
-            SaleLine(
-                line_index=index,
-                item_id=item.id,
-                name=item.name,
-                unit=item.unit,
-                quantity=line.quantity,
-                price=line.price,
-                cost=item.cost,
-                tax_rate=item.tax_rate,
-                line_total=calculate_line_total(line.quantity, line.price),
-            )
-        )
+
+        printed_total = line.printed_total
+        if line.label_barcode:
+            reading = read_scale_label(line.label_barcode, layouts)
+            if reading and _matches_label(line, item=item, reading=reading):
+                printed_total = (
+                    round_money(reading.value) if reading.value_type == "price" else None
+                )
+            elif draft.is_live or not draft.approved_by:
+                raise LabelMismatchError(field=f"lines.{index}.labelBarcode", name=item.name)
+
+        sale_lines.append(_build_line(line, item=item, index=index, printed_total=printed_total))
     return sale_lines
 
 
 def calculate_unrounded_profit(lines: Sequence[SaleLine]) -> Decimal:
-    return sum((line.quantity * (line.price - line.cost) for line in lines), ZERO)
+    return sum((_get_revenue(line) - line.quantity * line.cost for line in lines), ZERO)
+
+
+def _get_revenue(line: SaleLine) -> Decimal:
+    """Return quantity × price unrounded, or the printed total where that differs from it."""
+    is_formula_total = line.line_total == calculate_line_total(line.quantity, line.price)
+    return line.quantity * line.price if is_formula_total else line.line_total
+
+
+def _build_line(
+    line: SaleLineDraft, *, item: Item, index: int, printed_total: Decimal | None
+) -> SaleLine:
+    formula_total = calculate_line_total(line.quantity, line.price)
+    return SaleLine(
+        line_index=index,
+        item_id=item.id,
+        name=item.name,
+        unit=item.unit,
+        quantity=line.quantity,
+        price=line.price,
+        cost=item.cost,
+        tax_rate=item.tax_rate,
+        line_total=formula_total if printed_total is None else printed_total,
+        label_barcode=line.label_barcode,
+    )
+
+
+def _matches_label(line: SaleLineDraft, *, item: Item, reading: LabelReading) -> bool:
+    """A weight label states the quantity; a price label implies it through the line's price."""
+    is_price = reading.value_type == "price"
+    quantity = round_quantity(reading.value / line.price) if is_price else reading.value
+    return reading.plu == item.plu and quantity == line.quantity
 
 
 def _check_quantity(line: SaleLineDraft, *, item: Item, index: int) -> None:

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Numeric, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, Numeric, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kilotill.core.models import (
@@ -13,7 +13,8 @@ from kilotill.core.models import (
     QuantityColumn,
     TaxRateColumn,
 )
-from kilotill.core.money import TaxTotal, calculate_included_taxes, round_money
+from kilotill.core.money import ZERO, TaxTotal, calculate_included_taxes, round_money
+from kilotill.customers.models import Customer
 from kilotill.items.models import ItemUnit
 from kilotill.members.models import Member
 
@@ -23,6 +24,7 @@ REFERENCE_LENGTH = 6
 class SaleMethod(StrEnum):
     CASH = "cash"
     CARD = "card"
+    ACCOUNT = "account"
 
 
 class SaleStatus(StrEnum):
@@ -50,6 +52,7 @@ class SaleLine(Base):
     cost: Mapped[MoneyColumn]
     tax_rate: Mapped[TaxRateColumn]
     line_total: Mapped[MoneyColumn]
+    label_barcode: Mapped[str | None]
 
 
 class Sale(IdempotentRecord):
@@ -60,19 +63,28 @@ class Sale(IdempotentRecord):
         Index(None, "business_id", "at", "id"),
         Index(None, "store_id", "at", "id"),
         Index(None, "member_id", "at", "id"),
+        Index(None, "customer_id", "at", "id", postgresql_where=text("customer_id IS NOT NULL")),
     )
 
     store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))
     member_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     cash_session_id: Mapped[UUID | None] = mapped_column(ForeignKey("cash_sessions.id"), index=True)
+    customer_id: Mapped[UUID | None] = mapped_column(ForeignKey("customers.id"))
+    # The owner who overrode the credit limit, or accepted the sale in Review.
+    approved_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     ticket_number: Mapped[int]
     total: Mapped[MoneyColumn]
+    # The collections allocated to an account sale.
+    paid: Mapped[MoneyColumn] = mapped_column(default=ZERO)
     # Exact, so that a sum of any number of sales is rounded only once.
     unrounded_profit: Mapped[Decimal] = mapped_column(Numeric(21, 5))
     method: Mapped[SaleMethod]
+    is_method_assumed: Mapped[bool]
     status: Mapped[SaleStatus]
     source: Mapped[SaleSource]
+    terminal_ref: Mapped[str | None]
     at: Mapped[datetime]
+    device_time: Mapped[datetime | None]
     recorded_at: Mapped[datetime]
     void_reason: Mapped[str | None]
     voided_at: Mapped[datetime | None]
@@ -80,6 +92,7 @@ class Sale(IdempotentRecord):
 
     lines: Mapped[list[SaleLine]] = relationship(order_by=SaleLine.line_index, lazy="raise")
     member: Mapped[Member | None] = relationship(foreign_keys=member_id, lazy="raise")
+    customer: Mapped[Customer | None] = relationship(lazy="raise")
 
     @property
     def reference(self) -> str:
@@ -89,6 +102,10 @@ class Sale(IdempotentRecord):
     @property
     def member_name(self) -> str | None:
         return self.member.name if self.member else None
+
+    @property
+    def customer_name(self) -> str | None:
+        return self.customer.name if self.customer else None
 
     @property
     def taxes(self) -> list[TaxTotal]:

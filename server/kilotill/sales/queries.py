@@ -11,6 +11,7 @@ from kilotill.core.database import get_record
 from kilotill.core.dates import build_date_conditions
 from kilotill.core.errors import NotFoundError
 from kilotill.core.pagination import RecordPage, fetch_page
+from kilotill.customers.models import Customer
 from kilotill.members.models import Member
 from kilotill.sales.models import REFERENCE_LENGTH, Sale, SaleStatus
 from kilotill.sales.schemas import SaleFilters, SaleListQuery, SalesSummary
@@ -64,7 +65,9 @@ async def summarize_sales(
 
 
 def _select_sales() -> Select[Sale]:
-    return select(Sale).options(selectinload(Sale.lines), selectinload(Sale.member))
+    return select(Sale).options(
+        selectinload(Sale.lines), selectinload(Sale.member), selectinload(Sale.customer)
+    )
 
 
 def _build_visibility_conditions(viewer: Member) -> list[ColumnElement[bool]]:
@@ -96,6 +99,13 @@ async def _build_filter_conditions(
             db, CashSession, business_id=business_id, record_id=filters.cash_session_id
         )
         conditions.append(Sale.cash_session_id == filters.cash_session_id)
+    if filters.has_cash_session is not None:
+        conditions.append(Sale.cash_session_id.is_not(None) == filters.has_cash_session)
+    if filters.customer_id:
+        await get_record(db, Customer, business_id=business_id, record_id=filters.customer_id)
+        conditions.append(Sale.customer_id == filters.customer_id)
+    if filters.source:
+        conditions.append(Sale.source == filters.source)
     if filters.method:
         conditions.append(Sale.method == filters.method)
     if filters.status:

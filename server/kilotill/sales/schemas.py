@@ -8,6 +8,7 @@ from kilotill.core.inputs import DateRangeQuery, NoteInput, PriceInput, Quantity
 from kilotill.core.pagination import PageQuery
 from kilotill.core.schemas import Money, Quantity, Schema, TaxRate
 from kilotill.items.models import ItemUnit
+from kilotill.items.schemas import BarcodeInput
 from kilotill.sales.models import SaleMethod, SaleSource, SaleStatus
 
 MAX_LINE_COUNT = 200
@@ -17,11 +18,14 @@ class SaleLineInput(Schema):
     item_id: UUID
     quantity: QuantityInput
     price: PriceInput
+    label_barcode: BarcodeInput | None = Field(None, description="The scanned scale label.")
 
 
 class SaleCreate(IdempotentRequest):
     store_id: UUID
     method: SaleMethod
+    customer_id: UUID | None = Field(None, description="Required for an account sale.")
+    override_credit_limit: bool = Field(False, description="Has effect only for an owner.")
     lines: list[SaleLineInput] = Field(min_length=1, max_length=MAX_LINE_COUNT)
 
 
@@ -36,7 +40,10 @@ class SaleFilters(DateRangeQuery):
     store_id: UUID | None = None
     member_id: UUID | None = None
     cash_session_id: UUID | None = None
+    has_cash_session: bool | None = None
+    customer_id: UUID | None = None
     method: SaleMethod | None = None
+    source: SaleSource | None = None
     status: SaleStatus | None = None
     search: SearchInput = Field("", description="A ticket number or a ticket's short reference.")
 
@@ -73,6 +80,8 @@ class SaleResponseBase(Schema):
     member_id: UUID | None
     member_name: str | None
     cash_session_id: UUID | None
+    customer_id: UUID | None
+    customer_name: str | None
     ticket_number: int
     reference: str
     total: Money
@@ -80,6 +89,7 @@ class SaleResponseBase(Schema):
     method: SaleMethod
     status: SaleStatus
     source: SaleSource
+    terminal_ref: str | None
     at: datetime
     void_reason: str | None
     voided_at: datetime | None
@@ -94,6 +104,9 @@ class SaleResponse(SaleResponseBase):
 class OwnerSaleResponse(SaleResponseBase):
     lines: list[OwnerSaleLineResponse]
     gross_profit: Money
+    paid: Money
+    approved_by: UUID | None
+    device_time: datetime | None
 
 
 class SalesSummary(Schema):

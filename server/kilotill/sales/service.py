@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kilotill.cash.postings import reverse_cash_sale
 from kilotill.core.dates import get_now
 from kilotill.core.errors import AppError
+from kilotill.customers.accounts import reverse_account_sale
 from kilotill.members.models import Member
 from kilotill.sales.drafts import build_counter_draft
 from kilotill.sales.errors import SaleAlreadyVoidedError
@@ -49,6 +50,8 @@ async def void_sale(db: AsyncSession, *, member: Member, sale_id: UUID, body: Sa
     sale.voided_by = member.id
     sale.voided_at = now
     await db.flush()
+    if sale.customer_id and sale.method is SaleMethod.ACCOUNT:
+        await reverse_account_sale(db, sale=sale, customer_id=sale.customer_id)
 
     changes = [
         StockChange(

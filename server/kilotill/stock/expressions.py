@@ -9,6 +9,7 @@ from kilotill.stock.models import StockLevel
 
 STOCK_QUANTITY = func.coalesce(StockLevel.quantity, 0)
 IS_LOW_STOCK = Item.min_stock >= STOCK_QUANTITY
+IS_SOLD_HERE = StockLevel.is_sold_here.is_not(False)
 IS_NEGATIVE_STOCK = STOCK_QUANTITY < 0
 
 

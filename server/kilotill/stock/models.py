@@ -12,9 +12,13 @@ class StockMovementKind(StrEnum):
     SALE = "sale"
     VOID = "void"
     RECEIPT = "receipt"
+    RECEIPT_REVERSAL = "receiptReversal"
     ADJUSTMENT = "adjustment"
     TRANSFER_OUT = "transferOut"
     TRANSFER_IN = "transferIn"
+    COUNT = "count"
+    # Cancels a movement that was recorded after a count but happened before it.
+    COUNT_OFFSET = "countOffset"
 
 
 class StockLevel(Base):
@@ -25,6 +29,8 @@ class StockLevel(Base):
     store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"), primary_key=True)
     item_id: Mapped[UUID] = mapped_column(ForeignKey("items.id"), primary_key=True)
     quantity: Mapped[QuantityColumn]
+    counted_at: Mapped[datetime | None]
+    is_sold_here: Mapped[bool] = mapped_column(default=True)
 
 
 class StockMovement(BusinessRecord):

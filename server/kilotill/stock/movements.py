@@ -2,11 +2,12 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
+from sqlalchemy import func
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,13 +15,18 @@ from kilotill.events.schemas import Event
 from kilotill.events.service import add_event
 from kilotill.stock.models import StockLevel, StockMovement, StockMovementKind
 
+LevelKey = tuple[UUID, UUID]  # Store id and item id.
+
 # Without `render_nulls`, rows with different null columns are sent as separate statements.
 INSERT_MOVEMENT = insert(StockMovement).execution_options(render_nulls=True)
-_INSERT_LEVEL = insert(StockLevel)
+_INSERT_LEVEL = insert(StockLevel).execution_options(render_nulls=True)
 ADD_TO_LEVEL = _INSERT_LEVEL.on_conflict_do_update(
     index_elements=[StockLevel.store_id, StockLevel.item_id],
-    set_={"quantity": StockLevel.quantity + _INSERT_LEVEL.excluded.quantity},
-)
+    set_={
+        "quantity": StockLevel.quantity + _INSERT_LEVEL.excluded.quantity,
+        "counted_at": func.greatest(StockLevel.counted_at, _INSERT_LEVEL.excluded.counted_at),
+    },
+).returning(StockLevel.store_id, StockLevel.item_id, StockLevel.counted_at)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -40,24 +46,48 @@ async def apply_stock_changes(
 ) -> None:
     """Append a movement per change and add the deltas to the levels.
 
-    The caller holds the lock of every store in `changes`.
+    A change dated before the item's latest count is already part of that count, so an opposite
+    movement keeps the level as counted. The caller holds the lock of every store in `changes`.
     """
     if not changes:
         return
+    count_instants = await _write_changes(db, business_id=business_id, changes=changes)
+    offsets = [
+        replace(change, delta=-change.delta, kind=StockMovementKind.COUNT_OFFSET, at=counted_at)
+        for change in changes
+        if (counted_at := count_instants[change.store_id, change.item_id])
+        and change.at < counted_at
+    ]
+    if offsets:
+        await _write_changes(db, business_id=business_id, changes=offsets)
+    for store_id in {change.store_id for change in changes}:
+        add_event(db, Event(type="stock.changed", business_id=business_id, store_id=store_id))
 
-    deltas: defaultdict[tuple[UUID, UUID], Decimal] = defaultdict(Decimal)
+
+async def _write_changes(
+    db: AsyncSession, *, business_id: UUID, changes: Sequence[StockChange]
+) -> dict[LevelKey, datetime | None]:
+    """Write movements and levels, and return the instant of each level's latest count."""
+    deltas: defaultdict[LevelKey, Decimal] = defaultdict(Decimal)
+    new_count_instants: dict[LevelKey, datetime] = {}
     for change in changes:
         deltas[change.store_id, change.item_id] += change.delta
+        if change.kind is StockMovementKind.COUNT:
+            new_count_instants[change.store_id, change.item_id] = change.at
 
     await db.execute(
         INSERT_MOVEMENT, [{"business_id": business_id, **vars(change)} for change in changes]
     )
-    await db.execute(
+    levels = await db.execute(
         ADD_TO_LEVEL,
         [
-            {"store_id": store_id, "item_id": item_id, "quantity": delta}
+            {
+                "store_id": store_id,
+                "item_id": item_id,
+                "quantity": delta,
+                "counted_at": new_count_instants.get((store_id, item_id)),
+            }
             for (store_id, item_id), delta in deltas.items()
         ],
     )
-    for store_id in {change.store_id for change in changes}:
-        add_event(db, Event(type="stock.changed", business_id=business_id, store_id=store_id))
+    return {(store_id, item_id): counted_at for store_id, item_id, counted_at in levels}

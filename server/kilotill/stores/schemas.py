@@ -2,6 +2,7 @@ from uuid import UUID
 
 from kilotill.core.inputs import NameInput
 from kilotill.core.schemas import OMITTED, PatchSchema, Schema
+from kilotill.stores.models import PaymentPoint
 
 
 class StoreCreate(Schema):
@@ -22,3 +23,4 @@ class StoreResponse(Schema):
     business_id: UUID
     name: str
     active: bool
+    payment_point: PaymentPoint | None

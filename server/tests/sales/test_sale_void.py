@@ -86,7 +86,7 @@ async def test_refund_is_a_movement_of_the_open_session(owner_client, store, sal
 
     session = await get_cash_session(owner_client, session=open_session)
     assert session["expected"] == "91.00"
-    assert [(row["amount"], row["saleId"]) for row in session["movements"]] == [
+    assert [(row["amount"], row["refId"]) for row in session["movements"]] == [
         ("-9.00", sale["id"])
     ]
 

@@ -1,13 +1,15 @@
-"""Create accounts, items, stock, cash and sales"""
+"""Create the schema"""
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
 
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
     op.create_table(
         "attempt_counters",
         sa.Column("key_hash", sa.Text(), nullable=False),
@@ -32,6 +34,7 @@ def upgrade() -> None:
         sa.Column("time_zone", sa.Text(), nullable=False),
         sa.Column("tax_id", sa.Text(), nullable=True),
         sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("label_layouts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_businesses")),
     )
@@ -51,6 +54,27 @@ def upgrade() -> None:
         "categories",
         ["business_id", sa.literal_column("lower(name)")],
         unique=True,
+    )
+    op.create_table(
+        "customers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("tax_id", sa.Text(), nullable=True),
+        sa.Column("credit_limit", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("balance", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("search_name", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_customers_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customers")),
+    )
+    op.create_index(
+        op.f("ix_customers_business_id_search_name_id"),
+        "customers",
+        ["business_id", "search_name", "id"],
+        unique=False,
     )
     op.create_table(
         "members",
@@ -90,6 +114,13 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("last_ticket_number", sa.Integer(), nullable=False),
+        sa.Column("uses_scale_labels", sa.Boolean(), nullable=False),
+        sa.Column("uses_scale_tickets", sa.Boolean(), nullable=False),
+        sa.Column(
+            "payment_point",
+            sa.Enum("scale", "counter", name="paymentpoint", native_enum=False, length=32),
+            nullable=True,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["business_id"], ["businesses.id"], name=op.f("fk_stores_business_id")
@@ -118,8 +149,12 @@ def upgrade() -> None:
         sa.Column("opening_float", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("counted", sa.Numeric(precision=18, scale=2), nullable=True),
         sa.Column("sales_total", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("collection_total", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("supplier_payment_total", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("movement_total", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("correction_total", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("assumed_cash_total", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("scale_card_total", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.CheckConstraint(
             "(closed_at IS NULL) = (counted IS NULL)",
             name=op.f("ck_cash_sessions_counted_when_closed"),
@@ -165,8 +200,6 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("category_id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("search_name", sa.Text(), nullable=False),
         sa.Column(
             "unit",
             sa.Enum("kg", "unit", name="itemunit", native_enum=False, length=32),
@@ -174,11 +207,14 @@ def upgrade() -> None:
         ),
         sa.Column("price", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("cost", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("cost_source_id", sa.Uuid(), nullable=True),
         sa.Column("tax_rate", sa.Numeric(precision=6, scale=3), nullable=False),
         sa.Column("barcode", sa.Text(), nullable=True),
         sa.Column("plu", sa.Integer(), nullable=True),
         sa.Column("min_stock", sa.Numeric(precision=16, scale=3), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("search_name", sa.Text(), nullable=False),
         sa.CheckConstraint("price >= 0.01", name=op.f("ck_items_price_positive")),
         sa.ForeignKeyConstraint(
             ["business_id"], ["businesses.id"], name=op.f("fk_items_business_id")
@@ -226,6 +262,155 @@ def upgrade() -> None:
         op.f("ix_refresh_tokens_member_id"), "refresh_tokens", ["member_id"], unique=False
     )
     op.create_table(
+        "time_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("clock_in", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("clock_out", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "minutes",
+            sa.Integer(),
+            sa.Computed("floor(extract(epoch FROM clock_out - clock_in) / 60)", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("online", "queued", name="timeentrysource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("edited", sa.Boolean(), nullable=False),
+        sa.Column("clock_out_client_id", sa.Uuid(), nullable=True),
+        sa.Column("device_clock_in", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("device_clock_out", sa.DateTime(timezone=True), nullable=True),
+        postgresql.ExcludeConstraint(
+            (sa.column("member_id"), "="),
+            (sa.text("tstzrange(clock_in, clock_out)"), "&&"),
+            using="gist",
+            name="ex_time_entries_overlap",
+        ),
+        sa.CheckConstraint(
+            "clock_out >= clock_in", name=op.f("ck_time_entries_clock_out_after_clock_in")
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_time_entries_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_time_entries_member_id")
+        ),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_time_entries_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_time_entries")),
+        sa.UniqueConstraint(
+            "business_id", "client_id", name=op.f("uq_time_entries_business_id_client_id")
+        ),
+        sa.UniqueConstraint(
+            "member_id",
+            "clock_out_client_id",
+            name=op.f("uq_time_entries_member_id_clock_out_client_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_time_entries_business_id_clock_in_id"),
+        "time_entries",
+        ["business_id", "clock_in", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_time_entries_member_id_clock_in_id"),
+        "time_entries",
+        ["member_id", "clock_in", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "cash_corrections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("cash_session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "manual",
+                "lateSale",
+                "void",
+                "paymentReversal",
+                "scaleCard",
+                name="cashentrykind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_cash_corrections_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["cash_session_id"],
+            ["cash_sessions.id"],
+            name=op.f("fk_cash_corrections_cash_session_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cash_corrections")),
+    )
+    op.create_index(
+        op.f("ix_cash_corrections_cash_session_id"),
+        "cash_corrections",
+        ["cash_session_id"],
+        unique=False,
+    )
+    op.create_table(
+        "cash_movements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("cash_session_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "manual",
+                "lateSale",
+                "void",
+                "paymentReversal",
+                "scaleCard",
+                name="cashentrykind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_cash_movements_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["cash_session_id"],
+            ["cash_sessions.id"],
+            name=op.f("fk_cash_movements_cash_session_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_cash_movements_member_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cash_movements")),
+        sa.UniqueConstraint(
+            "business_id", "client_id", name=op.f("uq_cash_movements_business_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_cash_movements_cash_session_id"),
+        "cash_movements",
+        ["cash_session_id"],
+        unique=False,
+    )
+    op.create_table(
         "sales",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -234,14 +419,18 @@ def upgrade() -> None:
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=True),
         sa.Column("cash_session_id", sa.Uuid(), nullable=True),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("approved_by", sa.Uuid(), nullable=True),
         sa.Column("ticket_number", sa.Integer(), nullable=False),
         sa.Column("total", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("paid", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("unrounded_profit", sa.Numeric(precision=21, scale=5), nullable=False),
         sa.Column(
             "method",
-            sa.Enum("cash", "card", name="salemethod", native_enum=False, length=32),
+            sa.Enum("cash", "card", "account", name="salemethod", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("is_method_assumed", sa.Boolean(), nullable=False),
         sa.Column(
             "status",
             sa.Enum("completed", "voided", name="salestatus", native_enum=False, length=32),
@@ -252,16 +441,22 @@ def upgrade() -> None:
             sa.Enum("app", "scale", name="salesource", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("terminal_ref", sa.Text(), nullable=True),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("device_time", sa.DateTime(timezone=True), nullable=True),
         sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("void_reason", sa.Text(), nullable=True),
         sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("voided_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["approved_by"], ["members.id"], name=op.f("fk_sales_approved_by")),
         sa.ForeignKeyConstraint(
             ["business_id"], ["businesses.id"], name=op.f("fk_sales_business_id")
         ),
         sa.ForeignKeyConstraint(
             ["cash_session_id"], ["cash_sessions.id"], name=op.f("fk_sales_cash_session_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_sales_customer_id")
         ),
         sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_sales_member_id")),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_sales_store_id")),
@@ -282,6 +477,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sales_cash_session_id"), "sales", ["cash_session_id"], unique=False)
     op.create_index(
+        op.f("ix_sales_customer_id_at_id"),
+        "sales",
+        ["customer_id", "at", "id"],
+        unique=False,
+        postgresql_where=sa.text("customer_id IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_sales_member_id_at_id"), "sales", ["member_id", "at", "id"], unique=False
     )
     op.create_index(
@@ -292,6 +494,8 @@ def upgrade() -> None:
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("item_id", sa.Uuid(), nullable=False),
         sa.Column("quantity", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("counted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_sold_here", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_stock_levels_item_id")),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_stock_levels_store_id")),
         sa.PrimaryKeyConstraint("store_id", "item_id", name=op.f("pk_stock_levels")),
@@ -309,9 +513,12 @@ def upgrade() -> None:
                 "sale",
                 "void",
                 "receipt",
+                "receiptReversal",
                 "adjustment",
                 "transferOut",
                 "transferIn",
+                "count",
+                "countOffset",
                 name="stockmovementkind",
                 native_enum=False,
                 length=32,
@@ -341,71 +548,95 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "cash_corrections",
+        "time_entry_edits",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
-        sa.Column("cash_session_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum("lateSale", "void", name="cashcorrectionkind", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("amount", sa.Numeric(precision=18, scale=2), nullable=False),
-        sa.Column("sale_id", sa.Uuid(), nullable=True),
+        sa.Column("time_entry_id", sa.Uuid(), nullable=False),
+        sa.Column("editor_id", sa.Uuid(), nullable=False),
+        sa.Column("old_clock_in", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("old_clock_out", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
-            ["business_id"], ["businesses.id"], name=op.f("fk_cash_corrections_business_id")
+            ["business_id"], ["businesses.id"], name=op.f("fk_time_entry_edits_business_id")
         ),
         sa.ForeignKeyConstraint(
-            ["cash_session_id"],
-            ["cash_sessions.id"],
-            name=op.f("fk_cash_corrections_cash_session_id"),
+            ["editor_id"], ["members.id"], name=op.f("fk_time_entry_edits_editor_id")
         ),
         sa.ForeignKeyConstraint(
-            ["sale_id"], ["sales.id"], name=op.f("fk_cash_corrections_sale_id")
+            ["time_entry_id"], ["time_entries.id"], name=op.f("fk_time_entry_edits_time_entry_id")
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_cash_corrections")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_time_entry_edits")),
     )
     op.create_index(
-        op.f("ix_cash_corrections_cash_session_id"),
-        "cash_corrections",
-        ["cash_session_id"],
+        op.f("ix_time_entry_edits_time_entry_id"),
+        "time_entry_edits",
+        ["time_entry_id"],
         unique=False,
     )
     op.create_table(
-        "cash_movements",
+        "review_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
-        sa.Column("client_id", sa.Uuid(), nullable=False),
-        sa.Column("request_hash", sa.Text(), nullable=False),
-        sa.Column("cash_session_id", sa.Uuid(), nullable=False),
-        sa.Column("member_id", sa.Uuid(), nullable=False),
-        sa.Column("amount", sa.Numeric(precision=18, scale=2), nullable=False),
-        sa.Column("reason", sa.Text(), nullable=False),
-        sa.Column("sale_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "rejectedEntry",
+                "priceDifference",
+                "totalMismatch",
+                "lateSale",
+                "clockOffset",
+                name="reviewkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "discarded",
+                name="reviewstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("messages", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("sale_id", sa.Uuid(), nullable=True),
+        sa.Column("cash_session_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("entry_json", sa.Text(), nullable=True),
+        sa.Column("resolved_by", sa.Uuid(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
-            ["business_id"], ["businesses.id"], name=op.f("fk_cash_movements_business_id")
+            ["business_id"], ["businesses.id"], name=op.f("fk_review_items_business_id")
         ),
         sa.ForeignKeyConstraint(
-            ["cash_session_id"],
-            ["cash_sessions.id"],
-            name=op.f("fk_cash_movements_cash_session_id"),
+            ["cash_session_id"], ["cash_sessions.id"], name=op.f("fk_review_items_cash_session_id")
         ),
         sa.ForeignKeyConstraint(
-            ["member_id"], ["members.id"], name=op.f("fk_cash_movements_member_id")
+            ["member_id"], ["members.id"], name=op.f("fk_review_items_member_id")
         ),
-        sa.ForeignKeyConstraint(["sale_id"], ["sales.id"], name=op.f("fk_cash_movements_sale_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_cash_movements")),
+        sa.ForeignKeyConstraint(
+            ["resolved_by"], ["members.id"], name=op.f("fk_review_items_resolved_by")
+        ),
+        sa.ForeignKeyConstraint(["sale_id"], ["sales.id"], name=op.f("fk_review_items_sale_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_review_items")),
         sa.UniqueConstraint(
-            "business_id", "client_id", name=op.f("uq_cash_movements_business_id_client_id")
+            "member_id", "client_id", name=op.f("uq_review_items_member_id_client_id")
         ),
     )
     op.create_index(
-        op.f("ix_cash_movements_cash_session_id"),
-        "cash_movements",
-        ["cash_session_id"],
+        op.f("ix_review_items_business_id_at_id"),
+        "review_items",
+        ["business_id", "at", "id"],
         unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
         "sale_lines",
@@ -423,6 +654,7 @@ def upgrade() -> None:
         sa.Column("cost", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("tax_rate", sa.Numeric(precision=6, scale=3), nullable=False),
         sa.Column("line_total", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("label_barcode", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_sale_lines_item_id")),
         sa.ForeignKeyConstraint(["sale_id"], ["sales.id"], name=op.f("fk_sale_lines_sale_id")),
         sa.PrimaryKeyConstraint("sale_id", "line_index", name=op.f("pk_sale_lines")),

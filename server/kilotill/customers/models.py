@@ -1,0 +1,16 @@
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kilotill.core.models import MoneyColumn, NamedRecord
+from kilotill.core.money import ZERO
+
+
+class Customer(NamedRecord):
+    __tablename__ = "customers"
+    __table_args__ = (Index(None, "business_id", "search_name", "id"),)
+
+    tax_id: Mapped[str | None]
+    credit_limit: Mapped[MoneyColumn]
+    # Completed account sales minus collections. A negative balance is the customer's credit.
+    balance: Mapped[MoneyColumn] = mapped_column(default=ZERO)
+    active: Mapped[bool] = mapped_column(default=True)

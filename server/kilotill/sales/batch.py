@@ -1,0 +1,156 @@
+"""The rules that turn drafts into sales. They run in memory, on rows read under lock."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kilotill.businesses.models import Business
+from kilotill.cash.errors import CashSessionRequiredError
+from kilotill.cash.models import CashSession
+from kilotill.cash.queries import list_sessions_between
+from kilotill.core.dates import get_now
+from kilotill.core.errors import ClientIdReusedError, NotFoundError
+from kilotill.core.money import ZERO
+from kilotill.customers.accounts import charge_account, lock_customers
+from kilotill.customers.errors import CustomerArchivedError
+from kilotill.customers.models import Customer
+from kilotill.items.models import Item
+from kilotill.items.service import get_items_by_id
+from kilotill.labels.scale_labels import LabelLayout
+from kilotill.sales import errors
+from kilotill.sales.drafts import SaleDraft
+from kilotill.sales.lines import build_sale_lines, calculate_unrounded_profit
+from kilotill.sales.models import Sale, SaleMethod, SaleStatus
+from kilotill.sales.queries import get_sales_by_client_id
+from kilotill.stores.models import Store
+from kilotill.stores.service import check_store_active, lock_stores
+
+
+@dataclass(kw_only=True)
+class SaleBatch:
+    now: datetime
+    layouts: list[LabelLayout]
+    stores: dict[UUID, Store]
+    customers: dict[UUID, Customer]
+    items: dict[UUID, Item]
+    sessions: dict[UUID, CashSession]
+    sales_by_client_id: dict[UUID, Sale]
+    new_sales: list[Sale] = field(default_factory=list)
+
+    def add_draft(self, draft: SaleDraft) -> Sale:
+        """Return the draft's existing or new sale. A refusal raises before anything changes."""
+        if repeated_sale := self.sales_by_client_id.get(draft.client_id):
+            if repeated_sale.request_hash != draft.request_hash:
+                raise ClientIdReusedError(client_id=draft.client_id)
+            return repeated_sale
+
+        sale = self._build_sale(draft)
+        self.sales_by_client_id[draft.client_id] = sale
+        self.new_sales.append(sale)
+        return sale
+
+    def _build_sale(self, draft: SaleDraft) -> Sale:
+        if draft.member and not draft.member.is_seller and not draft.approved_by:
+            raise errors.SellingNotAllowedError(name=draft.member.name)
+        store = self._get_store(draft)
+        customer = self._get_customer(draft)
+        lines = build_sale_lines(draft, items=self.items, layouts=self.layouts)
+        total = sum((line.line_total for line in lines), ZERO)
+        session = self._find_session(draft)
+        if draft.is_live and draft.method is SaleMethod.CASH and session is None:
+            raise CashSessionRequiredError(store_name=store.name)
+        if customer and draft.method is SaleMethod.ACCOUNT:
+            charge_account(customer, total=total, may_exceed_limit=draft.approved_by is not None)
+
+        # Every check has passed, so the ticket sequence gets no gap.
+        store.last_ticket_number += 1
+        store.uses_scale_labels |= draft.has_labels
+        return Sale(
+            id=uuid4(),
+            business_id=store.business_id,
+            client_id=draft.client_id,
+            request_hash=draft.request_hash,
+            store_id=store.id,
+            member=draft.member,
+            customer=customer,
+            approved_by=draft.approved_by,
+            cash_session_id=session.id if session else None,
+            ticket_number=store.last_ticket_number,
+            lines=lines,
+            total=total,
+            unrounded_profit=calculate_unrounded_profit(lines),
+            method=draft.method,
+            is_method_assumed=draft.is_method_assumed,
+            status=SaleStatus.COMPLETED,
+            source=draft.source,
+            terminal_ref=draft.terminal_ref,
+            at=draft.occurred_at or self.now,
+            device_time=draft.device_time,
+            recorded_at=self.now,
+        )
+
+    def _get_store(self, draft: SaleDraft) -> Store:
+        store = self.stores.get(draft.store_id)
+        if store is None:
+            raise NotFoundError(field="storeId", store_id=draft.store_id)
+        if draft.is_live:
+            check_store_active(store)
+            if draft.has_labels and store.uses_scale_tickets and store.payment_point is None:
+                raise errors.PaymentPointRequiredError(store_name=store.name)
+        return store
+
+    def _get_customer(self, draft: SaleDraft) -> Customer | None:
+        if draft.customer_id is None:
+            if draft.method is SaleMethod.ACCOUNT:
+                raise errors.CustomerRequiredError(client_id=draft.client_id)
+            return None
+        customer = self.customers.get(draft.customer_id)
+        if customer is None:
+            raise NotFoundError(field="customerId", customer_id=draft.customer_id)
+        if draft.is_live and not customer.active:
+            raise CustomerArchivedError(name=customer.name)
+        return customer
+
+    def _find_session(self, draft: SaleDraft) -> CashSession | None:
+        """Return the open session for a live draft, and otherwise the one that covered its time."""
+        for session in self.sessions.values():
+            if session.store_id != draft.store_id:
+                continue
+            if session.covers_instant(draft.occurred_at) if draft.occurred_at else session.is_open:
+                return session
+        return None
+
+
+async def load_batch(
+    db: AsyncSession, *, business_id: UUID, drafts: Sequence[SaleDraft]
+) -> SaleBatch:
+    """Take the locks for `drafts` and read every row that they refer to."""
+    business = await db.get_one(Business, business_id)
+    stores = await lock_stores(
+        db, business_id=business_id, store_ids={draft.store_id for draft in drafts}
+    )
+    customers = await lock_customers(
+        db,
+        business_id=business_id,
+        customer_ids={draft.customer_id for draft in drafts if draft.customer_id},
+    )
+    now = get_now()
+    instants = [draft.occurred_at or now for draft in drafts]
+    sessions = await list_sessions_between(
+        db, store_ids=stores.keys(), start=min(instants), end=max(instants)
+    )
+    item_ids = {line.item_id for draft in drafts for line in draft.lines}
+    return SaleBatch(
+        now=now,
+        layouts=[LabelLayout.model_validate(layout) for layout in business.label_layouts],
+        stores=stores,
+        customers=customers,
+        items=await get_items_by_id(db, business_id=business_id, item_ids=item_ids),
+        sessions={session.id: session for session in sessions},
+        sales_by_client_id=await get_sales_by_client_id(
+            db, business_id=business_id, client_ids=[draft.client_id for draft in drafts]
+        ),
+    )
