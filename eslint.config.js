@@ -92,6 +92,7 @@ module.exports = [
       globals: {
         __dirname: 'readonly',
         AbortSignal: 'readonly',
+        Blob: 'readonly',
         Buffer: 'readonly',
         location: 'readonly',
       },

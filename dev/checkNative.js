@@ -42,6 +42,7 @@ function checkPlatform(platform) {
     '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${directory}`,
   );
   execFileSync(compilerPath, [
     '-O',

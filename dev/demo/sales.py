@@ -39,7 +39,8 @@ def _build_sale(shop: DemoShop, *, store: Store, instant: datetime) -> SaleDraft
             for item in items
         ],
     )
-    return build_counter_draft(body, member=shop.owner, occurred_at=instant)
+    seller = shop.random.choice(shop.sellers_by_store.get(store.id) or [shop.owner])
+    return build_counter_draft(body, member=seller, occurred_at=instant)
 
 
 def _choose_quantity(shop: DemoShop, item: Item) -> Decimal:

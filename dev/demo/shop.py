@@ -2,9 +2,12 @@
 
 import csv
 import json
-from dataclasses import dataclass
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass, field
+from datetime import datetime
 from pathlib import Path
 from random import Random
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,6 +15,7 @@ from kilotill.auth.registration import register_business
 from kilotill.auth.schemas import BusinessRegistration
 from kilotill.businesses.schemas import BusinessUpdate
 from kilotill.businesses.service import update_business
+from kilotill.cash.models import CashSession
 from kilotill.categories.service import create_category
 from kilotill.core.pagination import PageQuery
 from kilotill.items.models import Item
@@ -34,6 +38,23 @@ class DemoShop:
     stores: list[Store]
     items: list[Item]
     item_weights: list[int]
+    # The employees who sell in each store, by store id. Without any, the owner sells.
+    sellers_by_store: dict[UUID, list[Member]] = field(default_factory=dict)
+
+
+@dataclass(frozen=True, kw_only=True)
+class TradingDay:
+    """One store's day while its till is open. Nothing may be dated after `now`, the real time."""
+
+    store: Store
+    session: CashSession
+    opens_at: datetime
+    closes_at: datetime
+    now: datetime
+
+
+# What an area's `set_up_…` function returns: it adds that area's records to each trading day.
+DaySimulation = Callable[[TradingDay], Awaitable[None]]
 
 
 async def create_demo_shop(db: AsyncSession) -> DemoShop:

@@ -9,8 +9,7 @@ import time_machine
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.sales import build_day_sales
-from dev.demo.shop import TIME_ZONE, DemoShop
-from dev.demo.stock import restock_low_items
+from dev.demo.shop import TIME_ZONE, DaySimulation, DemoShop, TradingDay
 from kilotill.cash import service as cash_service
 from kilotill.cash.models import CashSession
 from kilotill.cash.schemas import CashMovementCreate, CashSessionClosing, CashSessionOpening
@@ -31,7 +30,7 @@ CASH_MOVEMENTS = [
 
 
 async def simulate_trading_day(
-    db: AsyncSession, shop: DemoShop, *, store: Store, day: date
+    db: AsyncSession, shop: DemoShop, *, store: Store, day: date, simulations: list[DaySimulation]
 ) -> None:
     """Run the services with the clock set to each step's time, up to the real current time."""
     now = get_now()
@@ -42,7 +41,13 @@ async def simulate_trading_day(
     with time_machine.travel(opens_at.timestamp()):
         opening = CashSessionOpening(client_id=uuid4(), store_id=store.id, opening_float="120.00")
         session = await cash_service.open_cash_session(db, member=shop.owner, body=opening)
-        await restock_low_items(db, shop, store=store)
+
+    trading_day = TradingDay(
+        store=store, session=session, opens_at=opens_at, closes_at=closes_at, now=now
+    )
+    for simulate_day in simulations:
+        with time_machine.travel(opens_at.timestamp()):
+            await simulate_day(trading_day)
 
     drafts = build_day_sales(shop, store=store, opens_at=opens_at, closes_at=closes_at)
     await _record_sales(db, shop, drafts=[draft for draft in drafts if draft.occurred_at < now])

@@ -37,6 +37,11 @@ function downloadFile(url, fileName) {
 export const browserDevice = {
   DateTimePicker,
   captureView: viewRef => toPng(viewRef.current),
+  openUrl: async url => window.open(url, '_blank', 'noopener'),
+  shareCsv: async ({ bytes, fileName }) =>
+    downloadFile(URL.createObjectURL(new Blob([bytes])), `${fileName}.csv`),
+  shareText: async text =>
+    downloadFile(URL.createObjectURL(new Blob([text])), 'message.txt'),
   shareImage: async ({ dataUri, fileName }) =>
     downloadFile(dataUri, `${fileName}.png`),
 };

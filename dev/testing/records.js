@@ -25,6 +25,7 @@ export const PROFILE = {
     timeZone: 'Europe/Madrid',
     taxId: null,
     address: null,
+    labelLayouts: [],
   },
   stores: [STORE],
 };
@@ -56,6 +57,8 @@ export const CATALOG = {
   openCashSessionId: 'session-1',
   categories: [{ id: 'category-1', name: 'Beef' }],
   items: [MINCE, BURGER],
+  topSellerIds: [],
+  customers: [],
 };
 
 export const DASHBOARD = {

@@ -68,6 +68,15 @@ module.exports = async function startServers() {
       '--log-level=warning',
     ),
   );
+  processes.push(
+    startServerProcess(
+      'celery',
+      '--quiet',
+      '--app=kilotill.worker',
+      'worker',
+      '--pool=solo',
+    ),
+  );
 
   await Promise.all([prepareDatabase(), vite.build(VITE_OPTIONS)]);
   await Promise.all(apiPorts.map(waitUntilHealthy));

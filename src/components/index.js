@@ -58,6 +58,7 @@ export { PasswordField } from './forms/PasswordField';
 export { PendingFormScreen } from './forms/PendingFormScreen';
 export { PickerField } from './forms/PickerField';
 export { SelectField } from './forms/SelectField';
+export { SwitchField, SwitchRow } from './forms/SwitchField';
 export { TextField } from './forms/TextField';
 export { CardList } from './screen/CardList';
 export { Header } from './screen/Header';

@@ -8,7 +8,7 @@ export const ROUTES = {
   DASHBOARD: 'Dashboard',
   SALES: 'Sales',
   COUNTER: 'Counter',
-  ITEMS: 'Items',
+  ITEMS: 'Items', // tab?, stockFilter?
   MORE: 'More',
 
   PAYMENT: 'Payment',
@@ -28,4 +28,68 @@ export const ROUTES = {
   BUSINESS: 'Business',
   STORES: 'Stores',
   TAXES: 'Taxes',
+
+  QUEUE: 'Queue',
+  REVIEW: 'Review',
+  MY_SALES: 'MySales',
+  UNCOVERED_SALES: 'UncoveredSales',
+
+  FORGOT_PASSWORD: 'ForgotPassword',
+  RECOVERY_CODE: 'RecoveryCode',
+  EMPLOYEES: 'Employees',
+  EMPLOYEE_DETAIL: 'EmployeeDetail', // memberId
+  EMPLOYEE_FORM: 'EmployeeForm', // memberId?
+  MY_TIME: 'MyTime',
+  TIME_HISTORY: 'TimeHistory', // memberId?
+  TIME_ENTRY: 'TimeEntry', // timeEntryId
+  TIME_ENTRY_FORM: 'TimeEntryForm', // memberId or timeEntryId
+  MY_LEAVE: 'MyLeave',
+  LEAVE_FORM: 'LeaveForm', // memberId?
+  LEAVE_REQUESTS: 'LeaveRequests',
+  TEAM_CALENDAR: 'TeamCalendar',
+
+  SUPPLIERS: 'Suppliers',
+  SUPPLIER_DETAIL: 'SupplierDetail', // supplierId
+  SUPPLIER_FORM: 'SupplierForm', // supplierId?
+  PURCHASES: 'Purchases', // tab?, isOverdue?
+  DELIVERY_NOTE: 'DeliveryNote', // deliveryNoteId
+  DELIVERY_NOTE_FORM: 'DeliveryNoteForm', // deliveryNoteId?, supplierId?
+  INVOICE: 'Invoice', // invoiceId
+  INVOICE_FORM: 'InvoiceForm', // invoiceId?, supplierId?, noteIds?
+  CUSTOMERS: 'Customers',
+  CUSTOMER_DETAIL: 'CustomerDetail', // customerId
+  CUSTOMER_FORM: 'CustomerForm', // customerId?
+  CUSTOMER_STATEMENT: 'CustomerStatement', // customerId
+  TREASURY: 'Treasury',
+  TREASURY_PAYMENT: 'TreasuryPayment', // paymentId
+  TREASURY_PAYMENT_FORM: 'TreasuryPaymentForm', // direction, partyId?, docId?
+
+  ITEM_STOCK: 'ItemStock', // itemId
+  TRANSFER: 'Transfer', // transferId
+  TRANSFER_FORM: 'TransferForm', // transferId?
+  TRANSFER_RECEIPT: 'TransferReceipt', // transferId
+  CUTTINGS: 'Cuttings',
+  CUTTING: 'Cutting', // cuttingId
+  CUTTING_FORM: 'CuttingForm', // itemId?
+  WASTE: 'Waste',
+  STOCK_COUNTS: 'StockCounts',
+  STOCK_COUNT: 'StockCount', // stockCountId
+  STOCK_COUNT_REVIEW: 'StockCountReview', // stockCountId
+
+  BULK_PRICES: 'BulkPrices',
+  PRICE_CHANGE: 'PriceChange', // priceChangeId
+  LABELS: 'Labels', // itemIds?
+  LABEL_PREVIEW: 'LabelPreview',
+  LABEL_LAYOUTS: 'LabelLayouts',
+
+  SCALES: 'Scales',
+  SCALE_PRICES: 'ScalePrices',
+  UNMATCHED_TICKETS: 'UnmatchedTickets',
+  IMPORTS: 'Imports', // kind?
+  IMPORT: 'Import', // importId
+  IMPORT_MAPPING: 'ImportMapping', // importId
+
+  REPORTS: 'Reports',
+  REPORT_TABLE: 'ReportTable',
+  EXPORTS: 'Exports',
 };

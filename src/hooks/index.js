@@ -10,5 +10,6 @@ export { useFormatter } from './useFormatter';
 export { useIsOffline } from './useIsOffline';
 export { usePriceText } from './usePriceText';
 export { useQuery } from './useQuery';
+export { useShareCsv } from './useShareCsv';
 export { useShareView } from './useShareView';
 export { useTheme } from './useTheme';

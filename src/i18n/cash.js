@@ -12,7 +12,6 @@ export const cash = {
     counted: 'Counted',
     difference: 'Difference',
     movements: 'Movements',
-    refund: 'Refund: {{reason}}',
     directions: {
       in: 'Cash in',
       out: 'Cash out',
@@ -54,12 +53,22 @@ export const cash = {
     corrections: {
       lateSale: 'Late sale',
       void: 'Voided sale',
+      paymentReversal: 'Reversed payment',
+      scaleCard: 'Scale tickets paid by card',
     },
     adjusted: 'adjusted',
     adjustedDifference: 'Adjusted difference',
     sessionSales: 'Sales in this session',
     noSessionSales: 'No sales in this session',
     noSessionSalesHelp: 'Sales made while the till is open are listed here.',
+    cashCollections: 'Cash collections',
+    supplierPayments: 'Supplier payments',
+    movementTitles: {
+      manual: '{{reason}}',
+      void: 'Refund: {{reason}}',
+      paymentReversal: 'Reversed payment: {{reason}}',
+      scaleCard: 'Scale tickets paid by card',
+    },
   },
   es: {
     title: 'Caja',
@@ -74,7 +83,6 @@ export const cash = {
     counted: 'Contado',
     difference: 'Diferencia',
     movements: 'Movimientos',
-    refund: 'Devolución: {{reason}}',
     directions: {
       in: 'Entrada',
       out: 'Salida',
@@ -118,11 +126,21 @@ export const cash = {
     corrections: {
       lateSale: 'Venta tardía',
       void: 'Venta anulada',
+      paymentReversal: 'Pago anulado',
+      scaleCard: 'Tickets de balanza pagados con tarjeta',
     },
     adjusted: 'ajustada',
     adjustedDifference: 'Diferencia ajustada',
     sessionSales: 'Ventas de esta sesión',
     noSessionSales: 'No hay ventas en esta sesión',
     noSessionSalesHelp: 'Aquí aparecen las ventas hechas con la caja abierta.',
+    cashCollections: 'Cobros en efectivo',
+    supplierPayments: 'Pagos a proveedores',
+    movementTitles: {
+      manual: '{{reason}}',
+      void: 'Devolución: {{reason}}',
+      paymentReversal: 'Pago anulado: {{reason}}',
+      scaleCard: 'Tickets de balanza pagados con tarjeta',
+    },
   },
 };

@@ -28,6 +28,7 @@ export const counter = {
     saleCompleted: 'Sale completed',
     received: 'received {{amount}}',
     newSale: 'New sale',
+    topSellers: 'Top sellers',
   },
   es: {
     title: 'Mostrador',
@@ -58,5 +59,6 @@ export const counter = {
     saleCompleted: 'Venta completada',
     received: 'recibido {{amount}}',
     newSale: 'Nueva venta',
+    topSellers: 'Más vendidos',
   },
 };

@@ -50,6 +50,8 @@ export const items = {
     deleteCategoryTitle: 'Delete {{name}}?',
     deleteCategoryMessage: 'Only a category with no items can be deleted.',
     categoryDeleted: '{{name}} deleted',
+    chooseItem: 'Choose an item',
+    importSpreadsheet: 'Import from a spreadsheet',
   },
   es: {
     title: 'Artículos',
@@ -103,5 +105,7 @@ export const items = {
     deleteCategoryMessage:
       'Solo se puede eliminar una categoría sin artículos.',
     categoryDeleted: 'Se ha eliminado {{name}}',
+    chooseItem: 'Elige un artículo',
+    importSpreadsheet: 'Importar de una hoja de cálculo',
   },
 };

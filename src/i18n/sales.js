@@ -10,10 +10,12 @@ export const sales = {
     methods: {
       cash: 'Cash',
       card: 'Card',
+      account: 'Account',
     },
     paidWith: {
       cash: 'Paid in cash',
       card: 'Paid by card',
+      account: 'Charged to account',
     },
     ticketCount_one: '{{count}} ticket',
     ticketCount_other: '{{count, number}} tickets',
@@ -50,10 +52,12 @@ export const sales = {
     methods: {
       cash: 'Efectivo',
       card: 'Tarjeta',
+      account: 'A cuenta',
     },
     paidWith: {
       cash: 'Pagado en efectivo',
       card: 'Pagado con tarjeta',
+      account: 'Cargado en cuenta',
     },
     ticketCount_one: '{{count}} ticket',
     ticketCount_other: '{{count, number}} tickets',

@@ -13,12 +13,27 @@ import { ConnectionStore } from './connection/ConnectionStore';
 import { persistSnapshots } from './core/persistence';
 import { CartStore } from './counter/CartStore';
 import { CatalogStore } from './counter/CatalogStore';
+import { CustomerStore } from './customers/CustomerStore';
 import { DashboardStore } from './dashboard/DashboardStore';
 import { EmployeeStore } from './employees/EmployeeStore';
 import { ItemStore } from './items/ItemStore';
+import { PriceStore } from './items/PriceStore';
+import { LabelStore } from './labels/LabelStore';
+import { LeaveStore } from './leave/LeaveStore';
+import { PurchasingStore } from './purchasing/PurchasingStore';
+import { ReportStore } from './reports/ReportStore';
+import { ReviewStore } from './review/ReviewStore';
 import { SaleStore } from './sales/SaleStore';
+import { ImportStore } from './scales/ImportStore';
+import { ScaleStore } from './scales/ScaleStore';
 import { PreferenceStore } from './settings/PreferenceStore';
 import { SettingsStore } from './settings/SettingsStore';
+import { CuttingStore } from './stock/CuttingStore';
+import { StockCountStore } from './stock/StockCountStore';
+import { StockStore } from './stock/StockStore';
+import { TransferStore } from './stock/TransferStore';
+import { TimeEntryStore } from './time-entries/TimeEntryStore';
+import { TreasuryStore } from './treasury/TreasuryStore';
 
 export const AppStore = types
   .model('AppStore', {
@@ -28,13 +43,28 @@ export const AppStore = types
     catalog: types.optional(CatalogStore, {}),
     changes: types.optional(ChangeStore, {}),
     connection: types.optional(ConnectionStore, {}),
+    customers: types.optional(CustomerStore, {}),
+    cuttings: types.optional(CuttingStore, {}),
     dashboard: types.optional(DashboardStore, {}),
     employees: types.optional(EmployeeStore, {}),
+    imports: types.optional(ImportStore, {}),
     items: types.optional(ItemStore, {}),
+    labels: types.optional(LabelStore, {}),
+    leave: types.optional(LeaveStore, {}),
     preferences: types.optional(PreferenceStore, {}),
+    prices: types.optional(PriceStore, {}),
     profile: types.optional(ProfileStore, {}),
+    purchasing: types.optional(PurchasingStore, {}),
+    reports: types.optional(ReportStore, {}),
+    review: types.optional(ReviewStore, {}),
     sales: types.optional(SaleStore, {}),
+    scales: types.optional(ScaleStore, {}),
     settings: types.optional(SettingsStore, {}),
+    stock: types.optional(StockStore, {}),
+    stockCounts: types.optional(StockCountStore, {}),
+    timeEntries: types.optional(TimeEntryStore, {}),
+    transfers: types.optional(TransferStore, {}),
+    treasury: types.optional(TreasuryStore, {}),
   })
   .volatile(() => ({ isReady: false, startError: null }))
   .actions(self => {

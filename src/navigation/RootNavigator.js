@@ -3,33 +3,16 @@ import { observer } from 'mobx-react-lite';
 
 import { ROUTES } from '../constants/routes';
 import { useAppStore } from '../hooks';
-import { authScreens } from '../screens/auth';
+import { listScreens } from '../screens';
 import { ServerAddressScreen } from '../screens/auth/ServerAddressScreen';
-import { cashScreens } from '../screens/cash';
-import { counterScreens } from '../screens/counter';
-import { itemScreens } from '../screens/items';
-import { saleScreens } from '../screens/sales';
-import { settingsScreens } from '../screens/settings';
 import { OwnerTabs } from './OwnerTabs';
 
 const Stack = createNativeStackNavigator();
 
-// Each area lists its screens by audience: `anonymous`, `member`, `seller` or `owner`.
-const AREAS = [
-  authScreens,
-  cashScreens,
-  counterScreens,
-  itemScreens,
-  saleScreens,
-  settingsScreens,
-];
-
 function renderScreens(audience) {
-  return AREAS.flatMap(area => Object.entries(area[audience] ?? {})).map(
-    ([name, component]) => (
-      <Stack.Screen key={name} name={name} component={component} />
-    ),
-  );
+  return listScreens(audience).map(([name, component]) => (
+    <Stack.Screen key={name} name={name} component={component} />
+  ));
 }
 
 /** Registers only the routes that the current member may open. */

@@ -1,8 +1,10 @@
 import { normalizeBarcode } from './barcodes';
 import { createSearchMatcher, normalizeSearchText } from './text';
 
+export const TOP_SELLERS_ID = 'topSellers';
+
 /** Builds the lookups of a catalogue once, so that each keystroke only scans prepared names. */
-export function createItemIndex(items) {
+export function createItemIndex(items, topSellerIds = []) {
   const itemsById = new Map(items.map(item => [item.id, item]));
   const itemsByPlu = new Map(items.map(item => [item.plu, item]));
   const itemsByBarcode = new Map(items.map(item => [item.barcode, item]));
@@ -31,6 +33,9 @@ export function createItemIndex(items) {
 
   /** Returns the items of a category, or all items without `categoryId`. */
   function listItems(categoryId) {
+    if (categoryId === TOP_SELLERS_ID) {
+      return topSellerIds.map(itemId => itemsById.get(itemId));
+    }
     return categoryId
       ? items.filter(item => item.categoryId === categoryId)
       : items;

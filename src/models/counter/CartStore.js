@@ -25,7 +25,8 @@ export const CartStore = types
     get lines() {
       return self.storedLines.map(line => ({
         ...line,
-        lineTotal: calculateLineTotal(line.quantity, line.price),
+        lineTotal:
+          line.printedTotal ?? calculateLineTotal(line.quantity, line.price),
       }));
     },
     get total() {
@@ -49,6 +50,14 @@ export const CartStore = types
     /** Each weighing is a line of its own, as on a scale's ticket. */
     addLine(item, quantity) {
       self.storedLines = [...self.storedLines, buildLine({ item, quantity })];
+    },
+
+    /** Adds a scanned scale label. `printedTotal` is given for a label that states a price. */
+    addLabelLine(item, { quantity, labelBarcode, printedTotal }) {
+      self.storedLines = [
+        ...self.storedLines,
+        { ...buildLine({ item, quantity }), labelBarcode, printedTotal },
+      ];
     },
 
     addUnit(item) {
@@ -92,11 +101,14 @@ export const CartStore = types
     completeSale: flow(function* ({ method }) {
       const { http } = getEnv(self);
       const storeId = getRoot(self).profile.currentStore.id;
-      const lines = self.lines.map(({ itemId, quantity, price }) => ({
-        itemId,
-        quantity,
-        price,
-      }));
+      const lines = self.lines.map(
+        ({ itemId, quantity, price, labelBarcode }) => ({
+          itemId,
+          quantity,
+          price,
+          labelBarcode,
+        }),
+      );
       try {
         const sale = yield createSale(http, {
           clientId: self.clientId,

@@ -6,9 +6,9 @@ import {
   readCatalog,
   writeCatalog,
 } from '../../services/storage/catalogStorage';
-import { createItemIndex } from '../../utils/itemIndex';
+import { createItemIndex, TOP_SELLERS_ID } from '../../utils/itemIndex';
 
-const TOPICS = ['item', 'category', 'cashSession'];
+const TOPICS = ['item', 'category', 'cashSession', 'customer'];
 
 /** The current store's catalogue. It is read from the phone first, then from the server. */
 export const CatalogStore = types
@@ -19,14 +19,16 @@ export const CatalogStore = types
     itemIndex: createItemIndex([]),
   }))
   .views(self => ({
-    /** The categories that have items, in the counter's order. */
+    /** The categories that have items, in the counter's order. Top sellers have no name. */
     get usedCategories() {
       const categoryIds = new Set(
         self.itemIndex.listItems().map(item => item.categoryId),
       );
-      return (
-        self.data?.categories.filter(({ id }) => categoryIds.has(id)) ?? []
-      );
+      const { categories = [], topSellerIds = [] } = self.data ?? {};
+      const usedCategories = categories.filter(({ id }) => categoryIds.has(id));
+      return topSellerIds.length > 0
+        ? [{ id: TOP_SELLERS_ID }, ...usedCategories]
+        : usedCategories;
     },
   }))
   .actions(self => {
@@ -35,7 +37,10 @@ export const CatalogStore = types
 
     function setCatalog(catalog) {
       self.data = catalog ?? undefined;
-      self.itemIndex = createItemIndex(catalog?.items ?? []);
+      self.itemIndex = createItemIndex(
+        catalog?.items ?? [],
+        catalog?.topSellerIds,
+      );
       self.error = null;
     }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard, ValueRow } from '../../components';
 import { useFormatter } from '../../hooks';
+import { subtractMoney } from '../../utils/money';
 
 export function CashBreakdown({ session }) {
   const { t } = useTranslation();
@@ -17,6 +18,16 @@ export function CashBreakdown({ session }) {
       <ValueRow
         label={t('cash.cashSales')}
         value={formatSignedMoney(session.salesTotal)}
+      />
+      <ValueRow
+        label={t('cash.cashCollections')}
+        value={formatSignedMoney(session.collectionTotal)}
+      />
+      <ValueRow
+        label={t('cash.supplierPayments')}
+        value={formatSignedMoney(
+          subtractMoney(0, session.supplierPaymentTotal),
+        )}
       />
       <ValueRow
         label={t('cash.cashInAndOut')}

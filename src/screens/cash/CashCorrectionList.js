@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListRow, SectionHeader, ValueRow } from '../../components';
-import { ROUTES } from '../../constants/routes';
 import { useFormatter } from '../../hooks';
+import { createDocumentOpener } from './createDocumentOpener';
 import { describeDifference } from './describeDifference';
 
 /** What changed the expected cash after the closing, and the difference that results. */
@@ -16,17 +16,13 @@ export function CashCorrectionList({ session }) {
     <>
       <SectionHeader title={t('cash.afterClosing')} />
       <ListCard>
-        {session.corrections.map(({ id, kind, amount, saleId, at }) => (
+        {session.corrections.map(({ id, kind, amount, refId, at }) => (
           <ListRow
             key={id}
             title={t(`cash.corrections.${kind}`)}
             subtitle={formatDateTime(at)}
             value={formatSignedMoney(amount)}
-            onPress={
-              saleId
-                ? () => navigation.push(ROUTES.SALE_DETAIL, { saleId })
-                : undefined
-            }
+            onPress={createDocumentOpener(navigation, { kind, refId })}
           />
         ))}
         <ValueRow

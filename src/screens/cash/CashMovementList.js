@@ -11,6 +11,7 @@ import { ROUTES } from '../../constants/routes';
 import { useFormatter } from '../../hooks';
 import { getSign } from '../../utils/money';
 import { getFirstName, joinDetails } from '../../utils/text';
+import { createDocumentOpener } from './createDocumentOpener';
 
 export function CashMovementList({ session }) {
   const { t } = useTranslation();
@@ -22,19 +23,15 @@ export function CashMovementList({ session }) {
       <SectionHeader title={t('cash.movements')} />
       <ListCard>
         {session.movements.map(
-          ({ id, amount, reason, saleId, memberName, at }) => (
+          ({ id, amount, reason, kind, refId, memberName, at }) => (
             <ListRow
               key={id}
               icon={getSign(amount) > 0 ? MoneyReciveIcon : MoneySendIcon}
               tone={getSign(amount) > 0 ? 'success' : 'danger'}
-              title={saleId ? t('cash.refund', { reason }) : reason}
+              title={t(`cash.movementTitles.${kind}`, { reason })}
               subtitle={joinDetails(formatTime(at), getFirstName(memberName))}
               value={formatSignedMoney(amount)}
-              onPress={
-                saleId
-                  ? () => navigation.push(ROUTES.SALE_DETAIL, { saleId })
-                  : undefined
-              }
+              onPress={createDocumentOpener(navigation, { kind, refId })}
             />
           ),
         )}

@@ -85,7 +85,7 @@ export const ItemBrowser = observer(function ItemBrowser() {
           {usedCategories.map(({ id, name }) => (
             <Chip
               key={id}
-              title={name}
+              title={name ?? t('counter.topSellers')}
               isSelected={!searchText && id === category?.id}
               onPress={() => selectCategory(id)}
             />

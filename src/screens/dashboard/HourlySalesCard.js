@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { BarChart, Card, SectionHeader } from '../../components';
+import { ROUTES } from '../../constants/routes';
 import { useFormatter } from '../../hooks';
 
 const MIN_HOUR_COUNT = 6;
@@ -8,13 +10,18 @@ const MIN_HOUR_COUNT = 6;
 export function HourlySalesCard({ figures: { hourlySales, currentHour } }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
+  const navigation = useNavigation();
   const description = hourlySales
     .map(({ hour, salesTotal }) => `${hour}:00 ${formatMoney(salesTotal)}`)
     .join(', ');
 
   return (
     <Card gap="sm">
-      <SectionHeader title={t('dashboard.salesByHour')} />
+      <SectionHeader
+        title={t('dashboard.salesByHour')}
+        actionTitle={t('settings.menu.reports')}
+        onAction={() => navigation.navigate(ROUTES.REPORTS)}
+      />
       <BarChart
         bars={buildHourlyBars(hourlySales, currentHour)}
         label={description}
@@ -39,7 +46,7 @@ function buildHourlyBars(hourlySales, currentHour) {
     return {
       label: String(hour),
       value: Number(totalsByHour.get(hour) ?? 0),
-      isHighlighted: hour === currentHour,
+      isHighlighted: hour === Math.min(currentHour, lastHour),
     };
   });
 }

@@ -35,7 +35,12 @@ export function StatusTiles({ figures }) {
         tone={figures.lowStockCount > 0 ? 'danger' : 'muted'}
         label={t('dashboard.lowStock')}
         value={t('common.itemCount', { count: figures.lowStockCount })}
-        onPress={() => navigation.navigate(ROUTES.ITEMS)}
+        onPress={() =>
+          navigation.navigate(ROUTES.ITEMS, {
+            tab: 'stock',
+            stockFilter: 'low',
+          })
+        }
       />
     </Row>
   );

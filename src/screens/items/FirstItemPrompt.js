@@ -32,6 +32,12 @@ export const FirstItemPrompt = observer(function FirstItemPrompt() {
         requiresConnection
         onPress={() => navigation.navigate(ROUTES.ITEM_FORM)}
       />
+      <Button
+        title={t('items.importSpreadsheet')}
+        variant="secondary"
+        requiresConnection
+        onPress={() => navigation.navigate(ROUTES.IMPORTS, { kind: 'items' })}
+      />
     </EmptyState>
   );
 });

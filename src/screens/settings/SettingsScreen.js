@@ -2,7 +2,9 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
 import {
+  BarcodeIcon,
   BuildingIcon,
+  KeyIcon,
   LanguageSquareIcon,
   LockIcon,
   LogoutIcon,
@@ -56,6 +58,14 @@ export const SettingsScreen = observer(function SettingsScreen() {
             hasChevron
             onPress={languageSheet.open}
           />
+          {profile.isOwner && (
+            <MenuLink
+              icon={KeyIcon}
+              tone="warning"
+              title={t('settings.recoveryCode')}
+              route={ROUTES.RECOVERY_CODE}
+            />
+          )}
           <MenuLink
             icon={LockIcon}
             tone="indigo"
@@ -114,6 +124,12 @@ const BusinessSection = observer(function BusinessSection() {
         title={t('settings.taxes')}
         subtitle={`${t('settings.defaultRate')}: ${formatPercent(business.defaultTaxRate)}`}
         route={ROUTES.TAXES}
+      />
+      <MenuLink
+        icon={BarcodeIcon}
+        tone="success"
+        title={t('settings.scaleLabels')}
+        route={ROUTES.LABEL_LAYOUTS}
       />
     </MenuSection>
   );

@@ -1,0 +1,10 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.demo.shop import DaySimulation, DemoShop, TradingDay
+
+
+async def set_up_prices(db: AsyncSession, shop: DemoShop) -> DaySimulation:
+    async def simulate_day(day: TradingDay) -> None:
+        pass
+
+    return simulate_day

@@ -1,0 +1,1 @@
+export const timeEntries = { en: {}, es: {} };

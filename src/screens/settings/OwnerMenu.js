@@ -1,0 +1,136 @@
+import { useTranslation } from 'react-i18next';
+
+import * as icons from '../../assets/icons';
+import { Row } from '../../components';
+import { ROUTES } from '../../constants/routes';
+import { MenuLink, MenuSection } from './Menu';
+import { Shortcut } from './Shortcut';
+
+export function OwnerMenu() {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <Row gap="sm" align="stretch">
+        <Shortcut
+          icon={icons.Wallet3Icon}
+          gradient="green"
+          title={t('cash.title')}
+          route={ROUTES.CASH}
+        />
+        <Shortcut
+          icon={icons.ChartIcon}
+          gradient="blue"
+          title={t('settings.menu.reports')}
+          route={ROUTES.REPORTS}
+        />
+        <Shortcut
+          icon={icons.TruckFastIcon}
+          gradient="indigo"
+          title={t('settings.menu.delivery')}
+          route={ROUTES.DELIVERY_NOTE_FORM}
+        />
+        <Shortcut
+          icon={icons.BarcodeIcon}
+          gradient="red"
+          title={t('settings.menu.labels')}
+          route={ROUTES.LABELS}
+        />
+      </Row>
+      <MenuSection title={t('settings.money')}>
+        <MenuLink
+          icon={icons.Bag2Icon}
+          tone="indigo"
+          title={t('settings.menu.suppliers')}
+          route={ROUTES.SUPPLIERS}
+        />
+        <MenuLink
+          icon={icons.DocumentTextIcon}
+          tone="warning"
+          title={t('settings.menu.purchases')}
+          route={ROUTES.PURCHASES}
+        />
+        <MenuLink
+          icon={icons.Profile2UserIcon}
+          tone="success"
+          title={t('settings.menu.customers')}
+          route={ROUTES.CUSTOMERS}
+        />
+        <MenuLink
+          icon={icons.BankIcon}
+          title={t('settings.menu.treasury')}
+          route={ROUTES.TREASURY}
+        />
+      </MenuSection>
+      <MenuSection title={t('settings.menu.team')}>
+        <MenuLink
+          icon={icons.PeopleIcon}
+          title={t('settings.menu.employees')}
+          route={ROUTES.EMPLOYEES}
+        />
+        <MenuLink
+          icon={icons.CalendarIcon}
+          tone="warning"
+          title={t('settings.menu.leaveRequests')}
+          route={ROUTES.LEAVE_REQUESTS}
+        />
+        <MenuLink
+          icon={icons.ClockIcon}
+          tone="indigo"
+          title={t('settings.menu.myTime')}
+          route={ROUTES.MY_TIME}
+        />
+      </MenuSection>
+      <MenuSection title={t('settings.menu.backRoom')}>
+        <MenuLink
+          icon={icons.ScissorIcon}
+          tone="danger"
+          title={t('settings.menu.cutting')}
+          route={ROUTES.CUTTINGS}
+        />
+        <MenuLink
+          icon={icons.TrashIcon}
+          tone="warning"
+          title={t('settings.menu.waste')}
+          route={ROUTES.WASTE}
+        />
+        <MenuLink
+          icon={icons.ClipboardTickIcon}
+          tone="success"
+          title={t('settings.menu.stockCounts')}
+          route={ROUTES.STOCK_COUNTS}
+        />
+        <MenuLink
+          icon={icons.TagIcon}
+          title={t('settings.menu.bulkPrices')}
+          route={ROUTES.BULK_PRICES}
+        />
+      </MenuSection>
+      <MenuSection title={t('settings.menu.data')}>
+        <MenuLink
+          icon={icons.Warning2Icon}
+          tone="warning"
+          title={t('settings.menu.review')}
+          route={ROUTES.REVIEW}
+        />
+        <MenuLink
+          icon={icons.WeightMeterIcon}
+          tone="indigo"
+          title={t('settings.menu.scales')}
+          route={ROUTES.SCALES}
+        />
+        <MenuLink
+          icon={icons.DocumentUploadIcon}
+          tone="success"
+          title={t('settings.menu.imports')}
+          route={ROUTES.IMPORTS}
+        />
+        <MenuLink
+          icon={icons.DocumentDownloadIcon}
+          title={t('settings.menu.exports')}
+          route={ROUTES.EXPORTS}
+        />
+      </MenuSection>
+    </>
+  );
+}
