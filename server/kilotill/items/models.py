@@ -3,7 +3,14 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column, query_expression, validates
+from sqlalchemy.orm import (
+    Mapped,
+    declared_attr,
+    mapped_column,
+    query_expression,
+    relationship,
+    validates,
+)
 
 from kilotill.core.models import MoneyColumn, NamedRecord, QuantityColumn, TaxRateColumn
 
@@ -52,3 +59,22 @@ class Item(NamedRecord):
     def set_cost(self, cost: Decimal, *, source_id: UUID | None) -> None:
         self.cost = cost
         self.cost_source_id = source_id
+
+
+class ItemReference:
+    """A mixin for rows that refer to an item and are shown with its name and unit."""
+
+    item_id: Mapped[UUID] = mapped_column(ForeignKey("items.id"))
+
+    @declared_attr
+    @classmethod
+    def item(cls) -> Mapped[Item]:
+        return relationship(Item, lazy="raise")
+
+    @property
+    def name(self) -> str:
+        return self.item.name
+
+    @property
+    def unit(self) -> ItemUnit:
+        return self.item.unit

@@ -16,6 +16,11 @@ class StockMovementKind(StrEnum):
     ADJUSTMENT = "adjustment"
     TRANSFER_OUT = "transferOut"
     TRANSFER_IN = "transferIn"
+    TRANSFER_REVERSAL = "transferReversal"
+    CUTTING = "cutting"
+    CUTTING_REVERSAL = "cuttingReversal"
+    WASTE = "waste"
+    WASTE_REVERSAL = "wasteReversal"
     COUNT = "count"
     # Cancels a movement that was recorded after a count but happened before it.
     COUNT_OFFSET = "countOffset"
