@@ -28,12 +28,28 @@ class TaxTotal:
 
 def calculate_included_taxes(lines: Iterable[tuple[Decimal, Decimal]]) -> list[TaxTotal]:
     """Group `(tax_rate, line_total)` pairs by rate and round the included tax once per rate."""
-    totals_by_rate: defaultdict[Decimal, Decimal] = defaultdict(Decimal)
-    for tax_rate, line_total in lines:
-        totals_by_rate[tax_rate] += line_total
-
     taxes = []
-    for rate, total in sorted(totals_by_rate.items()):
+    for rate, total in _sum_by_rate(lines):
         tax = round_money(total * rate / (100 + rate))
         taxes.append(TaxTotal(rate=rate, base=total - tax, tax=tax, total=total))
     return taxes
+
+
+def calculate_added_taxes(lines: Iterable[tuple[Decimal, Decimal]]) -> list[TaxTotal]:
+    """Group `(tax_rate, line_total)` pairs by rate and round the added tax once per rate."""
+    taxes = []
+    for rate, base in _sum_by_rate(lines):
+        tax = round_money(base * rate / 100)
+        taxes.append(TaxTotal(rate=rate, base=base, tax=tax, total=base + tax))
+    return taxes
+
+
+def add_tax(amount: Decimal, tax_rate: Decimal) -> Decimal:
+    return round_money(amount * (100 + tax_rate) / 100)
+
+
+def _sum_by_rate(lines: Iterable[tuple[Decimal, Decimal]]) -> list[tuple[Decimal, Decimal]]:
+    totals_by_rate: defaultdict[Decimal, Decimal] = defaultdict(Decimal)
+    for tax_rate, line_total in lines:
+        totals_by_rate[tax_rate] += line_total
+    return sorted(totals_by_rate.items())

@@ -1,8 +1,10 @@
+from decimal import Decimal
+
 from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kilotill.core.models import MoneyColumn, NamedRecord
-from kilotill.core.money import ZERO
+from kilotill.core.money import ZERO, round_money
 
 
 class Customer(NamedRecord):
@@ -10,7 +12,12 @@ class Customer(NamedRecord):
     __table_args__ = (Index(None, "business_id", "search_name", "id"),)
 
     tax_id: Mapped[str | None]
+    phone: Mapped[str | None]
     credit_limit: Mapped[MoneyColumn]
     # Completed account sales minus collections. A negative balance is the customer's credit.
     balance: Mapped[MoneyColumn] = mapped_column(default=ZERO)
     active: Mapped[bool] = mapped_column(default=True)
+
+    @property
+    def available_credit(self) -> Decimal:
+        return round_money(max(self.credit_limit - self.balance, ZERO))
