@@ -22,7 +22,11 @@ from kilotill.items.service import get_items_by_id
 from kilotill.labels.scale_labels import LabelLayout
 from kilotill.sales import errors
 from kilotill.sales.drafts import SaleDraft
-from kilotill.sales.lines import build_sale_lines, calculate_unrounded_profit
+from kilotill.sales.lines import (
+    build_sale_lines,
+    calculate_profit_without_tax,
+    calculate_unrounded_profit,
+)
 from kilotill.sales.models import Sale, SaleMethod, SaleStatus
 from kilotill.sales.queries import get_sales_by_client_id
 from kilotill.stores.models import Store
@@ -82,6 +86,7 @@ class SaleBatch:
             lines=lines,
             total=total,
             unrounded_profit=calculate_unrounded_profit(lines),
+            unrounded_profit_without_tax=calculate_profit_without_tax(lines),
             method=draft.method,
             is_method_assumed=draft.is_method_assumed,
             status=SaleStatus.COMPLETED,

@@ -5,7 +5,13 @@ from decimal import Decimal
 from uuid import UUID
 
 from kilotill.core.errors import NotFoundError
-from kilotill.core.money import ZERO, calculate_line_total, round_money, round_quantity
+from kilotill.core.money import (
+    ZERO,
+    calculate_included_taxes,
+    calculate_line_total,
+    round_money,
+    round_quantity,
+)
 from kilotill.items.errors import ItemArchivedError
 from kilotill.items.models import Item, ItemUnit
 from kilotill.items.service import check_quantity_unit
@@ -40,23 +46,36 @@ def build_sale_lines(
                 raise LabelMismatchError(field=f"lines.{index}.labelBarcode", name=item.name)
 
         sale_lines.append(_build_line(line, item=item, index=index, printed_total=printed_total))
+    _assign_tax_shares(sale_lines)
     return sale_lines
 
 
 def calculate_unrounded_profit(lines: Sequence[SaleLine]) -> Decimal:
-    return sum((_get_revenue(line) - line.quantity * line.cost for line in lines), ZERO)
+    return sum((line.unrounded_profit for line in lines), ZERO)
 
 
-def _get_revenue(line: SaleLine) -> Decimal:
-    """Return quantity × price unrounded, or the printed total where that differs from it."""
-    is_formula_total = line.line_total == calculate_line_total(line.quantity, line.price)
-    return line.quantity * line.price if is_formula_total else line.line_total
+def calculate_profit_without_tax(lines: Sequence[SaleLine]) -> Decimal:
+    """Remove each line's tax from its profit, unrounded. Prices and costs both include tax."""
+    return sum((line.unrounded_profit * 100 / (100 + line.tax_rate) for line in lines), ZERO)
+
+
+def _assign_tax_shares(lines: Sequence[SaleLine]) -> None:
+    """Give each line the amount by which it raises the sale's rounded tax for its rate."""
+    running_totals: dict[Decimal, tuple[Decimal, Decimal]] = {}
+    for line in lines:
+        previous_total, previous_tax = running_totals.get(line.tax_rate, (ZERO, ZERO))
+        [included] = calculate_included_taxes([(line.tax_rate, previous_total + line.line_total)])
+        line.tax_share = included.tax - previous_tax
+        running_totals[line.tax_rate] = included.total, included.tax
 
 
 def _build_line(
     line: SaleLineDraft, *, item: Item, index: int, printed_total: Decimal | None
 ) -> SaleLine:
     formula_total = calculate_line_total(line.quantity, line.price)
+    line_total = formula_total if printed_total is None else printed_total
+    # Profit uses the unrounded quantity × price, unless the customer paid a different total.
+    revenue = line.quantity * line.price if line_total == formula_total else line_total
     return SaleLine(
         line_index=index,
         item_id=item.id,
@@ -66,7 +85,8 @@ def _build_line(
         price=line.price,
         cost=item.cost,
         tax_rate=item.tax_rate,
-        line_total=formula_total if printed_total is None else printed_total,
+        line_total=line_total,
+        unrounded_profit=revenue - line.quantity * item.cost,
         label_barcode=line.label_barcode,
     )
 

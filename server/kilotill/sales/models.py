@@ -52,6 +52,9 @@ class SaleLine(Base):
     cost: Mapped[MoneyColumn]
     tax_rate: Mapped[TaxRateColumn]
     line_total: Mapped[MoneyColumn]
+    # The shares of a sale's lines with one rate add up to the sale's rounded tax for that rate.
+    tax_share: Mapped[MoneyColumn]
+    unrounded_profit: Mapped[Decimal] = mapped_column(Numeric(21, 5))
     label_barcode: Mapped[str | None]
 
 
@@ -61,7 +64,21 @@ class Sale(IdempotentRecord):
         UniqueConstraint("business_id", "client_id"),
         UniqueConstraint("business_id", "ticket_number", "store_id"),
         Index(None, "business_id", "at", "id"),
-        Index(None, "store_id", "at", "id"),
+        # The included columns let reports sum a year of sales from the index alone.
+        Index(
+            None,
+            "store_id",
+            "at",
+            "id",
+            postgresql_include=[
+                "member_id",
+                "status",
+                "total",
+                "unrounded_profit",
+                "unrounded_profit_without_tax",
+                "method",
+            ],
+        ),
         Index(None, "member_id", "at", "id"),
         Index(None, "customer_id", "at", "id", postgresql_where=text("customer_id IS NOT NULL")),
     )
@@ -78,6 +95,7 @@ class Sale(IdempotentRecord):
     paid: Mapped[MoneyColumn] = mapped_column(default=ZERO)
     # Exact, so that a sum of any number of sales is rounded only once.
     unrounded_profit: Mapped[Decimal] = mapped_column(Numeric(21, 5))
+    unrounded_profit_without_tax: Mapped[Decimal] = mapped_column(Numeric(28, 12))
     method: Mapped[SaleMethod]
     is_method_assumed: Mapped[bool]
     status: Mapped[SaleStatus]
