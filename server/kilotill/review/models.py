@@ -44,6 +44,7 @@ class ReviewItem(BusinessRecord):
     # A rejected queue entry as it was sent. It is text, because JSONB refuses some valid JSON.
     client_id: Mapped[UUID | None]
     entry_json: Mapped[str | None]
+    error_code: Mapped[str | None]
     resolved_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     resolved_at: Mapped[datetime | None]
 

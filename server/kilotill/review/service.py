@@ -1,0 +1,122 @@
+from dataclasses import replace
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kilotill.core.dates import get_now
+from kilotill.core.errors import AppError
+from kilotill.core.translation import Language, Translation
+from kilotill.events.schemas import Event
+from kilotill.events.service import add_event
+from kilotill.members.models import Member
+from kilotill.review import errors
+from kilotill.review.clock_entries import force_clock_entry
+from kilotill.review.models import ReviewItem, ReviewKind, ReviewStatus
+from kilotill.sales.drafts import build_counter_draft
+from kilotill.sales.recording import record_sales
+from kilotill.sync.entries import QueuedClockIn, QueuedClockOut, QueuedSale, deserialize_entry
+from kilotill.sync.errors import MalformedEntryError
+
+EDIT_REASON = Translation(en="Accepted in Review", es="Aceptado en Revisión")
+
+
+async def accept_review_item(
+    db: AsyncSession, *, owner: Member, review_item: ReviewItem, language: Language
+) -> None:
+    """Record a rejected entry under its author's name, or mark another kind as checked."""
+    if review_item.kind is ReviewKind.REJECTED_ENTRY and review_item.member:
+        author = review_item.member
+        entry = deserialize_entry(review_item.entry_json)
+        if entry is None:
+            raise MalformedEntryError(review_item_id=review_item.id)
+        if isinstance(entry, QueuedSale):
+            await _force_sale(db, owner=owner, author=author, entry=entry, review_item=review_item)
+        else:
+            await _check_clock_order(db, author=author, review_item=review_item)
+            await force_clock_entry(
+                db,
+                editor=owner,
+                member=author,
+                entry=entry,
+                instant=review_item.at,
+                reason=EDIT_REASON.format_text(language, {}),
+            )
+    await _resolve_item(db, owner=owner, review_item=review_item, status=ReviewStatus.ACCEPTED)
+
+
+async def discard_review_item(db: AsyncSession, *, owner: Member, review_item: ReviewItem) -> None:
+    if review_item.kind is not ReviewKind.REJECTED_ENTRY:
+        raise errors.NotDiscardableError(kind=review_item.kind)
+    await _resolve_item(db, owner=owner, review_item=review_item, status=ReviewStatus.DISCARDED)
+
+
+async def acknowledge_review_items(
+    db: AsyncSession, *, owner: Member, review_item_ids: list[UUID]
+) -> None:
+    """Mark several items as checked. Rejected entries are skipped: each needs its own decision."""
+    condition = ReviewItem.id.in_(review_item_ids) & (ReviewItem.kind != ReviewKind.REJECTED_ENTRY)
+    await _update_pending_items(db, owner=owner, condition=condition, status=ReviewStatus.ACCEPTED)
+    add_event(db, Event(type="review.resolved", business_id=owner.business_id))
+
+
+async def _force_sale(
+    db: AsyncSession, *, owner: Member, author: Member, entry: QueuedSale, review_item: ReviewItem
+) -> None:
+    draft = build_counter_draft(
+        entry.payload, member=author, occurred_at=review_item.at, device_time=entry.device_time
+    )
+    [outcome] = await record_sales(
+        db, business_id=owner.business_id, drafts=[replace(draft, approved_by=owner.id)]
+    )
+    if isinstance(outcome, AppError):
+        raise outcome
+    review_item.sale_id = outcome.id
+
+
+async def _check_clock_order(db: AsyncSession, *, author: Member, review_item: ReviewItem) -> None:
+    """A clock-out accepted before its clock-in would lengthen the previous shift."""
+    earlier_entries = await db.scalars(
+        select(ReviewItem.entry_json).where(
+            ReviewItem.member_id == author.id,
+            ReviewItem.status == ReviewStatus.PENDING,
+            ReviewItem.at < review_item.at,
+        )
+    )
+    for entry_json in earlier_entries:
+        if isinstance(deserialize_entry(entry_json), QueuedClockIn | QueuedClockOut):
+            raise errors.EarlierClockEntryPendingError(name=author.name)
+
+
+async def _resolve_item(
+    db: AsyncSession, *, owner: Member, review_item: ReviewItem, status: ReviewStatus
+) -> None:
+    """The last step of a decision: if another owner was faster, the error rolls it back."""
+    condition = ReviewItem.id == review_item.id
+    if not await _update_pending_items(db, owner=owner, condition=condition, status=status):
+        raise errors.ReviewItemResolvedError(review_item_id=review_item.id)
+    is_rejection = review_item.kind is ReviewKind.REJECTED_ENTRY
+    add_event(
+        db,
+        Event(
+            type="review.resolved",
+            business_id=owner.business_id,
+            member_id=review_item.member_id if is_rejection else None,
+        ),
+    )
+
+
+async def _update_pending_items(
+    db: AsyncSession, *, owner: Member, condition: ColumnElement[bool], status: ReviewStatus
+) -> list[UUID]:
+    item_ids = await db.scalars(
+        update(ReviewItem)
+        .where(
+            ReviewItem.business_id == owner.business_id,
+            ReviewItem.status == ReviewStatus.PENDING,
+            condition,
+        )
+        .values(status=status, resolved_by=owner.id, resolved_at=get_now())
+        .returning(ReviewItem.id)
+    )
+    return list(item_ids)
