@@ -27,11 +27,11 @@ export { Keypad } from './controls/Keypad';
 export { LinkButton } from './controls/LinkButton';
 export { SearchField } from './controls/SearchField';
 export { SegmentedControl } from './controls/SegmentedControl';
+export { ConnectionBanner } from './feedback/ConnectionBanner';
 export { EmptyState } from './feedback/EmptyState';
 export { ErrorState } from './feedback/ErrorState';
 export { NoResults } from './feedback/NoResults';
 export { Notice } from './feedback/Notice';
-export { OfflineBanner } from './feedback/OfflineBanner';
 export { QueryView, RefreshErrorNotice } from './feedback/QueryView';
 export {
   FormSkeleton,
@@ -67,6 +67,6 @@ export { ScreenContainer, Toolbar } from './screen/ScreenContainer';
 export { ScrollContent } from './screen/ScrollContent';
 export { BottomSheet } from './sheets/BottomSheet';
 export { ConfirmSheet } from './sheets/ConfirmSheet';
-export { OptionSheet } from './sheets/OptionSheet';
+export { OptionSheet, SearchableOptions } from './sheets/OptionSheet';
 export { QuantitySheet } from './sheets/QuantitySheet';
 export { SheetHost, SheetPortal } from './sheets/SheetHost';

@@ -32,7 +32,7 @@ export const ROUTES = {
   QUEUE: 'Queue',
   REVIEW: 'Review',
   MY_SALES: 'MySales',
-  UNCOVERED_SALES: 'UncoveredSales',
+  UNCOVERED_SALES: 'UncoveredSales', // storeId, day
 
   FORGOT_PASSWORD: 'ForgotPassword',
   RECOVERY_CODE: 'RecoveryCode',

@@ -69,6 +69,14 @@ export const cash = {
       paymentReversal: 'Reversed payment: {{reason}}',
       scaleCard: 'Scale tickets paid by card',
     },
+    tillIsOpen: 'The till is open',
+    uncoveredSales: 'Sales with no till open',
+    uncoveredNotice_one:
+      '{{count}} cash sale this day, for {{total}}, was made with no till open',
+    uncoveredNotice_other:
+      '{{count}} cash sales this day, for {{total}}, were made with no till open',
+    noUncoveredSales: 'None on these dates',
+    noUncoveredSalesHelp: 'Every cash sale was made while a till was open.',
   },
   es: {
     title: 'Caja',
@@ -142,5 +150,14 @@ export const cash = {
       paymentReversal: 'Pago anulado: {{reason}}',
       scaleCard: 'Tickets de balanza pagados con tarjeta',
     },
+    tillIsOpen: 'La caja está abierta',
+    uncoveredSales: 'Ventas sin caja abierta',
+    uncoveredNotice_one:
+      'Este día hubo {{count}} venta en efectivo, de {{total}}, sin caja abierta',
+    uncoveredNotice_other:
+      'Este día hubo {{count}} ventas en efectivo, por {{total}}, sin caja abierta',
+    noUncoveredSales: 'Ninguna en estas fechas',
+    noUncoveredSalesHelp:
+      'Todas las ventas en efectivo se hicieron con la caja abierta.',
   },
 };

@@ -74,7 +74,6 @@ export const common = {
     noConnection: 'No connection',
     noResults: 'No results',
     noResultsHelp: 'Nothing matches your search or filters.',
-    offline: "You're offline.",
     refreshFailed: "This couldn't be updated. Tap to retry.",
     unexpectedError: 'Something went wrong. Try again.',
     unreachable: "Can't reach the server. Check your connection and try again.",
@@ -160,7 +159,6 @@ export const common = {
     noConnection: 'Sin conexión',
     noResults: 'Sin resultados',
     noResultsHelp: 'Nada coincide con tu búsqueda o tus filtros.',
-    offline: 'Sin conexión.',
     refreshFailed: 'No se ha podido actualizar. Toca para reintentar.',
     unexpectedError: 'Algo ha fallado. Inténtalo de nuevo.',
     unreachable:

@@ -29,6 +29,28 @@ export const counter = {
     received: 'received {{amount}}',
     newSale: 'New sale',
     topSellers: 'Top sellers',
+    chooseCustomer: 'Choose a customer',
+    newCustomer: 'New customer',
+    noCustomers: 'No customers yet',
+    noCustomersHelp:
+      'To sell on account, an owner adds the customer and their credit limit.',
+    availableCredit: '{{amount}} of credit available',
+    overLimitBadge: 'Over limit',
+    overLimit: 'This sale is over the credit limit of {{name}}.',
+    overLimitAskOwner:
+      'This sale is over the credit limit of {{name}}. Only an owner can allow it.',
+    overrideTitle: 'Go over the limit of {{name}}?',
+    overrideMessage:
+      'This sale is {{total}} and they have {{credit}} of credit left. The sale will record that you allowed it.',
+    override: 'Allow sale',
+    parkedCarts: 'Parked carts',
+    parkCart: 'Park this cart · {{total}}',
+    cartParked: 'Cart parked',
+    resumeHelp: 'Tap one to carry on with it.',
+    noParkedCarts: 'No parked carts',
+    noParkedCartsHelp:
+      'Park a cart to serve the next customer and come back to it later.',
+    parkedCartLimit: 'You can park up to {{limit}} carts.',
   },
   es: {
     title: 'Mostrador',
@@ -60,5 +82,27 @@ export const counter = {
     received: 'recibido {{amount}}',
     newSale: 'Nueva venta',
     topSellers: 'Más vendidos',
+    chooseCustomer: 'Elige un cliente',
+    newCustomer: 'Nuevo cliente',
+    noCustomers: 'Aún no hay clientes',
+    noCustomersHelp:
+      'Para vender a cuenta, un propietario añade el cliente y su límite de crédito.',
+    availableCredit: '{{amount}} de crédito disponible',
+    overLimitBadge: 'Sin crédito',
+    overLimit: 'Esta venta supera el límite de crédito de {{name}}.',
+    overLimitAskOwner:
+      'Esta venta supera el límite de crédito de {{name}}. Solo un propietario puede autorizarla.',
+    overrideTitle: '¿Superar el límite de {{name}}?',
+    overrideMessage:
+      'Esta venta es de {{total}} y le quedan {{credit}} de crédito. Quedará constancia de que la autorizaste.',
+    override: 'Autorizar venta',
+    parkedCarts: 'Cestas aparcadas',
+    parkCart: 'Aparcar esta cesta · {{total}}',
+    cartParked: 'Cesta aparcada',
+    resumeHelp: 'Toca una para continuar con ella.',
+    noParkedCarts: 'No hay cestas aparcadas',
+    noParkedCartsHelp:
+      'Aparca una cesta para atender al siguiente cliente y retomarla después.',
+    parkedCartLimit: 'Puedes aparcar hasta {{limit}} cestas.',
   },
 };

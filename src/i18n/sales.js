@@ -40,6 +40,10 @@ export const sales = {
     refundNo: 'No, just correct the record',
     refundNoHelp: "Only that till's adjusted difference changes.",
     openTillAndRefund: 'Open till and refund',
+    mySales: 'My sales',
+    reference: 'Ref. {{reference}}',
+    scale: 'Scale',
+    customer: 'Customer',
   },
   es: {
     title: 'Ventas',
@@ -83,5 +87,9 @@ export const sales = {
     refundNo: 'No, solo corregir el registro',
     refundNoHelp: 'Solo cambia la diferencia ajustada de aquella caja.',
     openTillAndRefund: 'Abrir caja y devolver',
+    mySales: 'Mis ventas',
+    reference: 'Ref. {{reference}}',
+    scale: 'Balanza',
+    customer: 'Cliente',
   },
 };

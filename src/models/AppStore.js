@@ -13,6 +13,7 @@ import { ConnectionStore } from './connection/ConnectionStore';
 import { persistSnapshots } from './core/persistence';
 import { CartStore } from './counter/CartStore';
 import { CatalogStore } from './counter/CatalogStore';
+import { CheckoutStore } from './counter/CheckoutStore';
 import { CustomerStore } from './customers/CustomerStore';
 import { DashboardStore } from './dashboard/DashboardStore';
 import { EmployeeStore } from './employees/EmployeeStore';
@@ -20,6 +21,9 @@ import { ItemStore } from './items/ItemStore';
 import { PriceStore } from './items/PriceStore';
 import { LabelStore } from './labels/LabelStore';
 import { LeaveStore } from './leave/LeaveStore';
+import { ClockStore } from './offline/ClockStore';
+import { QueueStore } from './offline/QueueStore';
+import { SyncStore } from './offline/SyncStore';
 import { PurchasingStore } from './purchasing/PurchasingStore';
 import { ReportStore } from './reports/ReportStore';
 import { ReviewStore } from './review/ReviewStore';
@@ -42,6 +46,8 @@ export const AppStore = types
     cash: types.optional(CashStore, {}),
     catalog: types.optional(CatalogStore, {}),
     changes: types.optional(ChangeStore, {}),
+    checkout: types.optional(CheckoutStore, {}),
+    clock: types.optional(ClockStore, {}),
     connection: types.optional(ConnectionStore, {}),
     customers: types.optional(CustomerStore, {}),
     cuttings: types.optional(CuttingStore, {}),
@@ -55,6 +61,7 @@ export const AppStore = types
     prices: types.optional(PriceStore, {}),
     profile: types.optional(ProfileStore, {}),
     purchasing: types.optional(PurchasingStore, {}),
+    queue: types.optional(QueueStore, {}),
     reports: types.optional(ReportStore, {}),
     review: types.optional(ReviewStore, {}),
     sales: types.optional(SaleStore, {}),
@@ -62,6 +69,7 @@ export const AppStore = types
     settings: types.optional(SettingsStore, {}),
     stock: types.optional(StockStore, {}),
     stockCounts: types.optional(StockCountStore, {}),
+    sync: types.optional(SyncStore, {}),
     timeEntries: types.optional(TimeEntryStore, {}),
     transfers: types.optional(TransferStore, {}),
     treasury: types.optional(TreasuryStore, {}),
@@ -77,6 +85,8 @@ export const AppStore = types
         self.connection.connect(),
         self.profile.watchChanges(),
         self.catalog.watchChanges(),
+        self.clock.watchChanges(),
+        self.sync.watchQueue(),
       );
     }
 
@@ -87,8 +97,10 @@ export const AppStore = types
           persistSnapshots(self.auth, `${MEMBER_KEY_PREFIX}auth`),
           persistSnapshots(self.profile, `${MEMBER_KEY_PREFIX}profile`),
           persistSnapshots(self.cart, `${MEMBER_KEY_PREFIX}cart`),
+          persistSnapshots(self.clock, `${MEMBER_KEY_PREFIX}clock`),
         ]);
         disposers.push(...persistenceDisposers);
+        yield self.queue.restore();
       } catch (error) {
         self.startError = error;
         return;
@@ -96,6 +108,10 @@ export const AppStore = types
       if (isStopped) {
         stop();
         return;
+      }
+      // The app was closed after it had stored this cart as a sale.
+      if (self.queue.findEntry(self.cart.clientId)) {
+        self.cart.clear();
       }
       disposers.push(
         reaction(

@@ -4,12 +4,13 @@ import { useEffect } from 'react';
 import { AppState, KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { OfflineBanner, SheetHost } from '../components';
+import { SheetHost } from '../components';
 import { layout } from '../constants/layout';
 import { useAppStore } from '../hooks';
 import { FormatterContext } from '../hooks/useFormatter';
 import { OfflineContext } from '../hooks/useIsOffline';
 import { StartupScreen } from '../screens/auth/StartupScreen';
+import { QueueBanner } from '../screens/queue/QueueBanner';
 import { RootNavigator } from './RootNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 
@@ -37,7 +38,7 @@ export const AppShell = observer(function AppShell() {
           <KeyboardAvoidingView behavior="padding" style={layout.fill}>
             <SheetHost>
               <SafeAreaView edges={SAFE_EDGES} style={layout.fill}>
-                {connection.isOffline && <OfflineBanner />}
+                <QueueBanner />
                 <RootNavigator />
               </SafeAreaView>
             </SheetHost>

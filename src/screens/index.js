@@ -9,6 +9,7 @@ import { labelScreens } from './labels';
 import { leaveScreens } from './leave';
 import { priceScreens } from './prices';
 import { purchasingScreens } from './purchasing';
+import { queueScreens } from './queue';
 import { reportScreens } from './reports';
 import { reviewScreens } from './review';
 import { saleScreens } from './sales';
@@ -30,6 +31,7 @@ const AREAS = [
   leaveScreens,
   priceScreens,
   purchasingScreens,
+  queueScreens,
   reportScreens,
   reviewScreens,
   saleScreens,

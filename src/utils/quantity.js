@@ -12,6 +12,11 @@ export function sumQuantities(quantities) {
     .toFixed(3);
 }
 
+/** Returns the quantity that a printed `total` implies at `price`. */
+export function calculateQuantityFromTotal(total, price) {
+  return new Big(total).div(price).round(3, Big.roundHalfUp).toFixed(3);
+}
+
 /** Applies a keypad key to `digits`, which fill from the right as on a scale. */
 export function applyKeypadKey(digits, key, unit) {
   if (key === BACKSPACE_KEY) {

@@ -70,7 +70,8 @@ export function OptionSheet({
   );
 }
 
-function SearchableOptions({ options, renderOption }) {
+/** A search field over a list of `options`, for a sheet with `isTall`. */
+export function SearchableOptions({ options, renderOption }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const matchesSearch = createSearchMatcher(search);

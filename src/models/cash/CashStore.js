@@ -1,4 +1,4 @@
-import { getEnv, types } from 'mobx-state-tree';
+import { getEnv, getRoot, types } from 'mobx-state-tree';
 
 import * as cashApi from '../../services/api/cashSessions';
 import { definePagedQuery, defineQuery } from '../core/queries';
@@ -17,7 +17,11 @@ export const CashStore = types
       openSession: body => cashApi.openCashSession(http, body),
       createMovement: (sessionId, body) =>
         cashApi.createCashMovement(http, sessionId, body),
-      closeSession: (sessionId, body) =>
-        cashApi.closeCashSession(http, sessionId, body),
+
+      /** Sends this phone's queue first, so that its cash sales count in the session. */
+      async closeSession(sessionId, body) {
+        await getRoot(self).sync.flush();
+        return cashApi.closeCashSession(http, sessionId, body);
+      },
     };
   });

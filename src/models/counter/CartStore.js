@@ -1,18 +1,24 @@
 import Big from 'big.js';
-import { flow, getEnv, getRoot, types } from 'mobx-state-tree';
+import { types } from 'mobx-state-tree';
 import { v4 as generateUuid } from 'uuid';
 
 import { MAX_CART_LINE_COUNT, MAX_UNIT_COUNT } from '../../constants/limits';
-import { getCatalog } from '../../services/api/catalog';
-import { createSale } from '../../services/api/sales';
 import { calculateLineTotal, sumMoney } from '../../utils/money';
-import { sumQuantities } from '../../utils/quantity';
+import {
+  calculateQuantityFromTotal,
+  sumQuantities,
+} from '../../utils/quantity';
 
-const OUTDATED_CART_CODES = ['price_changed', 'item_archived'];
+function describeItem({ id, name, unit, plu, price, taxRate }) {
+  return { itemId: id, name, unit, plu, price, taxRate };
+}
 
-function buildLine({ id = generateUuid(), item, quantity }) {
-  const { name, unit, plu, price, taxRate } = item;
-  return { id, itemId: item.id, name, unit, plu, price, taxRate, quantity };
+function addLineTotal(line) {
+  return {
+    ...line,
+    lineTotal:
+      line.printedTotal ?? calculateLineTotal(line.quantity, line.price),
+  };
 }
 
 export const CartStore = types
@@ -20,14 +26,12 @@ export const CartStore = types
     // Identifies this sale to the server, so that sending it twice records it once.
     clientId: types.optional(types.string, () => generateUuid()),
     storedLines: types.frozen([]),
+    // Each is `{ id, parkedAt, total, storedLines }`.
+    parkedCarts: types.frozen([]),
   })
   .views(self => ({
     get lines() {
-      return self.storedLines.map(line => ({
-        ...line,
-        lineTotal:
-          line.printedTotal ?? calculateLineTotal(line.quantity, line.price),
-      }));
+      return self.storedLines.map(addLineTotal);
     },
     get total() {
       return sumMoney(self.lines.map(line => line.lineTotal));
@@ -46,84 +50,105 @@ export const CartStore = types
         : null;
     },
   }))
-  .actions(self => ({
-    /** Each weighing is a line of its own, as on a scale's ticket. */
-    addLine(item, quantity) {
-      self.storedLines = [...self.storedLines, buildLine({ item, quantity })];
-    },
-
-    /** Adds a scanned scale label. `printedTotal` is given for a label that states a price. */
-    addLabelLine(item, { quantity, labelBarcode, printedTotal }) {
+  .actions(self => {
+    function appendLine(item, values) {
       self.storedLines = [
         ...self.storedLines,
-        { ...buildLine({ item, quantity }), labelBarcode, printedTotal },
+        { id: generateUuid(), ...describeItem(item), ...values },
       ];
-    },
+    }
 
-    addUnit(item) {
-      const line = self.storedLines.find(
-        ({ itemId, quantity }) =>
-          itemId === item.id && new Big(quantity).lt(MAX_UNIT_COUNT),
-      );
-      if (line) {
-        self.setLineQuantity(line.id, sumQuantities([line.quantity, 1]));
-      } else {
-        self.addLine(item, '1.000');
-      }
-    },
+    return {
+      /** Each weighing is a line of its own, as on a scale's ticket. */
+      addLine(item, quantity) {
+        appendLine(item, { quantity });
+      },
 
-    setLineQuantity(lineId, quantity) {
-      self.storedLines = self.storedLines.map(line =>
-        line.id === lineId ? { ...line, quantity } : line,
-      );
-    },
+      /** Adds a scanned scale label. `printedTotal` is given for a label that states a price. */
+      addLabelLine(item, { quantity, labelBarcode, printedTotal }) {
+        appendLine(item, { quantity, labelBarcode, printedTotal });
+      },
 
-    removeLine(lineId) {
-      self.storedLines = self.storedLines.filter(line => line.id !== lineId);
-    },
-
-    clear() {
-      self.storedLines = [];
-      self.clientId = generateUuid();
-    },
-
-    /** Takes the current prices of `items` and drops the lines of items that are not among them. */
-    applyCatalogItems(items) {
-      self.storedLines = self.storedLines.flatMap(
-        ({ id, itemId, quantity }) => {
-          const item = items.find(candidate => candidate.id === itemId);
-          return item ? [buildLine({ id, item, quantity })] : [];
-        },
-      );
-    },
-
-    /** Resolves to the recorded sale. If prices were outdated, updates the cart and rejects. */
-    completeSale: flow(function* ({ method }) {
-      const { http } = getEnv(self);
-      const storeId = getRoot(self).profile.currentStore.id;
-      const lines = self.lines.map(
-        ({ itemId, quantity, price, labelBarcode }) => ({
-          itemId,
-          quantity,
-          price,
-          labelBarcode,
-        }),
-      );
-      try {
-        const sale = yield createSale(http, {
-          clientId: self.clientId,
-          storeId,
-          method,
-          lines,
-        });
-        self.clear();
-        return sale;
-      } catch (error) {
-        if (OUTDATED_CART_CODES.includes(error.code)) {
-          self.applyCatalogItems((yield getCatalog(http, { storeId })).items);
-          error.hasUpdatedCart = true;
+      addUnit(item) {
+        const line = self.storedLines.find(
+          ({ itemId, quantity, labelBarcode }) =>
+            itemId === item.id &&
+            !labelBarcode &&
+            new Big(quantity).lt(MAX_UNIT_COUNT),
+        );
+        if (line) {
+          self.setLineQuantity(line.id, sumQuantities([line.quantity, 1]));
+        } else {
+          self.addLine(item, '1.000');
         }
-        throw error;
-      }
-    }),
-  }));
+      },
+
+      /** A line with a new quantity no longer stands for its label. */
+      setLineQuantity(lineId, quantity) {
+        self.storedLines = self.storedLines.map(line =>
+          line.id === lineId && !new Big(quantity).eq(line.quantity)
+            ? {
+                ...line,
+                quantity,
+                labelBarcode: undefined,
+                printedTotal: undefined,
+              }
+            : line,
+        );
+      },
+
+      removeLine(lineId) {
+        self.storedLines = self.storedLines.filter(line => line.id !== lineId);
+      },
+
+      renewClientId() {
+        self.clientId = generateUuid();
+      },
+
+      clear() {
+        self.storedLines = [];
+        self.renewClientId();
+      },
+
+      /** Takes the current prices of `items` and drops the lines of items that are not among them. */
+      applyCatalogItems(items) {
+        self.storedLines = self.storedLines.flatMap(line => {
+          const item = items.find(candidate => candidate.id === line.itemId);
+          if (!item) {
+            return [];
+          }
+          const quantity = line.printedTotal
+            ? calculateQuantityFromTotal(line.printedTotal, item.price)
+            : line.quantity;
+          return [{ ...line, ...describeItem(item), quantity }];
+        });
+      },
+
+      park() {
+        const { clientId, total, storedLines } = self;
+        self.parkedCarts = [
+          ...self.parkedCarts,
+          {
+            id: clientId,
+            parkedAt: new Date().toISOString(),
+            total,
+            storedLines,
+          },
+        ];
+        self.clear();
+      },
+
+      /** Makes a parked cart the current one, and parks the current one if it has lines. */
+      resumeParkedCart({ id, storedLines }) {
+        self.removeParkedCart(id);
+        if (!self.isEmpty) {
+          self.park();
+        }
+        self.storedLines = storedLines;
+      },
+
+      removeParkedCart(cartId) {
+        self.parkedCarts = self.parkedCarts.filter(({ id }) => id !== cartId);
+      },
+    };
+  });

@@ -19,6 +19,7 @@ import { CashSessionRow } from './CashSessionRow';
 import { CloseTillSheet } from './CloseTillSheet';
 import { OpenSessionView } from './OpenSessionView';
 import { OpenTillSheet } from './OpenTillSheet';
+import { UncoveredSalesNotice } from './UncoveredSalesNotice';
 
 export const CashScreen = observer(function CashScreen({ navigation }) {
   const { t } = useTranslation();
@@ -56,6 +57,7 @@ export const CashScreen = observer(function CashScreen({ navigation }) {
       }
     >
       <ScrollContent onRefresh={result.load}>
+        <UncoveredSalesNotice storeId={store.id} day={profile.getToday()} />
         <QueryView
           result={result}
           skeleton={<ListSkeleton headerHeight={130} rowCount={4} />}

@@ -14,11 +14,13 @@ import {
 } from '../../components';
 import { layout } from '../../constants/layout';
 import { useAppStore, useFormatter, useQuery } from '../../hooks';
+import { getLocalDay } from '../../utils/dates';
 import { CashBreakdown } from './CashBreakdown';
 import { CashCorrectionList } from './CashCorrectionList';
 import { CashMovementList } from './CashMovementList';
 import { describeDifference } from './describeDifference';
 import { OpenSessionView } from './OpenSessionView';
+import { UncoveredSalesNotice } from './UncoveredSalesNotice';
 
 export const CashSessionScreen = observer(function CashSessionScreen({
   route,
@@ -41,6 +43,10 @@ export const CashSessionScreen = observer(function CashSessionScreen({
             ) : (
               <>
                 <DifferenceCard session={session} />
+                <UncoveredSalesNotice
+                  storeId={session.storeId}
+                  day={getLocalDay(session.openedAt, profile.timeZone)}
+                />
                 <CashBreakdown session={session} />
                 {session.corrections.length > 0 && (
                   <CashCorrectionList session={session} />

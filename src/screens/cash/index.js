@@ -3,6 +3,7 @@ import { CashHistoryScreen } from './CashHistoryScreen';
 import { CashScreen } from './CashScreen';
 import { CashSessionSalesScreen } from './CashSessionSalesScreen';
 import { CashSessionScreen } from './CashSessionScreen';
+import { UncoveredSalesScreen } from './UncoveredSalesScreen';
 
 export const cashScreens = {
   owner: {
@@ -10,5 +11,6 @@ export const cashScreens = {
     [ROUTES.CASH_HISTORY]: CashHistoryScreen,
     [ROUTES.CASH_SESSION]: CashSessionScreen,
     [ROUTES.CASH_SESSION_SALES]: CashSessionSalesScreen,
+    [ROUTES.UNCOVERED_SALES]: UncoveredSalesScreen,
   },
 };

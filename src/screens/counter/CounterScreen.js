@@ -16,6 +16,7 @@ import { FirstItemPrompt } from '../items/FirstItemPrompt';
 import { StorePickerSheet } from '../settings/StorePickerSheet';
 import { ChargeBar } from './ChargeBar';
 import { ItemBrowser } from './ItemBrowser';
+import { ParkedCartsButton } from './ParkedCartsButton';
 
 const SKELETON_ROW_COUNT = 5;
 
@@ -29,6 +30,7 @@ export const CounterScreen = observer(function CounterScreen() {
   return (
     <ScreenContainer
       title={t('counter.title')}
+      actions={<ParkedCartsButton />}
       subtitle={hasSeveralStores && profile.currentStore.name}
       leading={
         hasSeveralStores && (

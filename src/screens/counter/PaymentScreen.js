@@ -1,13 +1,10 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TrashIcon } from '../../assets/icons';
 import {
   Button,
-  ConfirmSheet,
-  IconButton,
-  ListCard,
   Notice,
   ScreenContainer,
   ScrollContent,
@@ -18,102 +15,120 @@ import {
   useAppStore,
   useDisclosure,
   useErrorMessage,
-  useFormatter,
 } from '../../hooks';
 import { getSign, subtractMoney } from '../../utils/money';
 import { OpenTillSheet } from '../cash/OpenTillSheet';
-import { SaleLineRow } from '../sales/SaleLineRow';
+import { AccountCard } from './AccountCard';
+import { CartLines } from './CartLines';
 import { CashReceivedCard } from './CashReceivedCard';
-import { EditLineSheet } from './EditLineSheet';
+import { ClearCartButton } from './ClearCartButton';
+import { CreditOverrideSheet } from './CreditOverrideSheet';
+import { CustomerSheet } from './CustomerSheet';
 import { MethodSelector } from './MethodSelector';
 import { TotalCard } from './TotalCard';
 
 export const PaymentScreen = observer(function PaymentScreen({ navigation }) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
   const getErrorMessage = useErrorMessage();
-  const { cart, profile } = useAppStore();
+  const { cart, catalog, checkout, profile } = useAppStore();
   const [method, setMethod] = useState('cash');
   // Null means the exact amount.
   const [typedCash, setTypedCash] = useState(null);
+  const [customerId, setCustomerId] = useState(null);
   const [refusalMessage, setRefusalMessage] = useState(null);
-  const lineSheet = useDisclosure();
-  const clearSheet = useDisclosure();
+  const customerSheet = useDisclosure();
+  const overrideSheet = useDisclosure();
   const openTillSheet = useDisclosure();
 
   const cashReceived = method === 'cash' ? typedCash : null;
-  const isCashShort =
-    cashReceived !== null &&
-    getSign(subtractMoney(cashReceived, cart.total)) < 0;
+  const customer =
+    method === 'account'
+      ? catalog.data?.customers.find(({ id }) => id === customerId)
+      : undefined;
+  const exceedsCredit = Boolean(customer) && checkout.exceedsCredit(customer);
+  const isIncomplete =
+    cart.isEmpty ||
+    (cashReceived !== null &&
+      getSign(subtractMoney(cashReceived, cart.total)) < 0) ||
+    (method === 'account' && !customer) ||
+    (exceedsCredit && !profile.isOwner);
 
-  const completion = useAction(async () => {
+  const completion = useAction(async ({ overrideCreditLimit } = {}) => {
     setRefusalMessage(null);
     try {
-      const sale = await cart.completeSale({ method });
+      const sale = await checkout.completeSale({
+        method,
+        customer,
+        overrideCreditLimit,
+      });
       navigation.replace(ROUTES.TICKET, { sale, cashReceived });
     } catch (error) {
-      if (error.code === 'cash_session_required') {
-        openTillSheet.open();
-      } else if (error.hasUpdatedCart) {
-        setRefusalMessage(
-          `${getErrorMessage(error)} ${t('counter.cartUpdated')}`,
-        );
-      } else {
-        setRefusalMessage(getErrorMessage(error));
-      }
+      handleRefusal(error);
     }
   });
 
-  function removeLine() {
-    lineSheet.close();
-    cart.removeLine(lineSheet.value.id);
-    if (cart.isEmpty) {
-      navigation.goBack();
+  // Leaving now would let the cart change under a sale that is already stored.
+  usePreventRemove(completion.isRunning, ({ data }) => {
+    if (data.action.type === 'REPLACE') {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  function handleRefusal(error) {
+    if (error.code === 'cash_session_required') {
+      openTillSheet.open();
+    } else {
+      const message = getErrorMessage(error);
+      setRefusalMessage(
+        error.hasUpdatedCart
+          ? `${message} ${t('counter.cartUpdated')}`
+          : message,
+      );
     }
   }
 
-  function clearCart() {
-    cart.clear();
-    navigation.goBack();
+  function selectMethod(chosenMethod) {
+    setMethod(chosenMethod);
+    setRefusalMessage(null);
+    if (chosenMethod === 'account' && customerId === null) {
+      customerSheet.open();
+    }
   }
 
   return (
     <ScreenContainer
       title={t('counter.payment')}
       isBusy={completion.isRunning}
-      actions={
-        <IconButton
-          icon={TrashIcon}
-          label={t('counter.clearCart')}
-          isDisabled={cart.isEmpty}
-          onPress={clearSheet.open}
-        />
-      }
+      actions={<ClearCartButton onCleared={navigation.goBack} />}
       footer={
         <>
           {refusalMessage && <Notice message={refusalMessage} />}
+          {exceedsCredit && !refusalMessage && (
+            <Notice
+              message={
+                profile.isOwner
+                  ? t('counter.overLimit', customer)
+                  : t('counter.overLimitAskOwner', customer)
+              }
+            />
+          )}
           <Button
             title={t('counter.completeSale')}
             isBusy={completion.isRunning}
-            isDisabled={cart.isEmpty || isCashShort}
-            requiresConnection
-            onPress={completion.run}
+            isDisabled={isIncomplete}
+            onPress={
+              exceedsCredit
+                ? () => overrideSheet.openWith(customer)
+                : completion.run
+            }
           />
         </>
       }
     >
       <ScrollContent>
         <TotalCard total={cart.total} />
-        <ListCard>
-          {cart.lines.map(line => (
-            <SaleLineRow
-              key={line.id}
-              line={line}
-              onPress={() => lineSheet.openWith(line)}
-            />
-          ))}
-        </ListCard>
-        <MethodSelector value={method} onChange={setMethod} />
+        <CartLines onEmptied={navigation.goBack} />
+        <MethodSelector value={method} onChange={selectMethod} />
         {method === 'cash' && (
           <CashReceivedCard
             total={cart.total}
@@ -121,26 +136,19 @@ export const PaymentScreen = observer(function PaymentScreen({ navigation }) {
             onChange={setTypedCash}
           />
         )}
+        {method === 'account' && (
+          <AccountCard customer={customer} onPress={customerSheet.open} />
+        )}
       </ScrollContent>
 
-      {lineSheet.isOpen && (
-        <EditLineSheet
-          line={lineSheet.value}
-          onRemove={removeLine}
-          onClose={lineSheet.close}
-        />
+      {customerSheet.isOpen && (
+        <CustomerSheet onSelect={setCustomerId} onClose={customerSheet.close} />
       )}
-      {clearSheet.isOpen && (
-        <ConfirmSheet
-          title={t('counter.clearCartTitle')}
-          message={t('counter.clearCartMessage', {
-            count: cart.lines.length,
-            total: formatMoney(cart.total),
-          })}
-          confirmTitle={t('counter.clearCart')}
-          requiresConnection={false}
-          onConfirm={clearCart}
-          onClose={clearSheet.close}
+      {overrideSheet.isOpen && (
+        <CreditOverrideSheet
+          customer={overrideSheet.value}
+          onConfirm={() => completion.run({ overrideCreditLimit: true })}
+          onClose={overrideSheet.close}
         />
       )}
       {openTillSheet.isOpen && (

@@ -1,26 +1,39 @@
+import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
-import { ExportCurveIcon, TickCircleIcon } from '../../assets/icons';
+import {
+  CloudChangeIcon,
+  ExportCurveIcon,
+  TickCircleIcon,
+} from '../../assets/icons';
 import {
   AppText,
   Button,
   Column,
   Icon,
+  Notice,
   Row,
   ScreenContainer,
   ScrollContent,
 } from '../../components';
-import { useFormatter, useShareView } from '../../hooks';
+import { useAppStore, useFormatter, useShareView } from '../../hooks';
 import { subtractMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import { TicketCard } from '../sales/TicketCard';
 
-export function TicketScreen({ navigation, route }) {
+export const TicketScreen = observer(function TicketScreen({
+  navigation,
+  route,
+}) {
   const { sale, cashReceived } = route.params;
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
+  const { queue, sync } = useAppStore();
+  const ticketNumber =
+    sale.ticketNumber ?? sync.ticketNumbersByClientId.get(sale.clientId);
+  const queueEntry = queue.findEntry(sale.clientId);
   const { viewRef, share, isSharing } = useShareView(
-    `ticket-${sale.ticketNumber}`,
+    `ticket-${ticketNumber ?? sale.reference}`,
   );
 
   return (
@@ -65,8 +78,17 @@ export function TicketScreen({ navigation, route }) {
             )}
           </AppText>
         </Column>
-        <TicketCard ref={viewRef} sale={sale} />
+        {queueEntry?.rejection && (
+          <Notice
+            tone="danger"
+            message={`${queueEntry.rejection.message} ${t('offline.ownerWillDecide')}`}
+          />
+        )}
+        {queueEntry && !queueEntry.rejection && (
+          <Notice icon={CloudChangeIcon} message={t('offline.ticketWaiting')} />
+        )}
+        <TicketCard ref={viewRef} sale={{ ...sale, ticketNumber }} />
       </ScrollContent>
     </ScreenContainer>
   );
-}
+});

@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { ROUTES } from '../../constants/routes';
 import { useAppStore, useQuery } from '../../hooks';
+import { QueueNotice } from '../queue/QueueNotice';
 import { SaleRow } from '../sales/SaleRow';
 import { DashboardHeader } from './DashboardHeader';
 import { FirstSalePrompt } from './FirstSalePrompt';
@@ -41,6 +42,7 @@ export const DashboardScreen = observer(function DashboardScreen({
             <>
               <SalesTiles figures={figures} onPress={openTodaysSales} />
               <StatusTiles figures={figures} />
+              <QueueNotice />
               {figures.ticketCount > 0 ? (
                 <HourlySalesCard figures={figures} />
               ) : (

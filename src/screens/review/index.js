@@ -1,1 +1,6 @@
-export const reviewScreens = {};
+import { ROUTES } from '../../constants/routes';
+import { ReviewScreen } from './ReviewScreen';
+
+export const reviewScreens = {
+  owner: { [ROUTES.REVIEW]: ReviewScreen },
+};

@@ -16,7 +16,11 @@ import { joinDetails } from '../../utils/text';
 import { SaleRow } from './SaleRow';
 
 /** The sales that match `params`, by day, under their total. */
-export const SaleList = observer(function SaleList({ params, emptyState }) {
+export const SaleList = observer(function SaleList({
+  params,
+  header,
+  emptyState,
+}) {
   const { formatDayHeading } = useFormatter();
   const { profile, sales } = useAppStore();
   const list = useQuery(sales.list, params, { keepsPreviousResult: true });
@@ -34,7 +38,10 @@ export const SaleList = observer(function SaleList({ params, emptyState }) {
         load: () => Promise.all([list.load(), summary.load()]),
       }}
       header={
-        hasSales && summary.data && <SummaryCard summary={summary.data} />
+        <>
+          {header}
+          {hasSales && summary.data && <SummaryCard summary={summary.data} />}
+        </>
       }
       skeleton={<ListSkeleton headerHeight={82} />}
       emptyState={emptyState}

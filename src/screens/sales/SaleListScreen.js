@@ -11,6 +11,7 @@ import {
 } from '../../components';
 import { ROUTES } from '../../constants/routes';
 import { useAppStore, useDebouncedValue } from '../../hooks';
+import { QueuedSalesSection } from '../queue/QueuedSalesSection';
 import { SaleFilterChips } from './SaleFilterChips';
 import { SaleList } from './SaleList';
 
@@ -46,7 +47,7 @@ export const SaleListScreen = observer(function SaleListScreen({ navigation }) {
 
   return (
     <ScreenContainer
-      title={t('sales.title')}
+      title={profile.isOwner ? t('sales.title') : t('sales.mySales')}
       toolbar={
         <>
           <SearchField
@@ -58,7 +59,11 @@ export const SaleListScreen = observer(function SaleListScreen({ navigation }) {
         </>
       }
     >
-      <SaleList params={sales.getListParams(search)} emptyState={emptyState} />
+      <SaleList
+        params={sales.getListParams(search)}
+        header={<QueuedSalesSection search={search} />}
+        emptyState={emptyState}
+      />
     </ScreenContainer>
   );
 });

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { WeightMeterIcon } from '../../assets/icons';
 import { Badge, ListRow } from '../../components';
 import { ROUTES } from '../../constants/routes';
 import { useFormatter } from '../../hooks';
 import { getFirstName, joinDetails } from '../../utils/text';
 import { SALE_METHODS } from './saleMethods';
 
+const SCALE_APPEARANCE = { icon: WeightMeterIcon, tone: 'indigo' };
 const MAX_NAMED_ITEM_COUNT = 2;
 
 /** `detail` is appended to the time, seller and method. */
@@ -14,7 +16,10 @@ export function SaleRow({ sale, detail }) {
   const { t } = useTranslation();
   const { formatMoney, formatTime } = useFormatter();
   const navigation = useNavigation();
-  const { icon, tone } = SALE_METHODS[sale.method];
+  const isFromScale = sale.source === 'scale';
+  const { icon, tone } = isFromScale
+    ? SCALE_APPEARANCE
+    : SALE_METHODS[sale.method];
   const isVoided = sale.status === 'voided';
 
   return (
@@ -24,7 +29,9 @@ export function SaleRow({ sale, detail }) {
       title={summarizeLines(sale.lines)}
       subtitle={joinDetails(
         formatTime(sale.at),
-        sale.memberName && getFirstName(sale.memberName),
+        isFromScale
+          ? (sale.terminalRef ?? t('sales.scale'))
+          : getFirstName(sale.memberName),
         t(`sales.methods.${sale.method}`),
         detail,
       )}

@@ -26,10 +26,13 @@ export const TicketCard = observer(function TicketCard({ ref, sale }) {
     joinDetails(address, taxId && `${t('common.taxId')} ${taxId}`),
     joinDetails(
       profile.getStoreName(sale.storeId),
-      t('sales.ticketNumber', { number: sale.ticketNumber }),
+      sale.ticketNumber
+        ? t('sales.ticketNumber', { number: sale.ticketNumber })
+        : t('sales.reference', sale),
     ),
     joinDetails(
       formatDateTime(sale.at),
+      sale.source === 'scale' && (sale.terminalRef ?? t('sales.scale')),
       sale.memberName &&
         t('sales.servedBy', { name: getFirstName(sale.memberName) }),
     ),
@@ -75,6 +78,13 @@ export const TicketCard = observer(function TicketCard({ ref, sale }) {
             label={t('sales.method')}
             value={t(`sales.methods.${sale.method}`)}
           />
+          {Boolean(sale.customerName) && (
+            <ValueRow
+              variant="note"
+              label={t('sales.customer')}
+              value={sale.customerName}
+            />
+          )}
         </Column>
       </DividedList>
     </Card>

@@ -13,6 +13,7 @@ import {
 import { ROUTES } from '../../constants/routes';
 import { useAppStore } from '../../hooks';
 import { joinDetails } from '../../utils/text';
+import { EmployeeMenu } from './EmployeeMenu';
 import { OwnerMenu } from './OwnerMenu';
 
 export const MoreScreen = observer(function MoreScreen({ navigation }) {
@@ -44,7 +45,7 @@ export const MoreScreen = observer(function MoreScreen({ navigation }) {
             onPress={openSettings}
           />
         </ListCard>
-        {isOwner && <OwnerMenu />}
+        {isOwner ? <OwnerMenu /> : <EmployeeMenu />}
       </ScrollContent>
     </ScreenContainer>
   );

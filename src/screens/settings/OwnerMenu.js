@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import * as icons from '../../assets/icons';
 import { Row } from '../../components';
 import { ROUTES } from '../../constants/routes';
+import { QueueLink } from '../queue/QueueLink';
 import { MenuLink, MenuSection } from './Menu';
 import { Shortcut } from './Shortcut';
 
@@ -130,6 +131,7 @@ export function OwnerMenu() {
           title={t('settings.menu.exports')}
           route={ROUTES.EXPORTS}
         />
+        <QueueLink />
       </MenuSection>
     </>
   );

@@ -3,11 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, Notice } from '../../components';
 import { useAppStore, useFormatter } from '../../hooks';
+import { sumMoney } from '../../utils/money';
 
 export const SignOutSheet = observer(function SignOutSheet({ onClose }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const { auth, cart, profile } = useAppStore();
+  const { auth, cart, profile, queue } = useAppStore();
+  const waitingCount = queue.waitingEntries.length;
+  const cartTotals = [...cart.parkedCarts, ...(cart.isEmpty ? [] : [cart])].map(
+    ({ total }) => total,
+  );
 
   return (
     <ConfirmSheet
@@ -18,10 +23,15 @@ export const SignOutSheet = observer(function SignOutSheet({ onClose }) {
       onConfirm={auth.signOut}
       onClose={onClose}
     >
-      {!cart.isEmpty && (
+      {waitingCount > 0 && (
+        <Notice
+          message={t('offline.signOutWarning', { count: waitingCount })}
+        />
+      )}
+      {cartTotals.length > 0 && (
         <Notice
           message={t('auth.signOutCartWarning', {
-            total: formatMoney(cart.total),
+            total: formatMoney(sumMoney(cartTotals)),
           })}
         />
       )}

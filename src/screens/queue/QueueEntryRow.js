@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { ClockIcon } from '../../assets/icons';
+import { Badge, ListRow } from '../../components';
+import { useFormatter } from '../../hooks';
+import { joinDetails } from '../../utils/text';
+import { SALE_METHODS } from '../sales/saleMethods';
+import { summarizeLines } from '../sales/SaleRow';
+
+export function QueueEntryRow({
+  entry: { type, deviceTime, ticket, rejection },
+  onOpenTicket,
+}) {
+  const { t } = useTranslation();
+  const { formatMoney, formatRecentTime } = useFormatter();
+  const details = joinDetails(
+    formatRecentTime(deviceTime),
+    ticket && t('sales.reference', ticket),
+  );
+
+  return (
+    <ListRow
+      icon={ticket ? SALE_METHODS[ticket.method].icon : ClockIcon}
+      tone={rejection ? 'danger' : 'warning'}
+      title={ticket ? summarizeLines(ticket.lines) : t(`offline.types.${type}`)}
+      subtitle={rejection ? `${details}\n${rejection.message}` : details}
+      value={ticket && formatMoney(ticket.total)}
+      badge={
+        rejection ? (
+          <Badge title={t('offline.rejected')} tone="danger" />
+        ) : (
+          <Badge title={t('offline.waiting')} tone="warning" />
+        )
+      }
+      onPress={ticket && (() => onOpenTicket(ticket))}
+    />
+  );
+}

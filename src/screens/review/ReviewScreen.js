@@ -1,0 +1,84 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+
+import { TickCircleIcon } from '../../assets/icons';
+import {
+  Button,
+  ConfirmSheet,
+  EmptyState,
+  PagedList,
+  ScreenContainer,
+} from '../../components';
+import { useAppStore, useDisclosure, useQuery } from '../../hooks';
+import { ReviewItemRow } from './ReviewItemRow';
+import { ReviewItemSheet } from './ReviewItemSheet';
+
+export const ReviewScreen = observer(function ReviewScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { review } = useAppStore();
+  const result = useQuery(review.list);
+  const itemSheet = useDisclosure();
+  const acknowledgeSheet = useDisclosure();
+  const findingIds = (result.data?.results ?? [])
+    .filter(({ kind }) => kind !== 'rejectedEntry')
+    .map(({ id }) => id);
+
+  return (
+    <ScreenContainer
+      title={t('settings.menu.review')}
+      footer={
+        findingIds.length > 1 && (
+          <Button
+            title={t('review.acknowledgeAll', { count: findingIds.length })}
+            variant="secondary"
+            requiresConnection
+            onPress={() => acknowledgeSheet.openWith(findingIds)}
+          />
+        )
+      }
+    >
+      <PagedList
+        result={result}
+        getSectionTitle={() => t('review.salesAndEntries')}
+        renderRow={reviewItem => (
+          <ReviewItemRow
+            reviewItem={reviewItem}
+            onPress={() => itemSheet.openWith(reviewItem)}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={TickCircleIcon}
+            tone="success"
+            title={t('review.nothingToReview')}
+            message={t('review.nothingToReviewHelp')}
+          >
+            <Button
+              title={t('common.done')}
+              variant="secondary"
+              onPress={navigation.goBack}
+            />
+          </EmptyState>
+        }
+      />
+      {itemSheet.isOpen && (
+        <ReviewItemSheet
+          reviewItem={itemSheet.value}
+          onClose={itemSheet.close}
+        />
+      )}
+      {acknowledgeSheet.isOpen && (
+        <ConfirmSheet
+          title={t('review.acknowledgeAll', {
+            count: acknowledgeSheet.value.length,
+          })}
+          message={t('review.acknowledgeAllMessage')}
+          confirmTitle={t('review.acknowledge')}
+          variant="primary"
+          onConfirm={() => review.acknowledgeItems(acknowledgeSheet.value)}
+          onClose={acknowledgeSheet.close}
+        />
+      )}
+    </ScreenContainer>
+  );
+});
