@@ -69,3 +69,21 @@ class TooManyAttemptsError(AppError):
         en="Too many attempts. Try again in {minutes} min.",
         es="Demasiados intentos. Vuelve a probar dentro de {minutes} min.",
     )
+
+
+class InvalidInviteCodeError(AppError):
+    code = "invalid_invite_code"
+    field = "inviteCode"
+    user_message = Translation(
+        en="That code is wrong, used or expired. Ask an owner for a new one.",
+        es="Ese código es incorrecto, ya se usó o ha caducado. Pide otro a un propietario.",
+    )
+
+
+class InvalidResetCodeError(AppError):
+    code = "invalid_reset_code"
+    field = "code"
+    user_message = Translation(
+        en="That code doesn't match this e-mail, or it's used or expired.",
+        es="Ese código no corresponde a este correo, ya se usó o ha caducado.",
+    )

@@ -13,6 +13,13 @@ class AuthUser(Record):
 
     email: Mapped[str] = mapped_column(unique=True)  # Always lower case.
     password_hash: Mapped[str]
+    reset_code_hash: Mapped[str | None]
+    reset_code_expires_at: Mapped[datetime | None]
+    recovery_code_hash: Mapped[str | None]
+
+    def clear_reset_code(self) -> None:
+        self.reset_code_hash = None
+        self.reset_code_expires_at = None
 
 
 class RefreshToken(Record):

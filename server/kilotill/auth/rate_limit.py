@@ -3,6 +3,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import timedelta
 
+from fastapi import Request
 from sqlalchemy import delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -14,6 +15,11 @@ from kilotill.core.text import hash_text
 
 MAX_FAILED_ATTEMPTS = 10
 WINDOW = timedelta(minutes=15)
+
+
+def build_address_key(request: Request) -> str:
+    """Return the key for guesses at codes, which name no account that could be limited instead."""
+    return f"address:{request.client.host if request.client else 'unknown'}"
 
 
 @asynccontextmanager

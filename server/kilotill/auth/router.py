@@ -1,12 +1,16 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
-from kilotill.auth import registration, service
-from kilotill.auth.dependencies import CurrentClaims, CurrentMember
-from kilotill.auth.rate_limit import limit_failed_attempts
+from kilotill.auth import recovery, registration, service
+from kilotill.auth.dependencies import CurrentClaims, CurrentMember, CurrentOwner
+from kilotill.auth.rate_limit import build_address_key, limit_failed_attempts
 from kilotill.auth.schemas import (
     BusinessRegistration,
     Credentials,
+    InviteRedemption,
     PasswordChange,
+    PasswordReset,
+    RecoveryCodeRequest,
+    RecoveryCodeResponse,
     RefreshTokenRequest,
     TokenResponse,
 )
@@ -28,6 +32,13 @@ async def sign_in(db: Database, body: Credentials) -> TokenResponse:
     return await service.issue_tokens(db, member=member)
 
 
+@router.post("/invite")
+async def redeem_invite(db: Database, request: Request, body: InviteRedemption) -> TokenResponse:
+    async with limit_failed_attempts(db, key=build_address_key(request)):
+        member = await registration.redeem_invite(db, body=body)
+    return await service.issue_tokens(db, member=member)
+
+
 @router.post("/refresh")
 async def refresh_access_token(db: Database, body: RefreshTokenRequest) -> TokenResponse:
     return await service.refresh_access_token(db, refresh_token=body.refresh_token)
@@ -46,3 +57,19 @@ async def change_password(
         await service.change_password(
             db, member=member, current_token_id=claims.refresh_token_id, body=body
         )
+
+
+@router.post("/reset-password")
+async def reset_password(db: Database, request: Request, body: PasswordReset) -> TokenResponse:
+    async with limit_failed_attempts(db, key=build_address_key(request)):
+        member = await recovery.reset_password(db, body=body)
+    return await service.issue_tokens(db, member=member)
+
+
+@router.post("/recovery-code", status_code=201)
+async def create_recovery_code(
+    db: Database, owner: CurrentOwner, body: RecoveryCodeRequest
+) -> RecoveryCodeResponse:
+    async with limit_failed_attempts(db, key=f"member:{owner.id}"):
+        code = await recovery.create_recovery_code(db, owner=owner, password=body.current_password)
+    return RecoveryCodeResponse(recovery_code=code)

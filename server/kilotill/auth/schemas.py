@@ -3,9 +3,17 @@ from typing import Annotated
 from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, Field
 
+from kilotill.auth.codes import normalize_code
 from kilotill.auth.errors import InvalidEmailError, PasswordTooLongError, PasswordTooShortError
 from kilotill.businesses.schemas import CurrencyInput, TimeZoneInput
-from kilotill.core.inputs import PRINTABLE, NameInput, NoteInput, TaxRateInput, limit_text
+from kilotill.core.inputs import (
+    PRINTABLE,
+    CodeInput,
+    NameInput,
+    NoteInput,
+    TaxRateInput,
+    limit_text,
+)
 from kilotill.core.schemas import Schema
 from kilotill.members.schemas import MemberResponse
 
@@ -38,6 +46,7 @@ PasswordInput = Annotated[
     str, Field(min_length=1, max_length=200), PRINTABLE, AfterValidator(check_password_size)
 ]
 NewPasswordInput = Annotated[PasswordInput, AfterValidator(check_password_strength)]
+SecretCodeInput = Annotated[CodeInput, AfterValidator(normalize_code)]
 
 
 class BusinessRegistration(Schema):
@@ -63,6 +72,28 @@ class RefreshTokenRequest(Schema):
 class PasswordChange(Schema):
     current_password: PasswordInput
     new_password: NewPasswordInput
+
+
+class InviteRedemption(Schema):
+    invite_code: SecretCodeInput
+    email: EmailInput
+    password: NewPasswordInput
+
+
+class PasswordReset(Schema):
+    """`code` is a reset code from an owner, or an owner's own recovery code."""
+
+    email: EmailInput
+    code: SecretCodeInput
+    new_password: NewPasswordInput
+
+
+class RecoveryCodeRequest(Schema):
+    current_password: PasswordInput
+
+
+class RecoveryCodeResponse(Schema):
+    recovery_code: str
 
 
 class TokenResponse(Schema):

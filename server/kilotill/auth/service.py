@@ -2,7 +2,7 @@ import secrets
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -107,14 +107,26 @@ async def change_password(
     db: AsyncSession, *, member: Member, current_token_id: UUID, body: PasswordChange
 ) -> None:
     """Set the new password and revoke every sign-in except `current_token_id`."""
-    user = await db.get_one(AuthUser, member.auth_user_id)
-    if not await verify_password(body.current_password, user.password_hash):
-        raise errors.WrongPasswordError(member_id=member.id)
-
+    user = await verify_member_password(db, member=member, password=body.current_password)
     user.password_hash = await hash_password(body.new_password)
+    user.clear_reset_code()
+    await db.flush()
+    await revoke_sign_ins(db, member=member, kept_token_id=current_token_id)
+
+
+async def verify_member_password(db: AsyncSession, *, member: Member, password: str) -> AuthUser:
+    user = await db.get_one(AuthUser, member.auth_user_id)
+    if not await verify_password(password, user.password_hash):
+        raise errors.WrongPasswordError(member_id=member.id)
+    return user
+
+
+async def revoke_sign_ins(
+    db: AsyncSession, *, member: Member, kept_token_id: UUID | None = None
+) -> None:
     await db.execute(
         delete(RefreshToken).where(
-            RefreshToken.member_id == member.id, RefreshToken.id != current_token_id
+            RefreshToken.member_id == member.id, RefreshToken.id != kept_token_id
         )
     )
     add_access_changed_event(db, member=member)
@@ -125,6 +137,22 @@ def add_access_changed_event(db: AsyncSession, *, member: Member) -> None:
 
 
 async def purge_expired_tokens(db: AsyncSession) -> None:
-    """Delete expired refresh tokens and rate-limit counters."""
+    """Delete expired refresh tokens, rate-limit counters, invite codes and reset codes."""
     await db.execute(delete(RefreshToken).where(RefreshToken.expires_at <= get_now()))
     await db.execute(delete(AttemptCounter).where(AttemptCounter.expires_at <= get_now()))
+    # The job skips locked members, because it takes its locks outside the lock order.
+    expired_invites = (
+        select(Member.id)
+        .where(Member.invite_expires_at <= get_now())
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    await db.execute(
+        update(Member)
+        .where(Member.id.in_(expired_invites))
+        .values(invite_code=None, invite_expires_at=None)
+    )
+    await db.execute(
+        update(AuthUser)
+        .where(AuthUser.reset_code_expires_at <= get_now())
+        .values(reset_code_hash=None, reset_code_expires_at=None)
+    )

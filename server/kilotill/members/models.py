@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kilotill.businesses.models import Business
@@ -24,7 +24,16 @@ class MemberStatus(StrEnum):
 
 class Member(BusinessRecord):
     __tablename__ = "members"
-    __table_args__ = (Index(None, "business_id"),)
+    __table_args__ = (
+        Index(None, "business_id"),
+        Index(
+            "uq_members_invite_code",
+            "invite_code",
+            unique=True,
+            postgresql_where=text("invite_code IS NOT NULL"),
+        ),
+        CheckConstraint("invite_code IS NULL OR status = 'invited'", name="code_only_if_invited"),
+    )
 
     auth_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("auth_users.id"), unique=True)
     name: Mapped[str]
@@ -32,6 +41,8 @@ class Member(BusinessRecord):
     status: Mapped[MemberStatus]
     can_sell: Mapped[bool]
     hourly_cost: Mapped[MoneyColumn] = mapped_column(default=ZERO)
+    invite_code: Mapped[str | None]
+    invite_expires_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
 
     business: Mapped[Business] = relationship(lazy="raise")
@@ -43,3 +54,7 @@ class Member(BusinessRecord):
     @property
     def is_seller(self) -> bool:
         return self.is_owner or self.can_sell
+
+    def clear_invite_code(self) -> None:
+        self.invite_code = None
+        self.invite_expires_at = None

@@ -13,6 +13,7 @@ class ProfileResponse(Schema):
     """Everything that the app needs about the signed-in member in order to start."""
 
     email: str
+    has_recovery_code: bool
     member: MemberResponse
     business: BusinessResponse
     stores: list[StoreResponse]

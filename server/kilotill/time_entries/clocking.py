@@ -72,7 +72,7 @@ async def record_clock_in(
     if latest_entry := await find_latest_entry(db, member_id=member.id):
         if latest_entry.clock_out is None:
             raise errors.AlreadyClockedInError(name=member.name)
-        if queued:
+        if queued and not latest_entry.edited:
             instant = queued.order_after(latest_entry.clock_out, latest_entry.device_clock_out)
         if instant < latest_entry.clock_out:
             raise errors.TimeEntryOverlapError(name=member.name)

@@ -24,3 +24,26 @@ class TimeEntryOverlapError(AppError):
         en="That overlaps another time entry of {name}.",
         es="Se solapa con otro fichaje de {name}.",
     )
+
+
+class EditedEntryOverlapError(TimeEntryOverlapError):
+    user_message = Translation(
+        en="That overlaps the entry that starts on {day} at {time}.",
+        es="Se solapa con el fichaje que empieza el {day} a las {time}.",
+    )
+
+
+class ReversedTimesError(AppError):
+    code = "reversed_times"
+    field = "clockOut"
+    user_message = Translation(
+        en="The clock-out must be after the clock-in.",
+        es="La salida debe ser posterior a la entrada.",
+    )
+
+
+class FutureTimeError(AppError):
+    code = "future_time"
+    user_message = Translation(
+        en="That time hasn't happened yet.", es="Esa hora aún no ha llegado."
+    )

@@ -6,6 +6,7 @@ async def test_profile_holds_what_the_app_needs_to_start(owner_client, store):
 
     assert profile == {
         "email": owner_client.email,
+        "hasRecoveryCode": False,
         "member": owner_client.member,
         "business": await get_json(owner_client, "/business"),
         "stores": [store],

@@ -1,9 +1,8 @@
 from uuid import uuid4
 
-from kilotill.auth.service import create_auth_user, issue_tokens
-from kilotill.core.database import open_transaction
-from kilotill.members.models import Member, MemberRole, MemberStatus
-from tests.support.http import create_client, post_json
+from httpx import ASGITransport, AsyncClient
+
+from tests.support.http import create_client, post_json, read_json
 
 PASSWORD = "correct horse"
 
@@ -43,25 +42,37 @@ async def post_refresh(client):
     return await client.post("/auth/refresh", json={"refreshToken": client.tokens["refreshToken"]})
 
 
-async def create_employee(owner_client, *, can_sell, name="Lucía"):
-    """Add an active employee to the owner's business and return their client."""
+def create_code_client(app):
+    """Return an anonymous in-process client with an address, and so a rate limit, of its own."""
+    address = ".".join(map(str, [127, *uuid4().bytes[:3]]))
+    transport = ASGITransport(app, raise_app_exceptions=False, client=(address, 0))
+    return AsyncClient(transport=transport, base_url="http://localhost")
+
+
+async def invite_member(owner_client, **overrides):
+    body = {"name": "Lucía", "role": "employee", "canSell": True, **overrides}
+    return await post_json(owner_client, "/members", **body)
+
+
+async def post_invite(client, *, code, email=None):
+    body = {"inviteCode": code, "email": email or generate_email(), "password": PASSWORD}
+    return await client.post("/auth/invite", json=body)
+
+
+async def create_member(owner_client, **overrides):
+    """Invite a member to the owner's business, redeem the code and return their client."""
+    member = await invite_member(owner_client, **overrides)
     email = generate_email()
-    async with open_transaction(owner_client.app.state.engine) as db:
-        user = await create_auth_user(db, email=email, password=PASSWORD)
-        member = Member(
-            business_id=owner_client.member["businessId"],
-            auth_user_id=user.id,
-            name=name,
-            role=MemberRole.EMPLOYEE,
-            status=MemberStatus.ACTIVE,
-            can_sell=can_sell,
-        )
-        db.add(member)
-        await db.flush()
-        tokens = await issue_tokens(db, member=member)
-    client = create_client(owner_client.app, tokens.model_dump(mode="json"))
+    response = await post_invite(
+        create_code_client(owner_client.app), code=member["inviteCode"], email=email
+    )
+    client = create_client(owner_client.app, read_json(response))
     client.email = email
     return client
+
+
+async def create_employee(owner_client, *, can_sell, name="Lucía"):
+    return await create_member(owner_client, name=name, canSell=can_sell)
 
 
 async def create_store(client, *, name):
