@@ -2,11 +2,13 @@ import asyncio
 
 from sqlalchemy import func, select
 
-from kilotill.auth.models import RefreshToken
+from kilotill.auth.models import AuthUser, RefreshToken
 from kilotill.auth.service import purge_expired_tokens
 from kilotill.core.database import open_transaction
-from tests.support.accounts import register_owner
+from kilotill.members.models import Member
+from tests.support.accounts import invite_member, register_owner
 from tests.support.clock import set_clock
+from tests.support.http import post_json
 from tests.support.servers import run_module, wait_until
 
 
@@ -39,3 +41,28 @@ async def test_purge_keeps_a_valid_token(engine, owner_client):
         await purge_expired_tokens(db)
 
     assert await count_refresh_tokens(owner_client) == 1
+
+
+async def test_purge_removes_only_expired_invite_codes(engine, owner_client):
+    with set_clock("2020-01-01T00:00:00Z"):
+        await invite_member(owner_client)
+    member = await invite_member(owner_client)
+
+    async with open_transaction(engine) as db:
+        await purge_expired_tokens(db)
+        codes = await db.scalars(
+            select(Member.invite_code).where(Member.business_id == member["businessId"])
+        )
+
+    assert set(codes) == {None, member["inviteCode"]}
+
+
+async def test_purge_removes_an_expired_reset_code(engine, owner_client, employee_client):
+    with set_clock("2020-01-01T00:00:00Z"):
+        await post_json(owner_client, f"/members/{employee_client.member['id']}/reset-code")
+
+    async with open_transaction(engine) as db:
+        await purge_expired_tokens(db)
+        user = await db.scalar(select(AuthUser).where(AuthUser.email == employee_client.email))
+
+    assert user.reset_code_hash is None
