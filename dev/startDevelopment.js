@@ -4,10 +4,8 @@ const { once } = require('node:events');
 const fs = require('node:fs');
 const net = require('node:net');
 
-const { concurrently } = require('concurrently');
-
+const { APP_COMMANDS, printSummary, runCommands } = require('./commands');
 const { loadDevelopmentEnvironment } = require('./environment');
-const logins = require('./logins.json');
 
 const DEFAULT_REDIS_PORT = 6379;
 const CONNECT_TIMEOUT_MS = 2000;
@@ -49,18 +47,6 @@ async function isRedisReachable(redisUrl) {
   }
 }
 
-function printSummary({ API_PORT, PREVIEW_PORT }) {
-  console.log(`
-  Preview  http://127.0.0.1:${PREVIEW_PORT}
-  API      http://127.0.0.1:${API_PORT}
-  Metro    http://127.0.0.1:8081
-`);
-  for (const [role, { email, password }] of Object.entries(logins)) {
-    console.log(`  Sign in as ${role}: ${email} / ${password}`);
-  }
-  console.log();
-}
-
 async function main() {
   loadDevelopmentEnvironment();
   prepareDatabase();
@@ -71,8 +57,7 @@ async function main() {
       // All interfaces, so that a phone on the same network can connect.
       command: `poetry -C server run uvicorn kilotill.main:app --host 0.0.0.0 --port ${process.env.API_PORT} --reload --reload-dir kilotill --no-access-log`,
     },
-    { name: 'metro', command: 'react-native start --no-interactive' },
-    { name: 'preview', command: 'vite dev/preview --clearScreen false' },
+    ...APP_COMMANDS,
   ];
   if (await isRedisReachable(process.env.REDIS_URL)) {
     fs.mkdirSync('artifacts', { recursive: true });
@@ -87,13 +72,8 @@ async function main() {
     );
   }
 
-  printSummary(process.env);
-  await concurrently(commands, {
-    killOthersOn: ['failure'],
-    prefixColors: ['auto'],
-  }).result.catch(() => {
-    process.exitCode = 1;
-  });
+  printSummary();
+  await runCommands(commands);
 }
 
 main();

@@ -9,6 +9,7 @@ const DEFAULT_HANDLERS = {
   'POST /auth/logout': () => null,
   'GET /profile': () => PROFILE,
   'GET /catalog': () => CATALOG,
+  'GET /time-entries/summary': () => ({ openEntry: null }),
   'GET /dashboard': () => DASHBOARD,
 };
 

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select, union
+from sqlalchemy import CompoundSelect, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.core.database import get_record
@@ -121,8 +121,8 @@ def _build_result(client_id: UUID, outcome: Outcome, language: Language) -> Sync
 
 async def _find_recorded_client_ids(
     db: AsyncSession, *, member: Member, client_ids: list[UUID]
-) -> set[UUID]:
-    statement = union(
+) -> set[UUID | None]:
+    statement: CompoundSelect[UUID | None] = union(
         select(Sale.client_id).where(
             Sale.business_id == member.business_id, Sale.client_id.in_(client_ids)
         ),

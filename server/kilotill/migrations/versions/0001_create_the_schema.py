@@ -60,6 +60,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("tax_id", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("credit_limit", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("balance", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
@@ -134,6 +135,31 @@ def upgrade() -> None:
         ["business_id", sa.literal_column("lower(name)")],
         unique=True,
         postgresql_where=sa.text("active"),
+    )
+    op.create_table(
+        "suppliers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("tax_id", sa.Text(), nullable=True),
+        sa.Column("contact_name", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("terms_days", sa.Integer(), nullable=False),
+        sa.Column("prices_exclude_tax", sa.Boolean(), nullable=False),
+        sa.Column("balance", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("search_name", sa.Text(), nullable=False),
+        sa.CheckConstraint("balance >= 0", name=op.f("ck_suppliers_balance_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_suppliers_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_suppliers")),
+    )
+    op.create_index(
+        op.f("ix_suppliers_business_id_search_name_id"),
+        "suppliers",
+        ["business_id", "search_name", "id"],
+        unique=False,
     )
     op.create_table(
         "cash_sessions",
@@ -246,6 +272,93 @@ def upgrade() -> None:
         postgresql_where=sa.text("active"),
     )
     op.create_table(
+        "purchase_invoices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("paid", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("paid_date", sa.Date(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "partial",
+                "paid",
+                "cancelled",
+                name="invoicestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("notes_total", sa.Numeric(precision=18, scale=2), nullable=True),
+        sa.Column("supplier_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("search_number", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("prices_exclude_tax", sa.Boolean(), nullable=False),
+        sa.Column("subtotal", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("tax", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cancel_reason", sa.Text(), nullable=True),
+        sa.Column("cancelled_by", sa.Uuid(), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "cancelled_at IS NULL OR paid = 0",
+            name=op.f("ck_purchase_invoices_unpaid_when_cancelled"),
+        ),
+        sa.CheckConstraint("due_date >= date", name=op.f("ck_purchase_invoices_due_after_date")),
+        sa.CheckConstraint(
+            "paid BETWEEN 0 AND total", name=op.f("ck_purchase_invoices_paid_within_total")
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_purchase_invoices_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["cancelled_by"], ["members.id"], name=op.f("fk_purchase_invoices_cancelled_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["members.id"], name=op.f("fk_purchase_invoices_created_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["supplier_id"], ["suppliers.id"], name=op.f("fk_purchase_invoices_supplier_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchase_invoices")),
+        sa.UniqueConstraint(
+            "business_id", "client_id", name=op.f("uq_purchase_invoices_business_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_purchase_invoices_business_id_date_created_at_id"),
+        "purchase_invoices",
+        ["business_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_purchase_invoices_business_id_status_due_date"),
+        "purchase_invoices",
+        ["business_id", "status", "due_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_purchase_invoices_supplier_id_date_created_at_id"),
+        "purchase_invoices",
+        ["supplier_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_purchase_invoices_number",
+        "purchase_invoices",
+        ["supplier_id", "year", "search_number"],
+        unique=True,
+        postgresql_where=sa.text("cancelled_at IS NULL"),
+    )
+    op.create_table(
         "refresh_tokens",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -322,6 +435,58 @@ def upgrade() -> None:
         op.f("ix_time_entries_member_id_clock_in_id"),
         "time_entries",
         ["member_id", "clock_in", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "transfers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("from_store_id", sa.Uuid(), nullable=False),
+        sa.Column("to_store_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "sent",
+                "received",
+                "cancelled",
+                name="transferstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("shortfall_value", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancel_reason", sa.Text(), nullable=True),
+        sa.CheckConstraint("from_store_id <> to_store_id", name=op.f("ck_transfers_stores_differ")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_transfers_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["members.id"], name=op.f("fk_transfers_created_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["from_store_id"], ["stores.id"], name=op.f("fk_transfers_from_store_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_store_id"], ["stores.id"], name=op.f("fk_transfers_to_store_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transfers")),
+        sa.UniqueConstraint(
+            "business_id", "client_id", name=op.f("uq_transfers_business_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_transfers_business_id_at_id"),
+        "transfers",
+        ["business_id", "at", "id"],
         unique=False,
     )
     op.create_table(
@@ -411,6 +576,237 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "delivery_notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "received",
+                "invoiced",
+                "cancelled",
+                name="deliverynotestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("supplier_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("search_number", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("prices_exclude_tax", sa.Boolean(), nullable=False),
+        sa.Column("subtotal", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("tax", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cancel_reason", sa.Text(), nullable=True),
+        sa.Column("cancelled_by", sa.Uuid(), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'invoiced') = (invoice_id IS NOT NULL)",
+            name=op.f("ck_delivery_notes_invoice_link"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_delivery_notes_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["cancelled_by"], ["members.id"], name=op.f("fk_delivery_notes_cancelled_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["members.id"], name=op.f("fk_delivery_notes_created_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"], ["purchase_invoices.id"], name=op.f("fk_delivery_notes_invoice_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_delivery_notes_store_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["supplier_id"], ["suppliers.id"], name=op.f("fk_delivery_notes_supplier_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_delivery_notes")),
+        sa.UniqueConstraint(
+            "business_id", "client_id", name=op.f("uq_delivery_notes_business_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_delivery_notes_business_id_date_created_at_id"),
+        "delivery_notes",
+        ["business_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_delivery_notes_invoice_id"), "delivery_notes", ["invoice_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_delivery_notes_supplier_id_date_created_at_id"),
+        "delivery_notes",
+        ["supplier_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_delivery_notes_supplier_id_status"),
+        "delivery_notes",
+        ["supplier_id", "status"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_delivery_notes_number",
+        "delivery_notes",
+        ["supplier_id", "year", "search_number"],
+        unique=True,
+        postgresql_where=sa.text("cancelled_at IS NULL"),
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum(
+                "collection",
+                "supplierPayment",
+                name="paymentdirection",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("supplier_id", sa.Uuid(), nullable=True),
+        sa.Column("cash_session_id", sa.Uuid(), nullable=True),
+        sa.Column("amount", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("unallocated", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("cash", "card", "transfer", name="paymentmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("completed", "reversed", name="paymentstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reversal_reason", sa.Text(), nullable=True),
+        sa.Column("reversed_by", sa.Uuid(), nullable=True),
+        sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(direction = 'collection') = (customer_id IS NOT NULL) AND (customer_id IS NULL) <> (supplier_id IS NULL)",
+            name=op.f("ck_payments_party_matches_direction"),
+        ),
+        sa.CheckConstraint(
+            "cash_session_id IS NULL OR method = 'cash'",
+            name=op.f("ck_payments_session_only_for_cash"),
+        ),
+        sa.CheckConstraint(
+            "amount > 0 AND unallocated BETWEEN 0 AND amount", name=op.f("ck_payments_amounts")
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_payments_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["cash_session_id"], ["cash_sessions.id"], name=op.f("fk_payments_cash_session_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["members.id"], name=op.f("fk_payments_created_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_payments_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reversed_by"], ["members.id"], name=op.f("fk_payments_reversed_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["supplier_id"], ["suppliers.id"], name=op.f("fk_payments_supplier_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint(
+            "business_id", "client_id", name=op.f("uq_payments_business_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_payments_business_id_date_created_at_id"),
+        "payments",
+        ["business_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_cash_session_id"), "payments", ["cash_session_id"], unique=False
+    )
+    op.create_index(
+        "ix_payments_credit",
+        "payments",
+        ["customer_id"],
+        unique=False,
+        postgresql_where=sa.text("unallocated > 0"),
+    )
+    op.create_index(
+        op.f("ix_payments_customer_id_date_created_at_id"),
+        "payments",
+        ["customer_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_supplier_id_date_created_at_id"),
+        "payments",
+        ["supplier_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "purchase_invoice_lines",
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "unit",
+            sa.Enum("kg", "unit", name="itemunit", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("line_index", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("quantity", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("unit_cost", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("tax_rate", sa.Numeric(precision=6, scale=3), nullable=False),
+        sa.Column("line_total", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"],
+            ["purchase_invoices.id"],
+            name=op.f("fk_purchase_invoice_lines_invoice_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["items.id"], name=op.f("fk_purchase_invoice_lines_item_id")
+        ),
+        sa.PrimaryKeyConstraint("invoice_id", "line_index", name=op.f("pk_purchase_invoice_lines")),
+    )
+    op.create_table(
+        "purchase_invoice_taxes",
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("rate", sa.Numeric(precision=6, scale=3), nullable=False),
+        sa.Column("base", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("tax", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"],
+            ["purchase_invoices.id"],
+            name=op.f("fk_purchase_invoice_taxes_invoice_id"),
+        ),
+        sa.PrimaryKeyConstraint("invoice_id", "rate", name=op.f("pk_purchase_invoice_taxes")),
+    )
+    op.create_table(
         "sales",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -425,6 +821,9 @@ def upgrade() -> None:
         sa.Column("total", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("paid", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("unrounded_profit", sa.Numeric(precision=21, scale=5), nullable=False),
+        sa.Column(
+            "unrounded_profit_without_tax", sa.Numeric(precision=28, scale=12), nullable=False
+        ),
         sa.Column(
             "method",
             sa.Enum("cash", "card", "account", name="salemethod", native_enum=False, length=32),
@@ -487,7 +886,18 @@ def upgrade() -> None:
         op.f("ix_sales_member_id_at_id"), "sales", ["member_id", "at", "id"], unique=False
     )
     op.create_index(
-        op.f("ix_sales_store_id_at_id"), "sales", ["store_id", "at", "id"], unique=False
+        op.f("ix_sales_store_id_at_id"),
+        "sales",
+        ["store_id", "at", "id"],
+        unique=False,
+        postgresql_include=[
+            "member_id",
+            "status",
+            "total",
+            "unrounded_profit",
+            "unrounded_profit_without_tax",
+            "method",
+        ],
     )
     op.create_table(
         "stock_levels",
@@ -517,6 +927,11 @@ def upgrade() -> None:
                 "adjustment",
                 "transferOut",
                 "transferIn",
+                "transferReversal",
+                "cutting",
+                "cuttingReversal",
+                "waste",
+                "wasteReversal",
                 "count",
                 "countOffset",
                 name="stockmovementkind",
@@ -575,6 +990,153 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "transfer_lines",
+        sa.Column("transfer_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("quantity", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("received_quantity", sa.Numeric(precision=16, scale=3), nullable=True),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("quantity > 0", name=op.f("ck_transfer_lines_quantity_positive")),
+        sa.CheckConstraint(
+            "received_quantity BETWEEN 0 AND quantity",
+            name=op.f("ck_transfer_lines_received_within_sent"),
+        ),
+        sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_transfer_lines_item_id")),
+        sa.ForeignKeyConstraint(
+            ["transfer_id"], ["transfers.id"], name=op.f("fk_transfer_lines_transfer_id")
+        ),
+        sa.PrimaryKeyConstraint("transfer_id", "position", name=op.f("pk_transfer_lines")),
+    )
+    op.create_table(
+        "waste_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("quantity", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("value", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spoiled",
+                "trim",
+                "expired",
+                "other",
+                "transferShortfall",
+                name="wastereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("transfer_id", sa.Uuid(), nullable=True),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancel_reason", sa.Text(), nullable=True),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("quantity > 0", name=op.f("ck_waste_records_quantity_positive")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_waste_records_business_id")
+        ),
+        sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_waste_records_item_id")),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_waste_records_member_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_waste_records_store_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transfer_id"], ["transfers.id"], name=op.f("fk_waste_records_transfer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_waste_records")),
+        sa.UniqueConstraint(
+            "business_id", "client_id", name=op.f("uq_waste_records_business_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_waste_records_business_id_at_id"),
+        "waste_records",
+        ["business_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_waste_records_transfer_id"), "waste_records", ["transfer_id"], unique=False
+    )
+    op.create_table(
+        "delivery_note_lines",
+        sa.Column("note_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "unit",
+            sa.Enum("kg", "unit", name="itemunit", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("item_cost", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("previous_cost", sa.Numeric(precision=18, scale=2), nullable=True),
+        sa.Column("fallback_cost", sa.Numeric(precision=18, scale=2), nullable=True),
+        sa.Column("fallback_source_id", sa.Uuid(), nullable=True),
+        sa.Column("fallback_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("line_index", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("quantity", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("unit_cost", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("tax_rate", sa.Numeric(precision=6, scale=3), nullable=False),
+        sa.Column("line_total", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["items.id"], name=op.f("fk_delivery_note_lines_item_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["note_id"], ["delivery_notes.id"], name=op.f("fk_delivery_note_lines_note_id")
+        ),
+        sa.PrimaryKeyConstraint("note_id", "line_index", name=op.f("pk_delivery_note_lines")),
+    )
+    op.create_index(
+        op.f("ix_delivery_note_lines_item_id"), "delivery_note_lines", ["item_id"], unique=False
+    )
+    op.create_table(
+        "payment_allocations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=True),
+        sa.Column("sale_id", sa.Uuid(), nullable=True),
+        sa.Column("amount", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("released_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(invoice_id IS NULL) <> (sale_id IS NULL)",
+            name=op.f("ck_payment_allocations_one_document"),
+        ),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_payment_allocations_amount_positive")),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"], ["purchase_invoices.id"], name=op.f("fk_payment_allocations_invoice_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_payment_allocations_payment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["sale_id"], ["sales.id"], name=op.f("fk_payment_allocations_sale_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_allocations")),
+    )
+    op.create_index(
+        op.f("ix_payment_allocations_invoice_id"),
+        "payment_allocations",
+        ["invoice_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payment_allocations_payment_id"),
+        "payment_allocations",
+        ["payment_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payment_allocations_sale_id"), "payment_allocations", ["sale_id"], unique=False
+    )
+    op.create_table(
         "review_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -611,6 +1173,7 @@ def upgrade() -> None:
         sa.Column("cash_session_id", sa.Uuid(), nullable=True),
         sa.Column("client_id", sa.Uuid(), nullable=True),
         sa.Column("entry_json", sa.Text(), nullable=True),
+        sa.Column("error_code", sa.Text(), nullable=True),
         sa.Column("resolved_by", sa.Uuid(), nullable=True),
         sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
@@ -654,6 +1217,8 @@ def upgrade() -> None:
         sa.Column("cost", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("tax_rate", sa.Numeric(precision=6, scale=3), nullable=False),
         sa.Column("line_total", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("tax_share", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("unrounded_profit", sa.Numeric(precision=21, scale=5), nullable=False),
         sa.Column("label_barcode", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_sale_lines_item_id")),
         sa.ForeignKeyConstraint(["sale_id"], ["sales.id"], name=op.f("fk_sale_lines_sale_id")),
