@@ -42,6 +42,10 @@ class DeliveryNoteLine(PurchaseLine):
     def price(self) -> Decimal:
         return self.item.price
 
+    @property
+    def is_item_active(self) -> bool:
+        return self.item.active
+
 
 class DeliveryNote(PurchaseDocument):
     __tablename__ = "delivery_notes"

@@ -79,6 +79,10 @@ class PurchaseInvoice(PurchaseDocument):
     overdue_days: Mapped[int] = query_expression()
 
     @property
+    def supplier_tax_id(self) -> str | None:
+        return self.supplier.tax_id
+
+    @property
     def note_ids(self) -> list[UUID]:
         return [note.id for note in self.notes]
 

@@ -10,14 +10,15 @@ from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.core.dates import get_now
+from kilotill.core.pagination import SortColumns
 from kilotill.customers.models import Customer
 from kilotill.invoices.models import IS_OUTSTANDING, PurchaseInvoice
 from kilotill.payments.models import Party, PayableDocument, Payment, PaymentAllocation
 from kilotill.sales.models import Sale, SaleMethod, SaleStatus
 from kilotill.suppliers.models import Supplier
 
-SALE_ORDER = [Sale.at, Sale.ticket_number, Sale.id]
-INVOICE_ORDER = [PurchaseInvoice.date, PurchaseInvoice.created_at, PurchaseInvoice.id]
+SALE_ORDER: SortColumns = [Sale.at, Sale.ticket_number, Sale.id]
+INVOICE_ORDER: SortColumns = [PurchaseInvoice.date, PurchaseInvoice.created_at, PurchaseInvoice.id]
 
 
 def select_unpaid_sales(customers: Collection[Customer]) -> Select[Sale]:

@@ -82,11 +82,8 @@ class Payment(IdempotentRecord):
         Index(None, "customer_id", "date", "created_at", "id"),
         Index(None, "supplier_id", "date", "created_at", "id"),
         Index("ix_payments_credit", "customer_id", postgresql_where=text("unallocated > 0")),
-        CheckConstraint(
-            "(direction = 'collection') = (customer_id IS NOT NULL)"
-            " AND (customer_id IS NULL) <> (supplier_id IS NULL)",
-            name="party_matches_direction",
-        ),
+        CheckConstraint("(customer_id IS NULL) <> (supplier_id IS NULL)", name="one_party"),
+        CheckConstraint("(direction = 'collection') = (supplier_id IS NULL)", name="direction"),
         CheckConstraint("amount > 0 AND unallocated BETWEEN 0 AND amount", name="amounts"),
         CheckConstraint("cash_session_id IS NULL OR method = 'cash'", name="session_only_for_cash"),
     )
@@ -118,7 +115,7 @@ class Payment(IdempotentRecord):
     @property
     def party(self) -> Party:
         party = self.customer or self.supplier
-        assert party is not None  # Guaranteed by ck_payments_party_matches_direction.
+        assert party is not None  # Guaranteed by ck_payments_one_party.
         return party
 
     @property

@@ -1,0 +1,1 @@
+from tests.support.party_fixtures import *  # noqa: F403
