@@ -49,6 +49,7 @@ class Item(NamedRecord):
 
     # Set only by queries that name a store.
     stock_quantity: Mapped[Decimal | None] = query_expression()
+    is_sold_here: Mapped[bool | None] = query_expression()
 
     @validates("cost")
     def clear_cost_source(self, _key: str, cost: Decimal) -> Decimal:

@@ -67,7 +67,7 @@ class ItemUpdate(PatchSchema):
 class ItemListQuery(PageQuery):
     search: SearchInput = Field("", description="Words of the name, a PLU or a barcode.")
     category_id: UUID | None = None
-    store_id: UUID | None = Field(None, description="Adds that store's `stockQuantity`.")
+    store_id: UUID | None = Field(None, description="Adds `stockQuantity` and `isSoldHere`.")
     active: bool = True
 
 
@@ -88,3 +88,4 @@ class ItemResponse(Schema):
 
 class ItemListRow(ItemResponse):
     stock_quantity: Quantity | None
+    is_sold_here: bool | None

@@ -23,7 +23,7 @@ from kilotill.items.schemas import (
     ItemUpdate,
     normalize_barcode,
 )
-from kilotill.stock.expressions import STOCK_QUANTITY, build_level_join
+from kilotill.stock.expressions import IS_SOLD_HERE, STOCK_QUANTITY, build_level_join
 from kilotill.stock.models import StockLevel, StockMovement
 from kilotill.stores.service import get_store, lock_all_stores
 
@@ -75,7 +75,8 @@ async def list_items(
     if query.store_id:
         await get_store(db, business_id=business_id, store_id=query.store_id)
         statement = statement.outerjoin(StockLevel, build_level_join(query.store_id)).options(
-            with_expression(Item.stock_quantity, STOCK_QUANTITY)
+            with_expression(Item.stock_quantity, STOCK_QUANTITY),
+            with_expression(Item.is_sold_here, IS_SOLD_HERE),
         )
     return await fetch_page(
         db,

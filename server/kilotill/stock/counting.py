@@ -10,7 +10,8 @@ from sqlalchemy import ARRAY, DateTime, Uuid, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.core.money import ZERO
-from kilotill.stock.models import StockLevel, StockMovement, StockMovementKind
+from kilotill.stock.expressions import build_past_quantity
+from kilotill.stock.models import StockLevel, StockMovementKind
 from kilotill.stock.movements import StockChange, apply_stock_changes
 from kilotill.stores.models import Store
 
@@ -34,13 +35,8 @@ async def calculate_count_deltas(
         .table_valued("item_id", "counted_at")
         .render_derived()
     )
-    later_delta = select(func.coalesce(func.sum(StockMovement.delta), 0)).where(
-        StockMovement.store_id == store_id,
-        StockMovement.item_id == counted.c.item_id,
-        StockMovement.at > counted.c.counted_at,
-    )
     rows = await db.execute(
-        select(StockLevel.item_id, StockLevel.quantity - later_delta.scalar_subquery())
+        select(StockLevel.item_id, build_past_quantity(counted.c.counted_at))
         .join(counted, counted.c.item_id == StockLevel.item_id)
         .where(StockLevel.store_id == store_id)
     )

@@ -2,10 +2,10 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kilotill.core.models import Base, BusinessRecord, QuantityColumn
+from kilotill.core.models import Base, BusinessRecord, IdempotentRecord, QuantityColumn
 
 
 class StockMovementKind(StrEnum):
@@ -39,7 +39,7 @@ class StockLevel(Base):
 
 
 class StockMovement(BusinessRecord):
-    """An append-only change of stock. `ref_id` names the document that `kind` implies."""
+    """An append-only change of stock. `ref_id` is the id of the document that caused it."""
 
     __tablename__ = "stock_movements"
     __table_args__ = (Index(None, "item_id", "store_id", "at", "id"),)
@@ -51,4 +51,16 @@ class StockMovement(BusinessRecord):
     ref_id: Mapped[UUID]
     member_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     reason: Mapped[str | None]
+    at: Mapped[datetime]
+
+
+class StockAdjustment(IdempotentRecord):
+    __tablename__ = "stock_adjustments"
+    __table_args__ = (UniqueConstraint("business_id", "client_id"),)
+
+    store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))
+    item_id: Mapped[UUID] = mapped_column(ForeignKey("items.id"))
+    delta: Mapped[QuantityColumn]
+    reason: Mapped[str]
+    member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
     at: Mapped[datetime]

@@ -7,7 +7,7 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import func
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -52,16 +52,44 @@ async def apply_stock_changes(
     if not changes:
         return
     count_instants = await _write_changes(db, business_id=business_id, changes=changes)
-    offsets = [
-        replace(change, delta=-change.delta, kind=StockMovementKind.COUNT_OFFSET, at=counted_at)
+    backdated_changes = [
+        change
         for change in changes
         if (counted_at := count_instants[change.store_id, change.item_id])
         and change.at < counted_at
     ]
-    if offsets:
+    if backdated_changes:
+        offsets = await _build_offsets(db, changes=backdated_changes)
         await _write_changes(db, business_id=business_id, changes=offsets)
     for store_id in {change.store_id for change in changes}:
         add_event(db, Event(type="stock.changed", business_id=business_id, store_id=store_id))
+
+
+async def _build_offsets(db: AsyncSession, *, changes: Sequence[StockChange]) -> list[StockChange]:
+    """Return the opposite of each change, dated at the first count that follows it.
+
+    The latest count's date would give the same level, but a wrong past quantity between counts.
+    """
+    counts = await db.execute(
+        select(StockMovement.store_id, StockMovement.item_id, StockMovement.at).where(
+            StockMovement.item_id.in_({change.item_id for change in changes}),
+            StockMovement.store_id.in_({change.store_id for change in changes}),
+            StockMovement.at > min(change.at for change in changes),
+            StockMovement.kind == StockMovementKind.COUNT,
+        )
+    )
+    count_instants: defaultdict[LevelKey, list[datetime]] = defaultdict(list)
+    for store_id, item_id, counted_at in counts:
+        count_instants[store_id, item_id].append(counted_at)
+    return [
+        replace(
+            change,
+            delta=-change.delta,
+            kind=StockMovementKind.COUNT_OFFSET,
+            at=min(at for at in count_instants[change.store_id, change.item_id] if at > change.at),
+        )
+        for change in changes
+    ]
 
 
 async def _write_changes(
@@ -71,9 +99,10 @@ async def _write_changes(
     deltas: defaultdict[LevelKey, Decimal] = defaultdict(Decimal)
     new_count_instants: dict[LevelKey, datetime] = {}
     for change in changes:
-        deltas[change.store_id, change.item_id] += change.delta
+        key = (change.store_id, change.item_id)
+        deltas[key] += change.delta
         if change.kind is StockMovementKind.COUNT:
-            new_count_instants[change.store_id, change.item_id] = change.at
+            new_count_instants[key] = max(change.at, new_count_instants.get(key, change.at))
 
     await db.execute(
         INSERT_MOVEMENT, [{"business_id": business_id, **vars(change)} for change in changes]

@@ -1,4 +1,5 @@
 from datetime import datetime
+from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
@@ -21,6 +22,7 @@ class TransferStatus(StrEnum):
 class TransferLine(ItemReference, Base):
     __tablename__ = "transfer_lines"
     __table_args__ = (
+        UniqueConstraint("item_id", "transfer_id"),
         CheckConstraint("quantity > 0", name="quantity_positive"),
         CheckConstraint("received_quantity BETWEEN 0 AND quantity", name="received_within_sent"),
     )
@@ -29,6 +31,10 @@ class TransferLine(ItemReference, Base):
     position: Mapped[int] = mapped_column(primary_key=True)
     quantity: Mapped[QuantityColumn]
     received_quantity: Mapped[QuantityColumn | None]
+
+    @property
+    def shortfall(self) -> Decimal:
+        return ZERO if self.received_quantity is None else self.quantity - self.received_quantity
 
 
 class Transfer(IdempotentRecord):
@@ -60,3 +66,7 @@ class Transfer(IdempotentRecord):
     @property
     def created_by_name(self) -> str:
         return self.creator.name
+
+    @property
+    def has_shortfall(self) -> bool:
+        return any(line.shortfall for line in self.lines)
