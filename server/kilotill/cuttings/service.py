@@ -1,13 +1,15 @@
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kilotill.core.database import get_record
 from kilotill.core.dates import get_now
 from kilotill.core.idempotency import find_repeated_record
 from kilotill.cuttings.calculation import build_cutting
 from kilotill.cuttings.costs import restore_costs
 from kilotill.cuttings.errors import CuttingCancelledError
-from kilotill.cuttings.models import Cutting, CuttingStatus
+from kilotill.cuttings.models import Cutting, CuttingLine, CuttingStatus
 from kilotill.cuttings.queries import get_cutting
 from kilotill.cuttings.schemas import CuttingCreate, CuttingWeights
 from kilotill.events.schemas import Event
@@ -60,9 +62,7 @@ async def cancel_cutting(
     db: AsyncSession, *, member: Member, cutting_id: UUID, reason: str
 ) -> Cutting:
     """Reverse the cutting's stock movements and the costs that it is still the source of."""
-    cutting = await get_cutting(db, business_id=member.business_id, cutting_id=cutting_id)
-    await lock_store(db, business_id=member.business_id, store_id=cutting.store_id)
-    await db.refresh(cutting, ["status"])
+    cutting = await _lock_cutting(db, business_id=member.business_id, cutting_id=cutting_id)
     if cutting.status is CuttingStatus.CANCELLED:
         raise CuttingCancelledError(cutting_id=cutting_id)
 
@@ -74,6 +74,16 @@ async def cancel_cutting(
     await _apply_stock_changes(db, member=member, cutting=cutting, is_reversal=True)
     await _save_cutting(db, cutting=cutting, event_type="cutting.cancelled")
     return cutting
+
+
+async def _lock_cutting(db: AsyncSession, *, business_id: UUID, cutting_id: UUID) -> Cutting:
+    """Lock the cutting's store and cuts, and return it as it is under those locks."""
+    cutting = await get_record(db, Cutting, business_id=business_id, record_id=cutting_id)
+    await lock_store(db, business_id=business_id, store_id=cutting.store_id)
+    cut_ids = select(CuttingLine.item_id).where(CuttingLine.cutting_id == cutting_id)
+    await lock_items(db, business_id=business_id, condition=Item.id.in_(cut_ids))
+    await db.refresh(cutting)
+    return await get_cutting(db, business_id=business_id, cutting_id=cutting_id)
 
 
 def _list_item_ids(weights: CuttingWeights) -> list[UUID]:

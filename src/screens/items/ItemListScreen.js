@@ -2,95 +2,36 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AddIcon, CategoryIcon } from '../../assets/icons';
+import { AddIcon, MoreIcon } from '../../assets/icons';
 import {
-  Chip,
-  ChipRow,
-  Column,
   IconButton,
-  NoResults,
-  PagedList,
-  Row,
   ScreenContainer,
-  SearchField,
+  SegmentedControl,
 } from '../../components';
 import { ROUTES } from '../../constants/routes';
-import { useAppStore, useDebouncedValue, useQuery } from '../../hooks';
-import { FirstItemPrompt } from './FirstItemPrompt';
-import { ItemRow } from './ItemRow';
+import { useAppStore, useDisclosure } from '../../hooks';
+import { StockTab } from '../stock/levels/StockTab';
+import { StoreSwitchButton } from '../stock/StoreSwitchButton';
+import { TransferTab } from '../stock/transfers/TransferTab';
+import { CatalogTab, useCatalogFilter } from './CatalogTab';
+import { ItemToolsSheet } from './ItemToolsSheet';
 
-const ALL_ITEMS = {};
-const ARCHIVED_ITEMS = { active: false };
+const TABS = ['catalog', 'stock', 'transfers'];
 
-export const ItemListScreen = observer(function ItemListScreen({ navigation }) {
+export const ItemListScreen = observer(function ItemListScreen({
+  navigation,
+  route,
+}) {
   const { t } = useTranslation();
-  const { items, profile } = useAppStore();
-  const [typedSearch, setTypedSearch] = useState('');
-  const [chosenFilter, setFilter] = useState(ALL_ITEMS);
-  const search = useDebouncedValue(typedSearch.trim());
+  const { profile } = useAppStore();
+  const { tab, setTab, request } = useRequestedTab(route.params);
+  const catalogFilter = useCatalogFilter();
+  const toolsSheet = useDisclosure();
+  const hasSeveralStores = profile.activeStores.length > 1;
 
-  const categories = useQuery(items.categories).data ?? [];
-  const getCategoryName = categoryId =>
-    categories.find(({ id }) => id === categoryId)?.name;
-  const isCategoryDeleted =
-    chosenFilter.categoryId && !getCategoryName(chosenFilter.categoryId);
-  const filter = isCategoryDeleted ? ALL_ITEMS : chosenFilter;
-  const result = useQuery(
-    items.list,
-    { storeId: profile.currentStore.id, search, ...filter },
-    { keepsPreviousResult: true },
-  );
-
-  function clearFilters() {
-    setTypedSearch('');
-    setFilter(ALL_ITEMS);
-  }
-
-  const toolbar = categories.length > 0 && (
+  const actions = (
     <>
-      <Row gap="sm">
-        <Column flex={1}>
-          <SearchField
-            placeholder={t('items.searchPlaceholder')}
-            value={typedSearch}
-            onChangeText={setTypedSearch}
-          />
-        </Column>
-        <IconButton
-          icon={CategoryIcon}
-          label={t('items.categories')}
-          isTinted
-          onPress={() => navigation.navigate(ROUTES.CATEGORIES)}
-        />
-      </Row>
-      <ChipRow>
-        <Chip
-          title={t('common.all')}
-          isSelected={filter === ALL_ITEMS}
-          onPress={() => setFilter(ALL_ITEMS)}
-        />
-        {categories.map(({ id, name }) => (
-          <Chip
-            key={id}
-            title={name}
-            isSelected={filter.categoryId === id}
-            onPress={() => setFilter({ categoryId: id })}
-          />
-        ))}
-        <Chip
-          title={t('items.archivedItems')}
-          isSelected={filter === ARCHIVED_ITEMS}
-          onPress={() => setFilter(ARCHIVED_ITEMS)}
-        />
-      </ChipRow>
-    </>
-  );
-
-  return (
-    <ScreenContainer
-      title={t('items.title')}
-      subtitle={profile.activeStores.length > 1 && profile.currentStore.name}
-      actions={
+      {tab === 'catalog' && (
         <IconButton
           icon={AddIcon}
           label={t('items.newItem')}
@@ -98,25 +39,74 @@ export const ItemListScreen = observer(function ItemListScreen({ navigation }) {
           requiresConnection
           onPress={() =>
             navigation.navigate(ROUTES.ITEM_FORM, {
-              initialValues: { categoryId: filter.categoryId ?? null },
+              initialValues: {
+                categoryId: catalogFilter.filter.categoryId ?? null,
+              },
             })
           }
         />
-      }
-      toolbar={toolbar}
-    >
-      <PagedList
-        result={result}
-        getSectionTitle={item => getCategoryName(item.categoryId)}
-        renderRow={item => <ItemRow item={item} />}
-        emptyState={
-          search || filter !== ALL_ITEMS ? (
-            <NoResults onClear={clearFilters} />
-          ) : (
-            <FirstItemPrompt />
-          )
-        }
+      )}
+      {tab === 'transfers' && hasSeveralStores && (
+        <IconButton
+          icon={AddIcon}
+          label={t('transfers.newTransfer')}
+          size={28}
+          requiresConnection
+          onPress={() => navigation.navigate(ROUTES.TRANSFER_FORM)}
+        />
+      )}
+      <IconButton
+        icon={MoreIcon}
+        label={t('stock.tools')}
+        onPress={toolsSheet.open}
       />
+    </>
+  );
+
+  return (
+    <ScreenContainer
+      title={t('items.title')}
+      subtitle={hasSeveralStores && profile.currentStore.name}
+      leading={<StoreSwitchButton />}
+      actions={actions}
+      toolbar={
+        <SegmentedControl
+          options={TABS.map(value => ({
+            value,
+            label: t(`stock.tabs.${value}`),
+          }))}
+          value={tab}
+          onChange={setTab}
+        />
+      }
+    >
+      {tab === 'catalog' && <CatalogTab {...catalogFilter} />}
+      {tab === 'stock' && (
+        <StockTab key={request.number} initialFilter={request.stockFilter} />
+      )}
+      {tab === 'transfers' && <TransferTab />}
+      {toolsSheet.isOpen && (
+        <ItemToolsSheet
+          showsCatalogTools={tab === 'catalog'}
+          onClose={toolsSheet.close}
+        />
+      )}
     </ScreenContainer>
   );
 });
+
+/**
+ * The selected tab. Each navigation creates a new `params` object, so an equal request is applied
+ * again; `request.number` then increases, which resets the Stock tab's search and filter.
+ */
+function useRequestedTab(params) {
+  const [request, setRequest] = useState({ tab: TABS[0], number: 0 });
+  if (TABS.includes(params?.tab) && params !== request.params) {
+    setRequest({ ...params, params, number: request.number + 1 });
+  }
+  return {
+    tab: request.tab,
+    setTab: tab => setRequest({ ...request, tab, stockFilter: undefined }),
+    request,
+  };
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormSheet, showToast, TextField } from '../../components';
+import { useAppForm } from '../../hooks';
+import { parseOptionalText } from '../../utils/decimalInput';
+
+/** Asks why a record is cancelled, and calls `onConfirm({ reason })`. */
+export function CancellationSheet({
+  isReasonOptional,
+  successMessage,
+  onConfirm,
+  onClose,
+  ...sheetProps
+}) {
+  const { t } = useTranslation();
+  const form = useAppForm({
+    defaultValues: { reason: '' },
+    async onSubmit({ reason }) {
+      await onConfirm({ reason: parseOptionalText(reason) });
+      showToast(successMessage);
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      submitVariant="danger"
+      onClose={onClose}
+      {...sheetProps}
+    >
+      <TextField
+        form={form}
+        name="reason"
+        label={t('common.reason')}
+        isOptional={isReasonOptional}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,154 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BoxTickIcon } from '../../../assets/icons';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  EmptyState,
+  ListRow,
+  NoResults,
+  PagedList,
+  SearchField,
+  Toolbar,
+} from '../../../components';
+import { ROUTES } from '../../../constants/routes';
+import {
+  useAppStore,
+  useDebouncedValue,
+  useFormatter,
+  useQuery,
+} from '../../../hooks';
+import { getSign } from '../../../utils/money';
+import { joinDetails } from '../../../utils/text';
+import { FirstItemPrompt } from '../../items/FirstItemPrompt';
+import { combineResults } from '../combineResults';
+import { StockFigureCard } from '../StockFigureCard';
+import { useStockText } from '../useStockText';
+import { StockBadge } from './StockBadge';
+
+const FILTERS = {
+  all: { params: {} },
+  low: { params: { isLow: true }, countKey: 'lowCount' },
+  negative: { params: { isNegative: true }, countKey: 'negativeCount' },
+  notSold: { params: { isSoldHere: false }, countKey: 'notSoldCount' },
+};
+
+export const StockTab = observer(function StockTab({ initialFilter = 'all' }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatNumber } = useFormatter();
+  const { profile, stock } = useAppStore();
+  const [filter, setFilter] = useState(initialFilter);
+  const [typedSearch, setTypedSearch] = useState('');
+  const search = useDebouncedValue(typedSearch.trim());
+  const storeId = profile.currentStore.id;
+  const summary = useQuery(stock.summary, storeId);
+  const list = useQuery(
+    stock.list,
+    { storeId, search, ...FILTERS[filter].params },
+    { keepsPreviousResult: true },
+  );
+  const showsValue = filter === 'all' && !search && summary.data?.itemCount > 0;
+
+  function clearFilters() {
+    setTypedSearch('');
+    setFilter('all');
+  }
+
+  return (
+    <>
+      {summary.data?.itemCount !== 0 && (
+        <Toolbar>
+          <SearchField
+            placeholder={t('items.searchPlaceholder')}
+            value={typedSearch}
+            onChangeText={setTypedSearch}
+          />
+          <ChipRow>
+            {Object.entries(FILTERS).map(([name, { countKey }]) => (
+              <Chip
+                key={name}
+                title={joinDetails(
+                  t(`stock.filters.${name}`),
+                  summary.data?.[countKey] > 0 &&
+                    formatNumber(summary.data[countKey]),
+                )}
+                isSelected={filter === name}
+                onPress={() => setFilter(name)}
+              />
+            ))}
+          </ChipRow>
+        </Toolbar>
+      )}
+      <PagedList
+        key={filter}
+        result={combineResults(list, summary)}
+        header={
+          showsValue && (
+            <StockFigureCard
+              label={t('stock.value')}
+              figure={formatMoney(summary.data.value)}
+              caption={t('common.itemCount', { count: summary.data.itemCount })}
+            />
+          )
+        }
+        getKey={row => row.itemId}
+        renderRow={row => <StockRow row={row} />}
+        emptyState={
+          search ? (
+            <NoResults onClear={clearFilters} />
+          ) : (
+            <EmptyStock filter={filter} onClear={clearFilters} />
+          )
+        }
+      />
+    </>
+  );
+});
+
+function StockRow({ row }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const { formatStock } = useStockText();
+  const navigation = useNavigation();
+
+  return (
+    <ListRow
+      title={row.name}
+      subtitle={joinDetails(
+        formatMoney(row.value),
+        getSign(row.minStock) > 0 &&
+          t('stock.minimum', { quantity: formatStock(row.minStock, row.unit) }),
+      )}
+      value={formatStock(row.quantity, row.unit)}
+      valueColor={row.isNegative ? 'danger' : 'text'}
+      badge={<StockBadge level={row} />}
+      onPress={() =>
+        navigation.navigate(ROUTES.ITEM_STOCK, { itemId: row.itemId })
+      }
+    />
+  );
+}
+
+function EmptyStock({ filter, onClear }) {
+  const { t } = useTranslation();
+  if (filter === 'all') {
+    return <FirstItemPrompt />;
+  }
+  return (
+    <EmptyState
+      icon={BoxTickIcon}
+      title={t(`stock.emptyTitles.${filter}`)}
+      message={t(`stock.emptyMessages.${filter}`)}
+    >
+      <Button
+        title={t('stock.showAll')}
+        variant="secondary"
+        onPress={onClear}
+      />
+    </EmptyState>
+  );
+}
