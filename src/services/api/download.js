@@ -1,3 +1,5 @@
+import { decode, fromUint8Array } from 'js-base64';
+
 import { getBody } from './httpClient';
 
 const DOWNLOAD_TIMEOUT_MS = 120000;
@@ -13,6 +15,16 @@ export function downloadFile(http, path, params) {
       params,
       responseType: 'arraybuffer',
       timeout: DOWNLOAD_TIMEOUT_MS,
+      transformResponse: parseErrorBody,
     })
     .then(getBody);
+}
+
+/** A refusal arrives as bytes too, and `ApiError` needs its code and message. */
+function parseErrorBody(body, headers) {
+  if (!headers['content-type']?.includes('application/json')) {
+    return body;
+  }
+  // js-base64 decodes UTF-8 also where the engine has no TextDecoder.
+  return JSON.parse(decode(fromUint8Array(new Uint8Array(body))));
 }

@@ -1,0 +1,103 @@
+import { observer } from 'mobx-react-lite';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  CardList,
+  Chip,
+  ListRow,
+  RefreshErrorNotice,
+  Row,
+} from '../../components';
+import { useAppStore } from '../../hooks';
+import { LINE_METRICS } from '../../models/reports/ReportStore';
+import { getSign } from '../../utils/money';
+import { rankRows } from '../../utils/reportRows';
+import { ReportHeadline } from './ReportHeadline';
+import { useReportFormatter } from './useReportFormatter';
+
+/** Items or categories, ranked by the chosen metric. The other metrics follow as a caption. */
+export const LineReport = observer(function LineReport({ result }) {
+  const { t } = useTranslation();
+  const { lineMetric, setLineMetric } = useAppStore().reports;
+  const formatMetric = useMetricFormatter();
+  const { rows, totals } = result.data;
+  const rankedRows = useMemo(
+    () => rankRows(rows, lineMetric),
+    [rows, lineMetric],
+  );
+
+  const describeOtherMetrics = row =>
+    LINE_METRICS.filter(metric => metric !== lineMetric)
+      .map(metric =>
+        t(`reports.metrics.${metric}.caption`, {
+          value: formatMetric(row, metric),
+        }),
+      )
+      .join(' · ');
+
+  return (
+    <CardList
+      records={rankedRows}
+      renderRow={row => (
+        <ListRow
+          title={row.name}
+          subtitle={describeOtherMetrics(row)}
+          value={formatMetric(row, lineMetric)}
+          valueColor={getSign(row[lineMetric] ?? 0) < 0 ? 'danger' : 'text'}
+        />
+      )}
+      header={
+        <>
+          <RefreshErrorNotice result={result} />
+          <Card gap="md">
+            <ReportHeadline
+              title={t(`reports.metrics.${lineMetric}.title`)}
+              figure={formatMetric(totals, lineMetric)}
+              note={describeOtherMetrics(totals)}
+            />
+            <Row gap="sm">
+              {LINE_METRICS.map(metric => (
+                <Chip
+                  key={metric}
+                  title={t(`reports.metrics.${metric}.chip`)}
+                  isSelected={metric === lineMetric}
+                  isStretched
+                  onPress={() => setLineMetric(metric)}
+                />
+              ))}
+            </Row>
+          </Card>
+        </>
+      }
+      onRefresh={result.load}
+    />
+  );
+});
+
+function useMetricFormatter() {
+  const { t } = useTranslation();
+  const { formatMoney, formatNumber, formatOptionalPercent, formatQuantity } =
+    useReportFormatter();
+
+  function formatQuantities({ weight, unitCount }) {
+    const weightText = getSign(weight) > 0 && formatQuantity(weight, 'kg');
+    const unitText =
+      unitCount > 0 &&
+      t('common.unitCount', {
+        count: unitCount,
+        quantity: formatNumber(unitCount),
+      });
+    return [weightText, unitText].filter(Boolean).join(' + ');
+  }
+
+  return (row, metric) => {
+    if (metric === 'weight') {
+      return formatQuantities(row);
+    }
+    return metric === 'marginPercent'
+      ? formatOptionalPercent(row[metric])
+      : formatMoney(row[metric]);
+  };
+}

@@ -1,0 +1,96 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+
+import { ExportCurveIcon } from '../../assets/icons';
+import {
+  IconButton,
+  ListCard,
+  ListRow,
+  ScreenContainer,
+  ScrollContent,
+  SectionHeader,
+} from '../../components';
+import { ROUTES } from '../../constants/routes';
+import { useAppStore, useQuery } from '../../hooks';
+import {
+  EmployeeHoursCard,
+  EmployeeSalesCard,
+  LabourCostCard,
+  SalesPerHourCard,
+} from './EmployeeCards';
+import { REPORT_TABLES } from './reportTables';
+import { ReportToolbar } from './ReportToolbar';
+import { ReportView } from './ReportView';
+import { DailySalesCard, GrossProfitCard } from './SalesCards';
+
+export const ReportsScreen = observer(function ReportsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { reports } = useAppStore();
+  const params = reports.filter.getParams();
+  const grouping = reports.filter.getGrouping();
+  const result = combineResults([
+    useQuery(reports.dailySales, { ...params, groupBy: grouping }),
+    useQuery(reports.employees, params),
+  ]);
+
+  function openExports() {
+    reports.copyFilterToExports();
+    navigation.navigate(ROUTES.EXPORTS);
+  }
+
+  return (
+    <ScreenContainer
+      title={t('reports.title')}
+      actions={
+        <IconButton
+          icon={ExportCurveIcon}
+          label={t('reports.exports')}
+          onPress={openExports}
+        />
+      }
+      toolbar={<ReportToolbar filter={reports.filter} />}
+    >
+      <ScrollContent onRefresh={result.load}>
+        {/* The key clears the selected bars and expanded tables when the filter changes. */}
+        <ReportView key={JSON.stringify(params)} result={result}>
+          {([salesReport, employeeReport]) => (
+            <>
+              <DailySalesCard report={salesReport} grouping={grouping} />
+              <EmployeeSalesCard report={employeeReport} />
+              <GrossProfitCard report={salesReport} />
+              <EmployeeHoursCard report={employeeReport} />
+              <SalesPerHourCard report={employeeReport} />
+              <LabourCostCard report={employeeReport} />
+              <SectionHeader title={t('reports.moreReports')} />
+              <ListCard>
+                {Object.entries(REPORT_TABLES).map(([kind, { icon, tone }]) => (
+                  <ListRow
+                    key={kind}
+                    icon={icon}
+                    tone={tone}
+                    title={t(`reports.tables.${kind}.title`)}
+                    subtitle={t(`reports.tables.${kind}.description`)}
+                    hasChevron
+                    onPress={() =>
+                      navigation.navigate(ROUTES.REPORT_TABLE, { kind })
+                    }
+                  />
+                ))}
+              </ListCard>
+            </>
+          )}
+        </ReportView>
+      </ScrollContent>
+    </ScreenContainer>
+  );
+});
+
+/** Returns one result whose `data` lists that of `results`, once all of them have some. */
+function combineResults(results) {
+  const data = results.map(result => result.data);
+  return {
+    data: data.includes(undefined) ? undefined : data,
+    error: results.find(result => result.error)?.error ?? null,
+    load: () => Promise.all(results.map(result => result.load())),
+  };
+}
