@@ -24,6 +24,30 @@ export const auth = {
     signOutTitle: 'Sign out of this phone?',
     signOutMessage: "You'll need the password for {{email}} to sign in again.",
     signOutCartWarning: 'The unpaid cart of {{total}} will be cleared.',
+    methods: {
+      email: 'E-mail',
+      invite: 'Invite code',
+    },
+    inviteCode: 'Invite code',
+    choosePassword: 'Choose a password',
+    joinTeam: 'Join the team',
+    forgotPassword: 'Forgot your password?',
+    resetPassword: 'Reset your password',
+    resetHelp:
+      "Ask an owner for a reset code. If you're an owner, you can use the recovery code that you saved.",
+    resetOrRecoveryCode: 'Reset or recovery code',
+    saveAndSignIn: 'Save and sign in',
+    createRecoveryCode: 'Create recovery code',
+    hasRecoveryCode: 'You have a recovery code. A new one replaces it.',
+    noRecoveryCode: "You don't have a recovery code yet.",
+    recoveryHelp:
+      "Kilotill sends no e-mail. If you forget your password, you'll need this code or another owner to get back in.",
+    recoveryValidity: "Works once and doesn't expire",
+    saveCodeHelp:
+      "This code won't be shown again. Keep it somewhere safe, away from this phone: anyone who has it can change your password.",
+    saveCopy: 'Save a copy',
+    codeSaved: "I've saved it",
+    recoveryMessage: 'Kilotill recovery code for {{email}}: {{code}}',
   },
   es: {
     tagline: 'Tu mostrador y tu gestión, donde estés',
@@ -51,5 +75,30 @@ export const auth = {
     signOutMessage:
       'Necesitarás la contraseña de {{email}} para volver a entrar.',
     signOutCartWarning: 'Se vaciará la cesta sin cobrar de {{total}}.',
+    methods: {
+      email: 'Correo',
+      invite: 'Invitación',
+    },
+    inviteCode: 'Código de invitación',
+    choosePassword: 'Elige una contraseña',
+    joinTeam: 'Unirme al equipo',
+    forgotPassword: '¿Has olvidado tu contraseña?',
+    resetPassword: 'Restablecer contraseña',
+    resetHelp:
+      'Pide un código de restablecimiento a un propietario. Si lo eres tú, usa el código de recuperación que guardaste.',
+    resetOrRecoveryCode: 'Código',
+    saveAndSignIn: 'Guardar e iniciar sesión',
+    createRecoveryCode: 'Crear código de recuperación',
+    hasRecoveryCode: 'Ya tienes un código. Si creas otro, dejará de valer.',
+    noRecoveryCode: 'Aún no tienes código de recuperación.',
+    recoveryHelp:
+      'Kilotill no envía correos. Si olvidas tu contraseña, necesitarás este código o a otro propietario para volver a entrar.',
+    recoveryValidity: 'Sirve una vez y no caduca',
+    saveCodeHelp:
+      'Este código no se volverá a mostrar. Guárdalo en un lugar seguro, fuera de este teléfono: quien lo tenga puede cambiar tu contraseña.',
+    saveCopy: 'Guardar una copia',
+    codeSaved: 'Ya lo he guardado',
+    recoveryMessage:
+      'Código de recuperación de Kilotill para {{email}}: {{code}}',
   },
 };

@@ -1,1 +1,136 @@
-export const employees = { en: {}, es: {} };
+export const employees = {
+  en: {
+    title: 'Employees',
+    invite: 'Invite employee',
+    edit: 'Edit employee',
+    groups: {
+      clockedIn: 'Clocked in',
+      active: 'Not clocked in',
+      invited: 'Invited',
+      disabled: 'Disabled',
+    },
+    noEmployees: 'Invite your team',
+    noEmployeesHelp:
+      'They clock in, request leave and sell from their own phones.',
+    hourlyCost: 'Hourly cost',
+    hourlyCostHint: 'Only owners see it.',
+    costPerHour: '{{amount}} / h',
+    role: 'Role',
+    roleDescriptions: {
+      employee: 'Sees only their own hours, leave and sales.',
+      owner: 'Full access, including costs, cash and staff.',
+    },
+    canSell: 'Can sell',
+    cannotSell: "Can't sell",
+    canSellHint: 'Uses the counter, and opens and closes the till.',
+    createInviteCode: 'Create invite code',
+    codeCreated: 'Invite code created',
+    codeValidity: 'Works once, until {{date}}',
+    codeExpired: 'Code expired',
+    codeExpiredHelp: 'The code expired before {{name}} used it.',
+    inviteHelp:
+      '{{name}} opens Kilotill, chooses Invite code, and sets an e-mail and password.',
+    inviteMessage:
+      'Hi {{name}}, join {{business}} on Kilotill. Open the app, choose Invite code and enter {{code}} before {{date}}. Server address: {{address}}',
+    shareCode: 'Share code',
+    newCode: 'Create a new code',
+    newCodeTitle: 'New code for {{name}}?',
+    newCodeMessage: 'The current code will stop working.',
+    createCode: 'Create code',
+    notJoined: "Hasn't joined yet",
+    invitePending: 'Invited',
+    accountDisabled: 'Account disabled',
+    resetCode: 'Password reset code',
+    resetIntro:
+      'If {{name}} forgot their password, this code lets them choose a new one. It replaces any earlier reset code.',
+    resetCodeHelp:
+      "{{name}} taps “Forgot your password?” on the sign-in screen and enters it. It won't be shown again.",
+    resetMessage:
+      'Hi {{name}}, to choose a new Kilotill password, tap “Forgot your password?” and enter {{email}} with the code {{code}} before {{date}}.',
+    disable: 'Disable account',
+    confirmDisable: 'Disable',
+    disableTitle: 'Disable {{name}}?',
+    disableMessage:
+      "They're signed out at once and their codes stop working. Their sales, hours and leave are kept.",
+    disableWhileClockedIn:
+      "They're still clocked in. Set their clock-out in the time log.",
+    disabled: "{{name}}'s account disabled",
+    enable: 'Enable account',
+    enabled: "{{name}}'s account enabled",
+    tabs: {
+      timeLog: 'Time log',
+      weeks: 'Weeks',
+      leave: 'Leave',
+    },
+    noEntriesHelp: 'Entries appear here when they clock in.',
+    noWeeks: 'No hours yet',
+    noWeeksHelp: "Each week's total appears after the first clock-out.",
+  },
+  es: {
+    title: 'Empleados',
+    invite: 'Invitar a un empleado',
+    edit: 'Editar empleado',
+    groups: {
+      clockedIn: 'Trabajando ahora',
+      active: 'Sin fichar',
+      invited: 'Invitados',
+      disabled: 'Desactivados',
+    },
+    noEmployees: 'Invita a tu equipo',
+    noEmployeesHelp:
+      'Podrán fichar, pedir ausencias y vender desde su propio teléfono.',
+    hourlyCost: 'Coste por hora',
+    hourlyCostHint: 'Solo lo ven los propietarios.',
+    costPerHour: '{{amount}} / h',
+    role: 'Rol',
+    roleDescriptions: {
+      employee: 'Solo ve sus horas, ausencias y ventas.',
+      owner: 'Acceso completo, con costes, caja y personal.',
+    },
+    canSell: 'Puede vender',
+    cannotSell: 'No puede vender',
+    canSellHint: 'Usa el mostrador, y abre y cierra la caja.',
+    createInviteCode: 'Crear código de invitación',
+    codeCreated: 'Código de invitación creado',
+    codeValidity: 'Sirve una vez, hasta el {{date}}',
+    codeExpired: 'Código caducado',
+    codeExpiredHelp: 'El código caducó antes de que {{name}} lo usara.',
+    inviteHelp:
+      '{{name}} debe abrir Kilotill, tocar Invitación y elegir su correo y contraseña.',
+    inviteMessage:
+      'Hola, {{name}}: únete a {{business}} en Kilotill. Abre la app, toca Invitación e introduce {{code}} antes del {{date}}. Dirección del servidor: {{address}}',
+    shareCode: 'Compartir código',
+    newCode: 'Crear otro código',
+    newCodeTitle: '¿Otro código para {{name}}?',
+    newCodeMessage: 'El código actual dejará de funcionar.',
+    createCode: 'Crear código',
+    notJoined: 'Aún no se ha unido',
+    invitePending: 'Invitación pendiente',
+    accountDisabled: 'Cuenta desactivada',
+    resetCode: 'Código de restablecimiento',
+    resetIntro:
+      'Si {{name}} ha olvidado su contraseña, con este código podrá elegir otra. Sustituye a cualquier código anterior.',
+    resetCodeHelp:
+      '{{name}} debe tocar «¿Has olvidado tu contraseña?» al iniciar sesión e introducirlo. No se volverá a mostrar.',
+    resetMessage:
+      'Hola, {{name}}: para cambiar tu contraseña de Kilotill, toca «¿Has olvidado tu contraseña?» e introduce {{email}} con el código {{code}} antes del {{date}}.',
+    disable: 'Desactivar cuenta',
+    confirmDisable: 'Desactivar',
+    disableTitle: '¿Desactivar a {{name}}?',
+    disableMessage:
+      'Su sesión se cierra al momento y sus códigos dejan de valer. Se conservan sus ventas, horas y ausencias.',
+    disableWhileClockedIn:
+      'Aún no ha fichado la salida. Añádela en sus fichajes.',
+    disabled: 'Cuenta de {{name}} desactivada',
+    enable: 'Activar cuenta',
+    enabled: 'Cuenta de {{name}} activada',
+    tabs: {
+      timeLog: 'Fichajes',
+      weeks: 'Semanas',
+      leave: 'Ausencias',
+    },
+    noEntriesHelp: 'Aparecerán aquí cuando fiche.',
+    noWeeks: 'Aún no hay horas',
+    noWeeksHelp: 'El total de cada semana aparece tras la primera salida.',
+  },
+};

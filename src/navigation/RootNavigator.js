@@ -5,6 +5,7 @@ import { ROUTES } from '../constants/routes';
 import { useAppStore } from '../hooks';
 import { listScreens } from '../screens';
 import { ServerAddressScreen } from '../screens/auth/ServerAddressScreen';
+import { EmployeeTabs } from './EmployeeTabs';
 import { OwnerTabs } from './OwnerTabs';
 
 const Stack = createNativeStackNavigator();
@@ -22,12 +23,16 @@ export const RootNavigator = observer(function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {auth.isSignedIn ? (
-        <>
-          <Stack.Screen name={ROUTES.TABS} component={OwnerTabs} />
+        // A change of role closes every open screen and starts at the new role's first tab.
+        <Stack.Group navigationKey={profile.isOwner ? 'owner' : 'employee'}>
+          <Stack.Screen
+            name={ROUTES.TABS}
+            component={profile.isOwner ? OwnerTabs : EmployeeTabs}
+          />
           {renderScreens('member')}
           {profile.canSell && renderScreens('seller')}
           {profile.isOwner && renderScreens('owner')}
-        </>
+        </Stack.Group>
       ) : (
         <>
           {preferences.serverUrl !== null && renderScreens('anonymous')}

@@ -59,6 +59,14 @@ export const AuthStore = types
       registerBusiness: body =>
         authApi.registerBusiness(http, body).then(self.setTokens),
 
+      redeemInvite: body =>
+        authApi.redeemInvite(http, body).then(self.setTokens),
+
+      resetPassword: body =>
+        authApi.resetPassword(http, body).then(self.setTokens),
+
+      createRecoveryCode: body => authApi.createRecoveryCode(http, body),
+
       changePassword: body => authApi.changePassword(http, body),
 
       signOut() {

@@ -4,11 +4,12 @@ import {
   Column,
   EmailField,
   FormFooter,
+  LinkButton,
   PasswordField,
 } from '../../components';
 import { useAppForm, useAppStore } from '../../hooks';
 
-export function PasswordSignInForm() {
+export function PasswordSignInForm({ onForgotPassword }) {
   const { t } = useTranslation();
   const { auth } = useAppStore();
   const form = useAppForm({
@@ -20,7 +21,13 @@ export function PasswordSignInForm() {
     <Column gap="lg">
       <EmailField form={form} nextName="password" />
       <PasswordField form={form} name="password" label={t('common.password')} />
-      <FormFooter form={form} title={t('auth.signIn')} />
+      <Column gap="sm">
+        <FormFooter form={form} title={t('auth.signIn')} />
+        <LinkButton
+          title={t('auth.forgotPassword')}
+          onPress={() => onForgotPassword(form.getValues('email'))}
+        />
+      </Column>
     </Column>
   );
 }

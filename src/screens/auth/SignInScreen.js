@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
@@ -9,22 +10,45 @@ import {
   Row,
   ScreenContainer,
   ScrollContent,
+  SegmentedControl,
 } from '../../components';
 import { ROUTES } from '../../constants/routes';
 import { useAppStore } from '../../hooks';
 import { BrandHeader } from './BrandHeader';
+import { InviteSignInForm } from './InviteSignInForm';
 import { LanguageLink } from './LanguageLink';
 import { PasswordSignInForm } from './PasswordSignInForm';
 
 export const SignInScreen = observer(function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const { preferences } = useAppStore();
+  const [method, setMethod] = useState('email');
 
   return (
     <ScreenContainer actions={<LanguageLink />}>
       <ScrollContent>
         <BrandHeader message={t('auth.tagline')} />
-        <PasswordSignInForm />
+        <Column gap="lg">
+          <SegmentedControl
+            options={[
+              { value: 'email', label: t('auth.methods.email') },
+              { value: 'invite', label: t('auth.methods.invite') },
+            ]}
+            value={method}
+            onChange={setMethod}
+          />
+          {/* Both forms stay mounted, so that switching keeps what was typed. */}
+          <View style={method !== 'email' && styles.hidden}>
+            <PasswordSignInForm
+              onForgotPassword={email =>
+                navigation.navigate(ROUTES.FORGOT_PASSWORD, { email })
+              }
+            />
+          </View>
+          <View style={method !== 'invite' && styles.hidden}>
+            <InviteSignInForm />
+          </View>
+        </Column>
         <Column flex={1} />
         <Row gap="xs" justify="center" style={styles.registration}>
           <AppText>{t('auth.newHere')}</AppText>
@@ -48,5 +72,6 @@ export const SignInScreen = observer(function SignInScreen({ navigation }) {
 });
 
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
   registration: { flexWrap: 'wrap' },
 });

@@ -1,4 +1,4 @@
-/** @import { BusinessRegistration, Credentials, PasswordChange, TokenResponse } from './schema' */
+/** @import { BusinessRegistration, Credentials, InviteRedemption, PasswordChange, PasswordReset, RecoveryCodeRequest, RecoveryCodeResponse, TokenResponse } from './schema' */
 import { getBody } from './httpClient';
 
 const PUBLIC = { isPublic: true };
@@ -17,6 +17,30 @@ export function registerBusiness(http, body) {
  */
 export function signIn(http, body) {
   return http.post('/auth/login', body, PUBLIC).then(getBody);
+}
+
+/**
+ * @param {InviteRedemption} body
+ * @returns {Promise<TokenResponse>}
+ */
+export function redeemInvite(http, body) {
+  return http.post('/auth/invite', body, PUBLIC).then(getBody);
+}
+
+/**
+ * @param {PasswordReset} body
+ * @returns {Promise<TokenResponse>}
+ */
+export function resetPassword(http, body) {
+  return http.post('/auth/reset-password', body, PUBLIC).then(getBody);
+}
+
+/**
+ * @param {RecoveryCodeRequest} body
+ * @returns {Promise<RecoveryCodeResponse>}
+ */
+export function createRecoveryCode(http, body) {
+  return http.post('/auth/recovery-code', body).then(getBody);
 }
 
 /** @returns {Promise<TokenResponse>} */

@@ -1,0 +1,17 @@
+import { useFormatter } from './useFormatter';
+
+/** Returns a function that describes inclusive days, with the year unless it is the current one. */
+export function useDayRangeText() {
+  const { formatDate, formatPattern, formatShortDate } = useFormatter();
+  const getYear = value => formatPattern(value, 'yyyy');
+
+  return ({ from, to }) => {
+    const isOneYear = getYear(from) === getYear(to);
+    const start = isOneYear ? formatShortDate(from) : formatDate(from);
+    const end =
+      isOneYear && getYear(to) === getYear(Date.now())
+        ? formatShortDate(to)
+        : formatDate(to);
+    return from === to ? end : `${start} – ${end}`;
+  };
+}
