@@ -2,12 +2,14 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
+from asgi_correlation_id import CorrelationIdMiddleware
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from kilotill.core.database import create_pooled_engine
 from kilotill.core.error_handlers import RequestTooLargeMiddleware, register_error_handlers
+from kilotill.core.logs import configure_logging
 from kilotill.core.schemas import ErrorResponse
 from kilotill.core.settings import get_settings
 from kilotill.events.bus import run_event_bus
@@ -18,6 +20,7 @@ MAX_BODY_BYTES = 5 * 2**20
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    configure_logging()
     settings = get_settings()
     app.state.engine = create_pooled_engine(settings.database_url)
     async with run_event_bus(settings.redis_url) as event_bus:
@@ -39,6 +42,7 @@ def create_app() -> FastAPI:
     )
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     app.add_middleware(RequestTooLargeMiddleware)
+    app.add_middleware(CorrelationIdMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
