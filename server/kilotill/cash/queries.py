@@ -2,13 +2,14 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, and_, or_, select
+from sqlalchemy import Select, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from kilotill.businesses.models import Business
 from kilotill.cash.models import CashCorrection, CashMovement, CashSession, CashSessionStatus
 from kilotill.cash.schemas import CashSessionDetail, CashSessionListQuery, OwnerCashSessionResponse
+from kilotill.core.database import match_any_id
 from kilotill.core.dates import build_date_conditions
 from kilotill.core.errors import NotFoundError
 from kilotill.core.pagination import RecordPage, fetch_page
@@ -16,6 +17,14 @@ from kilotill.stores.models import Store
 from kilotill.stores.service import get_store
 
 MAX_LISTED_CORRECTION_COUNT = 50
+
+SELECT_SESSIONS_BETWEEN = select(CashSession).where(
+    match_any_id(CashSession.store_id, "store_ids"),
+    or_(
+        CashSession.closed_at.is_(None),
+        and_(CashSession.closed_at > bindparam("start"), CashSession.opened_at <= bindparam("end")),
+    ),
+)
 
 
 async def find_open_session(db: AsyncSession, *, store: Store) -> CashSession | None:
@@ -32,13 +41,7 @@ async def list_sessions_between(
 ) -> list[CashSession]:
     """List the sessions that are open, or were open at some time from `start` to `end`."""
     sessions = await db.scalars(
-        select(CashSession).where(
-            CashSession.store_id.in_(store_ids),
-            or_(
-                CashSession.closed_at.is_(None),
-                and_(CashSession.closed_at > start, CashSession.opened_at <= end),
-            ),
-        )
+        SELECT_SESSIONS_BETWEEN, {"store_ids": list(store_ids), "start": start, "end": end}
     )
     return list(sessions)
 

@@ -3,9 +3,10 @@ from contextlib import asynccontextmanager
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import URL, NullPool, make_url, select
+from sqlalchemy import ARRAY, URL, ColumnElement, NullPool, Uuid, any_, bindparam, make_url, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.orm import InstrumentedAttribute
 
 from kilotill.core.errors import AppError, NotFoundError
 from kilotill.core.models import BusinessRecord
@@ -58,6 +59,14 @@ async def get_record(
     if record is None:
         raise NotFoundError(table=model.__tablename__, record_id=record_id)
     return record
+
+
+def match_any_id(column: InstrumentedAttribute[UUID], parameter_name: str) -> ColumnElement[bool]:
+    """Compare `column` with a list of ids that is bound as `parameter_name` at execution.
+
+    Unlike `IN`, the SQL does not depend on the list's length, so the statement is prepared once.
+    """
+    return column == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))
 
 
 def get_constraint_name(error: IntegrityError) -> str:

@@ -134,6 +134,9 @@ async def load_batch(
 ) -> SaleBatch:
     """Take the locks for `drafts` and read every row that they refer to."""
     business = await db.get_one(Business, business_id)
+    # A sale changes no item, so items are read first, which keeps the stores' locks short.
+    item_ids = {line.item_id for draft in drafts for line in draft.lines}
+    items = await get_items_by_id(db, business_id=business_id, item_ids=item_ids)
     stores = await lock_stores(
         db, business_id=business_id, store_ids={draft.store_id for draft in drafts}
     )
@@ -147,13 +150,12 @@ async def load_batch(
     sessions = await list_sessions_between(
         db, store_ids=stores.keys(), start=min(instants), end=max(instants)
     )
-    item_ids = {line.item_id for draft in drafts for line in draft.lines}
     return SaleBatch(
         now=now,
         layouts=[LabelLayout.model_validate(layout) for layout in business.label_layouts],
         stores=stores,
         customers=customers,
-        items=await get_items_by_id(db, business_id=business_id, item_ids=item_ids),
+        items=items,
         sessions={session.id: session for session in sessions},
         sales_by_client_id=await get_sales_by_client_id(
             db, business_id=business_id, client_ids=[draft.client_id for draft in drafts]

@@ -2,12 +2,12 @@ import re
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, false, func, or_, select
+from sqlalchemy import ColumnElement, bindparam, false, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from kilotill.cash.models import CashSession
-from kilotill.core.database import get_record
+from kilotill.core.database import get_record, match_any_id
 from kilotill.core.dates import build_date_conditions
 from kilotill.core.errors import NotFoundError
 from kilotill.core.pagination import RecordPage, fetch_page
@@ -21,10 +21,17 @@ TICKET_NUMBER_PATTERN = re.compile(r"[0-9]{1,9}")
 REFERENCE_PATTERN = re.compile(rf"[0-9a-fA-F]{{{REFERENCE_LENGTH}}}")
 UUID_HEX_LENGTH = 32
 
+SELECT_SALES = select(Sale).options(
+    selectinload(Sale.lines), selectinload(Sale.member), selectinload(Sale.customer)
+)
+SELECT_SALES_BY_CLIENT_ID = SELECT_SALES.where(
+    Sale.business_id == bindparam("business_id"), match_any_id(Sale.client_id, "client_ids")
+)
+
 
 async def get_sale(db: AsyncSession, *, viewer: Member, sale_id: UUID) -> Sale:
     sale = await db.scalar(
-        _select_sales().where(*_build_visibility_conditions(viewer), Sale.id == sale_id)
+        SELECT_SALES.where(*_build_visibility_conditions(viewer), Sale.id == sale_id)
     )
     if sale is None:
         raise NotFoundError(table=Sale.__tablename__, record_id=sale_id)
@@ -35,7 +42,7 @@ async def get_sales_by_client_id(
     db: AsyncSession, *, business_id: UUID, client_ids: Collection[UUID]
 ) -> dict[UUID, Sale]:
     sales = await db.scalars(
-        _select_sales().where(Sale.business_id == business_id, Sale.client_id.in_(client_ids))
+        SELECT_SALES_BY_CLIENT_ID, {"business_id": business_id, "client_ids": list(client_ids)}
     )
     return {sale.client_id: sale for sale in sales}
 
@@ -44,7 +51,7 @@ async def list_sales(db: AsyncSession, *, viewer: Member, query: SaleListQuery) 
     conditions = await _build_filter_conditions(db, viewer=viewer, filters=query)
     return await fetch_page(
         db,
-        _select_sales().where(*conditions),
+        SELECT_SALES.where(*conditions),
         query=query,
         sort_columns=[Sale.at, Sale.id],
         is_descending=True,
@@ -62,12 +69,6 @@ async def summarize_sales(
     )
     sales_total, ticket_count = result.one()
     return SalesSummary(sales_total=sales_total, ticket_count=ticket_count)
-
-
-def _select_sales() -> Select[Sale]:
-    return select(Sale).options(
-        selectinload(Sale.lines), selectinload(Sale.member), selectinload(Sale.customer)
-    )
 
 
 def _build_visibility_conditions(viewer: Member) -> list[ColumnElement[bool]]:

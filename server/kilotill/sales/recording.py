@@ -45,8 +45,8 @@ async def record_sales(
 async def _save_batch(db: AsyncSession, *, business_id: UUID, batch: SaleBatch) -> None:
     sales = batch.new_sales
     db.add_all(sales)
-    await db.flush()
     await post_cash_sales(db, sales=sales, sessions=batch.sessions)
+    await db.flush()
     await settle_accounts(db, customers=batch.customers.values())
     add_sale_findings(db, sales=sales, items=batch.items)
     await db.flush()

@@ -1,11 +1,11 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Select, exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.cash.models import CashSession
-from kilotill.core.database import flush_or_raise, get_record
+from kilotill.core.database import flush_or_raise, get_record, match_any_id
 from kilotill.core.errors import NotFoundError
 from kilotill.core.pagination import PageQuery, RecordPage, fetch_page
 from kilotill.events.schemas import Audience, Event
@@ -13,6 +13,15 @@ from kilotill.events.service import add_event
 from kilotill.stores import errors
 from kilotill.stores.models import Store
 from kilotill.stores.schemas import StoreUpdate
+
+LOCK_ALL_STORES = (
+    select(Store)
+    .where(Store.business_id == bindparam("business_id"))
+    .order_by(Store.id)
+    .with_for_update(key_share=True)  # FOR NO KEY UPDATE
+    .execution_options(populate_existing=True)
+)
+LOCK_STORES = LOCK_ALL_STORES.where(match_any_id(Store.id, "store_ids"))
 
 
 async def get_store(db: AsyncSession, *, business_id: UUID, store_id: UUID) -> Store:
@@ -33,12 +42,14 @@ async def lock_stores(
 
     Every write to a store's stock or cash takes this lock before any other.
     """
-    stores = await db.scalars(_select_for_update(business_id).where(Store.id.in_(store_ids)))
+    stores = await db.scalars(
+        LOCK_STORES, {"business_id": business_id, "store_ids": list(store_ids)}
+    )
     return {store.id: store for store in stores}
 
 
 async def lock_all_stores(db: AsyncSession, *, business_id: UUID) -> list[Store]:
-    return list(await db.scalars(_select_for_update(business_id)))
+    return list(await db.scalars(LOCK_ALL_STORES, {"business_id": business_id}))
 
 
 async def lock_store(db: AsyncSession, *, business_id: UUID, store_id: UUID) -> Store:
@@ -74,16 +85,6 @@ async def update_store(
     store.assign_values(body.get_changes())
     await _save_store(db, store=store, event_type="store.updated")
     return store
-
-
-def _select_for_update(business_id: UUID) -> Select[Store]:
-    return (
-        select(Store)
-        .where(Store.business_id == business_id)
-        .order_by(Store.id)
-        .with_for_update(key_share=True)  # FOR NO KEY UPDATE
-        .execution_options(populate_existing=True)
-    )
 
 
 async def _has_open_session(db: AsyncSession, *, store: Store) -> bool:
