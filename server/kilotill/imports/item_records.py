@@ -1,0 +1,113 @@
+"""Reads the rows of an item file."""
+
+from decimal import Decimal
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from kilotill.core import inputs
+from kilotill.core.schemas import Schema
+from kilotill.imports import row_errors
+from kilotill.imports.cells import normalize_keyword
+from kilotill.imports.headers import GRAM_WORDS, KILOGRAM_WORDS, split_header
+from kilotill.imports.row_reader import COUNT_WORDS, GROUPED_INTEGER, RowReader
+from kilotill.imports.schemas import ImportField
+from kilotill.items.models import ItemUnit
+from kilotill.items.schemas import MAX_PLU, BarcodeInput, PluInput
+
+UNITS = {
+    prefix + word: unit
+    for unit, words in [
+        (ItemUnit.KG, {*KILOGRAM_WORDS, "weight", "peso"}),
+        (ItemUnit.UNIT, COUNT_WORDS),
+    ]
+    for word in words
+    for prefix in ("", "per", "por", "by")
+}
+UNITS_BY_ANSWER = {
+    **dict.fromkeys(["y", "yes", "s", "si", "true", "verdadero", "1", "x"], ItemUnit.KG),
+    **dict.fromkeys(["n", "no", "false", "falso", "0"], ItemUnit.UNIT),
+}
+DEFAULT_VARIATIONS = {"", "regular", "normal"}
+SUMMARY_NAMES = {"total", "totals", "totales", "subtotal", "grandtotal", "totalgeneral", "suma"}
+
+# Other systems export the negative stock of oversold items.
+SignedStockInput = Annotated[
+    Decimal,
+    Field(ge=-inputs.MAX_QUANTITY, le=inputs.MAX_QUANTITY, decimal_places=3),
+    inputs.AS_QUANTITY,
+]
+
+
+class ItemRecord(Schema):
+    """A row's values. An empty cell is `None` and leaves an existing item's value unchanged."""
+
+    name: inputs.NameInput
+    category: inputs.NameInput | None = None
+    unit: ItemUnit | None = None
+    price: inputs.PriceInput | None = None
+    cost: inputs.CostInput | None = None
+    tax_rate: inputs.TaxRateInput | None = None
+    barcode: BarcodeInput | None = None
+    plu: PluInput | None = None
+    min_stock: inputs.StockLevelInput | None = None
+    stock: SignedStockInput | None = None
+    # The item that the preview matched.
+    item_id: UUID | None = None
+
+
+def read_item_record(reader: RowReader) -> ItemRecord:
+    reader.check_alignment()
+    plu = reader.read_integer(ImportField.PLU)
+    record = reader.validate_values(
+        ItemRecord,
+        {
+            ImportField.NAME: _read_name(reader),
+            ImportField.CATEGORY: reader.read_text(ImportField.CATEGORY),
+            ImportField.UNIT: _read_unit(reader),
+            ImportField.PRICE: reader.read_money(ImportField.PRICE),
+            ImportField.COST: reader.read_money(ImportField.COST),
+            ImportField.TAX_RATE: reader.read_percentage(ImportField.TAX_RATE),
+            ImportField.BARCODE: _read_barcode(reader),
+            ImportField.PLU: _read_sku_as_plu(reader) if plu is None else plu,
+            ImportField.MIN_STOCK: _read_stock(reader, ImportField.MIN_STOCK),
+            ImportField.STOCK: _read_stock(reader, ImportField.STOCK),
+        },
+    )
+    is_described = record.category or record.unit or record.plu or record.barcode
+    if not is_described and normalize_keyword(record.name) in SUMMARY_NAMES:
+        raise reader.build_error(ImportField.NAME, row_errors.SUMMARY_ROW)
+    return record
+
+
+def _read_name(reader: RowReader) -> str | None:
+    name = reader.read_text(ImportField.NAME)
+    variation = reader.read_text(ImportField.VARIATION) or ""
+    if name and normalize_keyword(variation) not in DEFAULT_VARIATIONS:
+        return f"{name} ({variation})"
+    return name
+
+
+def _read_unit(reader: RowReader) -> ItemUnit | None:
+    unit = reader.read_keyword(ImportField.UNIT, UNITS, row_errors.UNKNOWN_UNIT)
+    return unit or reader.read_keyword(
+        ImportField.SOLD_BY_WEIGHT, UNITS_BY_ANSWER, row_errors.UNKNOWN_ANSWER
+    )
+
+
+def _read_barcode(reader: RowReader) -> str | None:
+    barcode = reader.read_code(ImportField.BARCODE)
+    # A column formatted as a number gets thousands separators.
+    return normalize_keyword(barcode) if barcode and GROUPED_INTEGER.fullmatch(barcode) else barcode
+
+
+def _read_sku_as_plu(reader: RowReader) -> int | None:
+    sku = reader.read_code(ImportField.SKU) or ""
+    plu = int(normalize_keyword(sku)) if GROUPED_INTEGER.fullmatch(sku) else 0
+    return plu if 1 <= plu <= MAX_PLU else None
+
+
+def _read_stock(reader: RowReader, field: ImportField) -> Decimal | None:
+    is_in_grams = not GRAM_WORDS.isdisjoint(split_header(reader.get_header(field))[-1:])
+    return reader.read_quantity(field, is_in_grams=is_in_grams)

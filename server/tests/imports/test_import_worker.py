@@ -1,0 +1,96 @@
+from datetime import timedelta
+from uuid import UUID
+
+from kilotill.core.database import open_transaction
+from kilotill.imports import processing
+from tests.support.clock import advance_clock
+from tests.support.http import get_json, get_results, post_json, read_json
+from tests.support.imports import get_row_counts, post_import
+from tests.support.servers import find_unused_port, run_api_process, run_module, wait_until
+
+ITEM_FILE = "Name,Unit,Price\nHam,kg,9.50"
+
+
+def run_worker():
+    return run_module(
+        *("celery", "--quiet", "-A", "kilotill.worker", "worker", "--pool=solo"),
+        *("--without-mingle", "--without-gossip"),
+    )
+
+
+async def wait_for_job(importer, job, predicate):
+    async def is_satisfied():
+        return predicate(await importer.get_job(job))
+
+    await wait_until(is_satisfied)
+
+
+async def get_availability(client):
+    return (await get_json(client, "/imports/availability"))["isAvailable"]
+
+
+async def test_worker_killed_in_the_middle_of_a_file_resumes_without_repeating(
+    owner_client, ticket_importer, store
+):
+    job = await ticket_importer.preview_file(
+        "at,plu,weightKg,price,total\n" + "2026-03-14 10:30,101,0.750,12.00,9.00\n" * 2500
+    )
+    await post_json(owner_client, f"/imports/{job['id']}/confirm")
+
+    async with run_worker() as worker:
+        await wait_for_job(ticket_importer, job, lambda job: job["appliedCount"] > 0)
+        worker.kill()
+    interrupted_job = await ticket_importer.get_job(job)
+    async with run_worker():
+        await wait_for_job(ticket_importer, job, lambda job: job["status"] == "applied")
+
+    stock = await get_results(owner_client, "/stock", storeId=store["id"])
+    assert interrupted_job["status"] == "processing"
+    assert get_row_counts(await ticket_importer.get_job(job)) == {"create": 2500}
+    assert {row["quantity"] for row in stock} == {"-1875.000", "0.000"}
+
+
+async def test_upload_accepted_without_redis_is_processed_later(owner_client, item_importer, store):
+    async with run_api_process(REDIS_URL=f"redis://127.0.0.1:{find_unused_port()}") as client:
+        client.headers["Authorization"] = owner_client.headers["Authorization"]
+        assert not await get_availability(client)
+        job = read_json(await post_import(client, ITEM_FILE, store=store))
+
+    async with run_worker():
+        await wait_for_job(item_importer, job, lambda job: job["status"] == "ready")
+        assert await get_availability(owner_client)
+
+
+async def test_imports_are_unavailable_without_a_worker(owner_client):
+    assert not await get_availability(owner_client)
+
+
+async def test_import_without_progress_counts_as_stalled(engine, item_importer):
+    job_id = UUID((await item_importer.upload_file(ITEM_FILE))["id"])
+    idle_period = timedelta(minutes=5)
+
+    async with open_transaction(engine) as db:
+        assert job_id not in await processing.list_stalled_job_ids(db, idle_period=idle_period)
+        with advance_clock(minutes=6):
+            assert job_id in await processing.list_stalled_job_ids(db, idle_period=idle_period)
+
+
+async def test_import_fails_after_five_starts_without_progress(engine, item_importer):
+    job = await item_importer.upload_file(ITEM_FILE)
+
+    for _ in range(6):
+        async with open_transaction(engine) as db:
+            await processing.start_attempt(db, job_id=UUID(job["id"]))
+
+    assert "couldn't finish" in (await item_importer.get_job(job))["failureMessage"]
+
+
+async def test_purge_keeps_an_upload_that_still_waits(engine, owner_client, item_importer):
+    await item_importer.import_file(ITEM_FILE)
+    waiting_job = await item_importer.upload_file(ITEM_FILE)
+
+    with advance_clock(days=31):
+        async with open_transaction(engine) as db:
+            await processing.purge_expired_imports(db)
+
+    assert [job["id"] for job in await get_results(owner_client, "/imports")] == [waiting_job["id"]]
