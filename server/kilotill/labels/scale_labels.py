@@ -4,13 +4,17 @@ import re
 from collections.abc import Iterable
 from dataclasses import dataclass
 from decimal import Decimal
-from typing import Literal
+from typing import Literal, Self
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from kilotill.core.schemas import Schema
+from kilotill.labels.errors import TooFewValueDigitsError, TooManyPriceDecimalsError
 
 EAN_13_PATTERN = re.compile(r"[0-9]{13}")
+DATA_DIGIT_COUNT = 12
+MIN_VALUE_DIGIT_COUNT = 4
+MAX_PRICE_DECIMALS = 2
 
 
 class LabelLayout(Schema):
@@ -21,6 +25,15 @@ class LabelLayout(Schema):
     has_verifier: bool
     value_type: Literal["weight", "price"]
     decimals: int = Field(ge=0, le=3)
+
+    @model_validator(mode="after")
+    def check_value_digits(self) -> Self:
+        digit_count = DATA_DIGIT_COUNT - len(self.prefix) - self.plu_digits - self.has_verifier
+        if digit_count < MIN_VALUE_DIGIT_COUNT:
+            raise TooFewValueDigitsError(digit_count=digit_count, minimum=MIN_VALUE_DIGIT_COUNT)
+        if self.value_type == "price" and self.decimals > MAX_PRICE_DECIMALS:
+            raise TooManyPriceDecimalsError(decimals=self.decimals, maximum=MAX_PRICE_DECIMALS)
+        return self
 
 
 @dataclass(frozen=True)
