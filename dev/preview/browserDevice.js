@@ -2,6 +2,8 @@ import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { toPng } from 'html-to-image';
 
+import { BarcodeCamera, requestCamera } from './browserCamera';
+
 const INPUT_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 const INPUT_STYLE = {
   padding: 12,
@@ -33,15 +35,28 @@ function downloadFile(url, fileName) {
   }).click();
 }
 
+function downloadImage({ dataUri, fileName }) {
+  downloadFile(dataUri, `${fileName}.png`);
+}
+
 /** The browser's version of `src/services/device`. Sharing downloads the file. */
 export const browserDevice = {
+  BarcodeCamera,
   DateTimePicker,
-  captureView: viewRef => toPng(viewRef.current),
+  captureView: (viewRef, pixelSize) =>
+    toPng(viewRef.current, pixelSize && { ...pixelSize, pixelRatio: 1 }),
+  // html-to-image lays out its copy of the view in whole CSS pixels, whatever the screen's density.
+  getCaptureScale: () => 1,
+  // The preview has no settings app: this grants the camera by dropping `?camera=` instead.
+  openAppSettings: async () =>
+    window.history.replaceState(null, '', location.pathname),
   openUrl: async url => window.open(url, '_blank', 'noopener'),
+  playScanVibration: () => navigator.vibrate?.(60),
+  requestCamera,
   shareCsv: async ({ bytes, fileName }) =>
     downloadFile(URL.createObjectURL(new Blob([bytes])), `${fileName}.csv`),
   shareText: async text =>
     downloadFile(URL.createObjectURL(new Blob([text])), 'message.txt'),
-  shareImage: async ({ dataUri, fileName }) =>
-    downloadFile(dataUri, `${fileName}.png`),
+  shareImage: async image => downloadImage(image),
+  shareImages: async images => images.forEach(downloadImage),
 };

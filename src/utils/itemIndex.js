@@ -1,4 +1,4 @@
-import { normalizeBarcode } from './barcodes';
+import { generateItemCode, normalizeBarcode } from './barcodes';
 import { createSearchMatcher, normalizeSearchText } from './text';
 
 export const TOP_SELLERS_ID = 'topSellers';
@@ -8,14 +8,21 @@ export function createItemIndex(items, topSellerIds = []) {
   const itemsById = new Map(items.map(item => [item.id, item]));
   const itemsByPlu = new Map(items.map(item => [item.plu, item]));
   const itemsByBarcode = new Map(items.map(item => [item.barcode, item]));
+  const itemsByGeneratedCode = new Map(
+    items.map(item => [generateItemCode(item.id), item]),
+  );
   const searchNames = items.map(item => normalizeSearchText(item.name));
 
-  /** Returns the item whose barcode or PLU is exactly `code`. */
+  /** Returns the item whose barcode, generated code or PLU is exactly `code`. */
   function findByCode(code) {
     const itemWithPlu = /^\d+$/.test(code)
       ? itemsByPlu.get(Number(code))
       : undefined;
-    return itemsByBarcode.get(normalizeBarcode(code)) ?? itemWithPlu;
+    return (
+      itemsByBarcode.get(normalizeBarcode(code)) ??
+      itemsByGeneratedCode.get(code) ??
+      itemWithPlu
+    );
   }
 
   /** Matches names by words and PLUs by prefix. An exact code comes first. */
@@ -43,6 +50,7 @@ export function createItemIndex(items, topSellerIds = []) {
 
   return {
     findById: itemId => itemsById.get(itemId),
+    findByPlu: plu => itemsByPlu.get(plu),
     findByCode,
     searchItems,
     listItems,

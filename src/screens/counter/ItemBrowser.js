@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -7,25 +7,25 @@ import {
   ChipRow,
   NoResults,
   ScrollContent,
-  SearchField,
-  showErrorToast,
   Toolbar,
 } from '../../components';
-import { MAX_CART_LINE_COUNT } from '../../constants/limits';
-import { useAppStore, useDisclosure } from '../../hooks';
-import { AddWeightSheet } from './AddWeightSheet';
+import { useAppStore } from '../../hooks';
+import { CounterEntrySheets } from '../scanning/CounterEntrySheets';
+import { ScanSearchField } from '../scanning/ScanSearchField';
+import { useCounterEntry } from '../scanning/useCounterEntry';
 import { ItemGrid } from './ItemGrid';
 
-const BARCODE_PATTERN = /^\d{8,}$/;
-
-/** The counter's search, categories and grid of items. */
+/** The counter's search, scanner, categories and grid of items. */
 export const ItemBrowser = observer(function ItemBrowser() {
   const { t } = useTranslation();
-  const { cart, catalog } = useAppStore();
+  const { catalog } = useAppStore();
   const { itemIndex, usedCategories } = catalog;
   const [search, setSearch] = useState('');
   const [chosenCategoryId, setChosenCategoryId] = useState(null);
-  const weightSheet = useDisclosure();
+  const searchRef = useRef(null);
+  const entry = useCounterEntry({
+    onCameraUnavailable: () => searchRef.current?.focus(),
+  });
 
   const searchText = search.trim();
   const category = usedCategories.find(({ id }) => id === chosenCategoryId);
@@ -39,24 +39,15 @@ export const ItemBrowser = observer(function ItemBrowser() {
 
   function selectItem(item) {
     setSearch('');
-    if (cart.isFull) {
-      showErrorToast(t('counter.cartFull', { limit: MAX_CART_LINE_COUNT }));
-    } else if (item.unit === 'kg') {
-      weightSheet.openWith(item);
-    } else {
-      cart.addUnit(item);
-    }
+    entry.enterItem(item);
   }
 
   // A keyboard scanner types faster than state updates, so the text comes from the event.
   function submitSearch({ nativeEvent }) {
-    const code = nativeEvent.text.trim();
-    const item = itemIndex.findByCode(code);
-    if (item) {
-      selectItem(item);
-    } else if (BARCODE_PATTERN.test(code)) {
+    const text = nativeEvent.text.trim();
+    if (entry.isCode(text)) {
       setSearch('');
-      showErrorToast(t('counter.unknownBarcode', { code }));
+      entry.enterCode(text);
     }
   }
 
@@ -68,11 +59,11 @@ export const ItemBrowser = observer(function ItemBrowser() {
   return (
     <>
       <Toolbar>
-        <SearchField
+        <ScanSearchField
+          ref={searchRef}
+          scanner={entry.scanner}
           placeholder={t('counter.searchPlaceholder')}
           value={search}
-          submitBehavior="submit"
-          blurOnSubmit={false}
           onChangeText={setSearch}
           onSubmitEditing={submitSearch}
         />
@@ -104,9 +95,7 @@ export const ItemBrowser = observer(function ItemBrowser() {
           <NoResults onClear={() => setSearch('')} />
         </ScrollContent>
       )}
-      {weightSheet.isOpen && (
-        <AddWeightSheet item={weightSheet.value} onClose={weightSheet.close} />
-      )}
+      <CounterEntrySheets entry={entry} />
     </>
   );
 });

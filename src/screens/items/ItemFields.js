@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import { useAppStore, useDisclosure, useQuery } from '../../hooks';
 import { buildOptions } from '../../utils/options';
+import { BarcodeField } from '../scanning/BarcodeField';
 import { CategorySheet } from './CategorySheet';
 
 export const ItemFields = observer(function ItemFields({ form }) {
@@ -100,12 +101,10 @@ export const ItemFields = observer(function ItemFields({ form }) {
             /^\d+$/.test(plu.trim()) || t('common.invalidInteger')
           }
         />
-        <TextField
+        <BarcodeField
           form={form}
           name="barcode"
           label={t('items.barcode')}
-          autoCapitalize="none"
-          autoCorrect={false}
           isOptional
           nextName="minStock"
         />

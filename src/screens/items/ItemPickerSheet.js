@@ -9,7 +9,6 @@ import {
   ListRow,
   NoResults,
   QueryView,
-  SearchField,
 } from '../../components';
 import { FREE_SCROLL_POSITION } from '../../constants/layout';
 import {
@@ -19,6 +18,7 @@ import {
   usePriceText,
   useQuery,
 } from '../../hooks';
+import { ItemLookupField } from '../scanning/ItemLookupField';
 
 /**
  * Finds an active item for a document line. `onSelect` gets the owner's view of it, with `cost`
@@ -58,10 +58,12 @@ export const ItemPickerSheet = observer(function ItemPickerSheet({
       isTall
       onClose={onClose}
     >
-      <SearchField
-        placeholder={t('items.searchPlaceholder')}
+      <ItemLookupField
+        storeId={storeId}
         value={typedSearch}
         onChangeText={setTypedSearch}
+        onSelect={selectItem}
+        onNavigate={onClose}
       />
       <QueryView result={result}>
         {({ results }) => (

@@ -1,15 +1,22 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { Linking } from 'react-native';
 
-import { shareCsv, shareImage, shareText } from './share';
-import { captureView } from './viewCapture';
+import { BarcodeCamera, playScanVibration, requestCamera } from './camera';
+import { shareCsv, shareImage, shareImages, shareText } from './share';
+import { captureView, getCaptureScale } from './viewCapture';
 
 /** Everything that needs a phone. Screens reach it through `useDevice`. */
 export const device = {
+  BarcodeCamera,
   DateTimePicker,
   captureView,
+  getCaptureScale,
+  openAppSettings: () => Linking.openSettings(),
   openUrl: url => Linking.openURL(url),
+  playScanVibration,
+  requestCamera,
   shareCsv,
   shareImage,
+  shareImages,
   shareText,
 };

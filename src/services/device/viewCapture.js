@@ -1,6 +1,35 @@
+import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-/** Renders a view, which must have `collapsable={false}`, to a PNG data URI. */
-export function captureView(viewRef) {
-  return captureRef(viewRef, { format: 'png', result: 'data-uri' });
+/** Returns the number of image pixels that a capture has for each point of layout. */
+export function getCaptureScale() {
+  return PixelRatio.get();
+}
+
+/**
+ * Renders a view, which must have `collapsable={false}`, to a PNG data URI.
+ *
+ * @param {{ width: number, height: number }} [pixelSize] The exact size of the image. A view laid
+ *   out at `pixelSize / getCaptureScale()` points is not resampled, and may be off screen.
+ */
+export function captureView(viewRef, pixelSize) {
+  return captureRef(viewRef, {
+    format: 'png',
+    result: 'data-uri',
+    ...(pixelSize && buildSizeOptions(pixelSize)),
+  });
+}
+
+/** The library reads `width` and `height` as pixels on Android, but as points on iOS. */
+function buildSizeOptions({ width, height }) {
+  if (Platform.OS === 'android') {
+    return { width, height };
+  }
+  const scale = getCaptureScale();
+  // The default, drawViewHierarchyInRect, reports success with a blank image for large views.
+  return {
+    width: width / scale,
+    height: height / scale,
+    useRenderInContext: true,
+  };
 }

@@ -1,0 +1,123 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BottomSheet, Button, Surface } from '../../components';
+import { radii } from '../../constants/theme';
+import { useDevice } from '../../hooks';
+import { getPixelSize } from '../../utils/labelPages';
+import { setPrintResolution } from '../../utils/png';
+import { LabelPage } from './LabelPage';
+
+function waitForFrame() {
+  return new Promise(resolve => requestAnimationFrame(resolve));
+}
+
+/**
+ * While mounted, renders `pages` off screen one at a time, captures each at 300 dpi and shows the
+ * progress. `onComplete` gets the PNG data URIs. Unmounting cancels the work.
+ */
+export function PageCapture({
+  pages,
+  day,
+  format,
+  onComplete,
+  onError,
+  onCancel,
+}) {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const pageRef = useRef(null);
+  const [dataUris, setDataUris] = useState([]);
+  const [laidOutIndex, setLaidOutIndex] = useState(null);
+  const pageIndex = dataUris.length;
+  const scale = 1 / device.getCaptureScale();
+  const pixelSize = getPixelSize(format.page);
+
+  const capturePage = useEffectEvent(async signal => {
+    try {
+      // Layout is reported before the native views are mounted and drawn.
+      await waitForFrame();
+      await waitForFrame();
+      const dataUri = setPrintResolution(
+        await device.captureView(pageRef, pixelSize),
+      );
+      if (signal.aborted) {
+        return;
+      }
+      const handleDataUris =
+        pageIndex === pages.length - 1 ? onComplete : setDataUris;
+      handleDataUris([...dataUris, dataUri]);
+    } catch (error) {
+      if (!signal.aborted) {
+        onError(error);
+      }
+    }
+  });
+
+  useEffect(() => {
+    if (laidOutIndex !== null) {
+      const controller = new AbortController();
+      capturePage(controller.signal);
+      return () => controller.abort();
+    }
+  }, [laidOutIndex]);
+
+  return (
+    <>
+      <View
+        aria-hidden
+        style={[styles.offScreen, { left: -2 * pixelSize.width * scale }]}
+      >
+        <LabelPage
+          key={pageIndex}
+          ref={pageRef}
+          items={pages[pageIndex]}
+          day={day}
+          format={format}
+          scale={scale}
+          onLayout={() => setLaidOutIndex(pageIndex)}
+        />
+      </View>
+      <BottomSheet
+        title={t('labels.preparing')}
+        subtitle={t('labels.pageNumber', {
+          number: pageIndex + 1,
+          total: pages.length,
+        })}
+        footer={
+          <Button
+            title={t('common.cancel')}
+            variant="secondary"
+            onPress={onCancel}
+          />
+        }
+        onClose={onCancel}
+      >
+        <Surface
+          accessible
+          role="progressbar"
+          aria-label={t('labels.preparing')}
+          aria-valuemin={0}
+          aria-valuemax={pages.length}
+          aria-valuenow={pageIndex + 1}
+          color="track"
+          style={styles.bar}
+        >
+          <Surface
+            color="primary"
+            style={[
+              styles.bar,
+              { width: `${((pageIndex + 1) / pages.length) * 100}%` },
+            ]}
+          />
+        </Surface>
+      </BottomSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  offScreen: { position: 'absolute', bottom: 0, pointerEvents: 'none' },
+  bar: { height: 8, borderRadius: radii.pill },
+});

@@ -1,0 +1,141 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
+
+import { InfoCircleIcon } from '../../assets/icons';
+import {
+  Button,
+  CardList,
+  Notice,
+  QueryView,
+  RefreshErrorNotice,
+  ScreenContainer,
+  SectionHeader,
+  showToast,
+} from '../../components';
+import { ROUTES } from '../../constants/routes';
+import {
+  useAction,
+  useAppStore,
+  useDebouncedValue,
+  useQuery,
+} from '../../hooks';
+import { AdjustmentCard } from './AdjustmentCard';
+import { PriceChangeHistory } from './PriceChangeHistory';
+import { PriceLineRow } from './PriceLineRow';
+import { SelectionCard } from './SelectionCard';
+
+export const BulkPricesScreen = observer(function BulkPricesScreen({
+  navigation,
+}) {
+  const { t } = useTranslation();
+  const { prices } = useAppStore();
+  // One id per visit: after a lost response, a second tap cannot raise the new prices again.
+  const [clientId] = useState(() => generateUuid());
+  // Null, `{ categoryId }` or `{ itemIds }`.
+  const [selection, setSelection] = useState(null);
+  const [adjustment, setAdjustment] = useState({
+    changeType: 'percent',
+    changeValue: '0',
+  });
+
+  const requestedAdjustment = useDebouncedValue(adjustment);
+  const request = { ...selection, ...requestedAdjustment };
+  const preview = useQuery(prices.preview, request, {
+    isEnabled: selection !== null,
+    keepsPreviousResult: selection !== null,
+  });
+  const isCurrent =
+    adjustment === requestedAdjustment &&
+    !prices.preview.getResult(request).isPending;
+  const isRefused = preview.error?.status === 422;
+  const lines = (!isRefused && preview.data?.lines) || [];
+  const changedLines = lines.filter(line => line.newPrice !== line.oldPrice);
+  const belowCostCount = lines.filter(line => line.isBelowCost).length;
+
+  const confirmation = useAction(async () => {
+    try {
+      const change = await prices.confirmPreview({
+        clientId,
+        lines: changedLines,
+      });
+      showToast(t('prices.updatedCount', { count: change.itemCount }));
+      navigation.replace(ROUTES.PRICE_CHANGE, { priceChangeId: change.id });
+    } catch (error) {
+      if (error.status === 422) {
+        await preview.load();
+      }
+      throw error;
+    }
+  });
+
+  return (
+    <ScreenContainer
+      title={t('prices.title')}
+      isBusy={confirmation.isRunning}
+      footer={
+        <Button
+          title={t('prices.updateCount', { count: changedLines.length })}
+          isBusy={confirmation.isRunning}
+          isDisabled={!isCurrent || changedLines.length === 0}
+          requiresConnection
+          onPress={confirmation.run}
+        />
+      }
+    >
+      <CardList
+        records={lines}
+        getKey={line => line.itemId}
+        header={
+          <>
+            <SelectionCard
+              selection={selection}
+              previewedItemIds={preview.data?.lines.map(line => line.itemId)}
+              onChange={setSelection}
+            />
+            <AdjustmentCard adjustment={adjustment} onChange={setAdjustment} />
+            {belowCostCount > 0 && (
+              <Notice
+                message={t('prices.belowCostCount', { count: belowCostCount })}
+              />
+            )}
+            {lines.length > 0 && (
+              <>
+                <RefreshErrorNotice result={preview} />
+                <SectionHeader title={t('prices.preview')} />
+              </>
+            )}
+            {selection && lines.length === 0 && (
+              <PreviewStatus preview={preview} isRefused={isRefused} />
+            )}
+            {!selection && <PriceChangeHistory />}
+          </>
+        }
+        renderRow={line => <PriceLineRow line={line} />}
+      />
+    </ScreenContainer>
+  );
+});
+
+/** Says why a preview has no lines. */
+function PreviewStatus({ preview, isRefused }) {
+  const { t } = useTranslation();
+  if (isRefused) {
+    const { fields, userMessage } = preview.error;
+    return (
+      <Notice tone="danger" message={Object.values(fields)[0] ?? userMessage} />
+    );
+  }
+  return (
+    <QueryView result={preview}>
+      {() => (
+        <Notice
+          tone="blue"
+          icon={InfoCircleIcon}
+          message={t('prices.noItems')}
+        />
+      )}
+    </QueryView>
+  );
+}

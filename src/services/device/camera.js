@@ -1,0 +1,74 @@
+import { StyleSheet, Vibration } from 'react-native';
+import { Camera, VisionCamera } from 'react-native-vision-camera';
+import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
+
+// A constant, because the library recreates its native output when this array's identity changes.
+const BARCODE_FORMATS = [
+  'ean-13',
+  'ean-8',
+  'upc-a',
+  'upc-e',
+  'code-128',
+  'code-39',
+  'itf',
+];
+const VIBRATION_MS = 60;
+
+/**
+ * Asks for the permission if needed. Resolves to `{ status: 'granted', camera }`, or to the status
+ * `missing`, `denied` (asking again is possible) or `blocked` (only the system's settings help).
+ */
+export async function requestCamera() {
+  const camera = (await VisionCamera.createDeviceFactory()).getDefaultCamera(
+    'back',
+  );
+  if (!camera) {
+    return { status: 'missing' };
+  }
+  if (VisionCamera.cameraPermissionStatus === 'not-determined') {
+    await VisionCamera.requestCameraPermission();
+  }
+  switch (VisionCamera.cameraPermissionStatus) {
+    case 'authorized':
+      return { status: 'granted', camera };
+    // Android reports this after a refusal for as long as it allows another request.
+    case 'not-determined':
+      return { status: 'denied' };
+    default:
+      return { status: 'blocked' };
+  }
+}
+
+/**
+ * Fills its parent with the picture of a granted `camera`, and calls `onCodes` with the codes of
+ * each frame. The library's `CodeScanner` is not used because it has no torch.
+ *
+ * @param {'on' | 'off'} [props.torchMode] Undefined leaves the torch untouched.
+ */
+export function BarcodeCamera({ camera, torchMode, onCodes, onError }) {
+  const scannerOutput = useBarcodeScannerOutput({
+    barcodeFormats: BARCODE_FORMATS,
+    onBarcodeScanned: barcodes =>
+      onCodes(
+        barcodes.map(barcode => barcode.rawValue?.trim()).filter(Boolean),
+      ),
+    onError,
+  });
+  return (
+    <Camera
+      device={camera}
+      isActive
+      outputs={[scannerOutput]}
+      torchMode={torchMode}
+      enableNativeTapToFocusGesture
+      // Android's default SurfaceView ignores the sheet's rounded corners and transforms.
+      implementationMode="compatible"
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+export function playScanVibration() {
+  Vibration.vibrate(VIBRATION_MS);
+}
