@@ -3,6 +3,7 @@ import Big from 'big.js';
 import { MAX_UNIT_COUNT } from '../constants/limits';
 import { hasValidCheckDigit, isEan13 } from './barcodes';
 import { calculateLineTotal, roundMoney } from './money';
+import { calculateQuantityFromTotal } from './quantity';
 
 // This file reads the EAN-13 codes that scales print. `test-vectors/barcodes.json` keeps it in
 // agreement with the server.
@@ -59,9 +60,9 @@ export function readScaleLabel(barcode, layouts) {
  */
 export function buildLabelLine(item, { valueType, value }) {
   const printedTotal = valueType === 'price' ? roundMoney(value) : undefined;
-  const quantity = new Big(value)
-    .div(printedTotal ? item.price : 1)
-    .round(3, Big.roundHalfUp);
+  const quantity = new Big(
+    printedTotal ? calculateQuantityFromTotal(printedTotal, item.price) : value,
+  );
   const isInRange =
     item.unit === 'kg'
       ? quantity.lte(MAX_WEIGHT)

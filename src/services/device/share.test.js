@@ -1,0 +1,44 @@
+import { Platform } from 'react-native';
+import Share from 'react-native-share';
+
+import { shareCsv, shareImages } from './share';
+
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+
+const FIRST = { dataUri: 'data:first', fileName: 'labels-1' };
+const SECOND = { dataUri: 'data:second', fileName: 'labels-2' };
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  ['ios', [FIRST], { urls: ['data:first'], filenames: ['labels-1.png'] }],
+  ['android', [FIRST], { url: 'data:first', filename: 'labels-1' }],
+  [
+    'android',
+    [FIRST, SECOND],
+    {
+      urls: ['data:first', 'data:second'],
+      filenames: ['labels-1.png', 'labels-2.png'],
+    },
+  ],
+])('%s shares %j', async (platform, images, expectedOptions) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  await shareImages(images);
+
+  expect(Share.open).toHaveBeenLastCalledWith({
+    ...expectedOptions,
+    type: 'image/png',
+    failOnCancel: false,
+    useInternalStorage: true,
+  });
+});
+
+test('a file name has no path separator', async () => {
+  await shareCsv({ bytes: new Uint8Array([97]).buffer, fileName: 'Bar 24/7' });
+
+  expect(Share.open.mock.lastCall[0]).toMatchObject({
+    urls: ['data:text/csv;base64,YQ=='],
+    filenames: ['Bar 24-7.csv'],
+  });
+});
