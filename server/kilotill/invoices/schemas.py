@@ -17,6 +17,7 @@ from kilotill.core.inputs import (
 )
 from kilotill.core.pagination import PageQuery
 from kilotill.core.schemas import OMITTED, Money, PatchSchema, Schema
+from kilotill.delivery_notes.models import DeliveryNoteStatus
 from kilotill.invoices.models import InvoiceStatus
 from kilotill.items.models import ItemUnit
 from kilotill.sales.schemas import TaxTotalResponse
@@ -89,6 +90,7 @@ class InvoiceNote(Schema):
     number: str
     date: dt.date
     total: Money
+    status: DeliveryNoteStatus
 
 
 class InvoiceResponse(PurchaseDocumentResponse):
