@@ -29,24 +29,43 @@ export function calculateLineTotal(quantity, price) {
   return roundMoney(new Big(quantity).times(price));
 }
 
-/** Groups lines by `taxRate` and rounds the tax included in their `lineTotal` once per rate. */
-export function calculateIncludedTaxes(lines) {
+/** Returns `[rate, sum of lineTotal]` for each `taxRate` of `lines`, in ascending order. */
+function sumByTaxRate(lines) {
   const rates = [
     ...new Set(lines.map(line => new Big(line.taxRate).toString())),
   ];
   return rates
     .sort((first, second) => new Big(first).cmp(second))
-    .map(rate => {
-      const total = sumMoney(
+    .map(rate => [
+      rate,
+      sumMoney(
         lines
           .filter(line => new Big(rate).eq(line.taxRate))
           .map(line => line.lineTotal),
-      );
-      const tax = roundMoney(
-        new Big(total).times(rate).div(new Big(rate).plus(100)),
-      );
-      return { rate, base: subtractMoney(total, tax), tax, total };
-    });
+      ),
+    ]);
+}
+
+/** Groups lines by `taxRate` and rounds the tax included in their `lineTotal` once per rate. */
+export function calculateIncludedTaxes(lines) {
+  return sumByTaxRate(lines).map(([rate, total]) => {
+    const tax = roundMoney(
+      new Big(total).times(rate).div(new Big(rate).plus(100)),
+    );
+    return { rate, base: subtractMoney(total, tax), tax, total };
+  });
+}
+
+/** Groups lines by `taxRate` and rounds the tax added to their `lineTotal` once per rate. */
+export function calculateAddedTaxes(lines) {
+  return sumByTaxRate(lines).map(([rate, base]) => {
+    const tax = roundMoney(new Big(base).times(rate).div(100));
+    return { rate, base, tax, total: sumMoney([base, tax]) };
+  });
+}
+
+export function removeTax(amount, taxRate) {
+  return roundMoney(new Big(amount).times(100).div(new Big(taxRate).plus(100)));
 }
 
 /** Returns the change in whole percent, or null when `previous` is zero. */

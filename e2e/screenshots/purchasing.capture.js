@@ -1,0 +1,148 @@
+import logins from '../../dev/logins.json';
+import { registerShop } from '../support/api';
+import { expect } from '../support/fixtures';
+import { openFromMore } from '../support/purchasing';
+import { defineCaptures, matchPrefix } from './defineCaptures';
+
+async function goBack({ phone, t }, screenCount = 1) {
+  for (let index = 0; index < screenCount; index += 1) {
+    await phone.tapButton(t('common.back'));
+  }
+}
+
+defineCaptures('suppliers and invoices', async ({ phone, t, capture }) => {
+  await phone.signIn(logins.owner);
+  await openFromMore(phone, matchPrefix(t('settings.menu.suppliers')));
+  await capture('suppliers');
+  await phone.tapButton(/^Sierra Meats/);
+  await capture('supplier');
+  await phone
+    .getButton(/(overdue|retraso)$/)
+    .first()
+    .click();
+  await capture('invoice');
+  await phone.tapButton(t('treasury.directions.supplierPayment.record'));
+  await phone.fillFields({ [t('common.amount')]: '4000' });
+  await phone.tapButton(t('treasury.directions.supplierPayment.save'));
+  await expect(phone.getText(/4000[.,]00/)).toBeVisible();
+  await capture('invoice-payment-refused');
+  await goBack({ phone, t });
+  await phone.tapButton(t('common.discard'));
+  await goBack({ phone, t }, 3);
+
+  await phone.tapButton(matchPrefix(t('settings.menu.purchases')));
+  await capture('delivery-notes');
+  await phone.tapTab(t('purchasing.tabs.invoices'));
+  await capture('invoices');
+  await goBack({ phone, t });
+  await phone.tapButton(t('settings.menu.delivery'));
+  await phone.tapButton(matchPrefix(`${t('purchasing.supplier')}:`));
+  await phone.chooseOption('Sierra Meats');
+  await phone.tapButton(t('purchasing.repeatLastDelivery'));
+  await capture('delivery-note-form');
+  await phone.getButton(/kg ×/).first().click();
+  await capture('delivery-line');
+});
+
+defineCaptures('first delivery and invoice', async ({ phone, t, capture }) => {
+  await phone.signIn((await registerShop()).login);
+  await openFromMore(phone, matchPrefix(t('settings.menu.purchases')));
+  await capture('delivery-notes-empty');
+  await goBack({ phone, t });
+  await phone.tapButton(matchPrefix(t('settings.menu.suppliers')));
+  await capture('suppliers-empty');
+  await phone.tapButton(t('purchasing.addSupplier'));
+  await phone.tapButton(t('purchasing.saveSupplier'));
+  await capture('supplier-form-invalid');
+  await phone.fillFields({ [t('common.name')]: 'Sierra Meats' });
+  await phone.tapButton(t('purchasing.saveSupplier'));
+  await phone.tapTab(t('purchasing.tabs.notes'));
+  await capture('supplier-empty');
+
+  await phone.tapButton(t('purchasing.newNote'));
+  await phone.tapButton(t('purchasing.receive'));
+  await capture('delivery-note-form-invalid');
+  await phone.fillFields({ [t('purchasing.number')]: 'A-1041' });
+  await phone.tapButton(t('purchasing.addItems'));
+  await phone.tapButton(/^Mince/);
+  await phone.tapKeys('10000');
+  await phone.chooseOption(matchPrefix(t('purchasing.unitCosts.kg')));
+  await phone.tapKeys('700');
+  await phone.tapButton(t('common.add'));
+  await capture('delivery-items');
+  await phone.tapButton(t('common.done'));
+  await phone.tapButton(t('purchasing.receive'));
+  await expect(phone.getButton(t('purchasing.invoiceNotes'))).toBeVisible();
+  await capture('delivery-note');
+
+  await phone.tapButton(t('purchasing.invoiceNotes'));
+  await phone.fillFields({ [t('purchasing.number')]: 'F-0198' });
+  await capture('invoice-form');
+  await phone.tapButton(t('purchasing.addCharge'));
+  await phone.tapButton(t('common.add'));
+  await capture('invoice-charge-invalid');
+  await phone.fillFields({
+    [t('purchasing.description')]: 'Freight',
+    [t('common.amount')]: '12',
+  });
+  await phone.tapButton(t('common.add'));
+  await phone.tapButton(matchPrefix(t('purchasing.saveInvoice')));
+  await expect(phone.getButton(t('purchasing.editInvoice'))).toBeVisible();
+  await capture('invoice-short');
+});
+
+defineCaptures('customers and treasury', async ({ phone, t, capture }) => {
+  await phone.signIn(logins.owner);
+  await openFromMore(phone, matchPrefix(t('settings.menu.customers')));
+  await capture('customers');
+  await phone.tapButton(/^Bar La Plaza/);
+  await capture('customer');
+  await phone.tapButton(matchPrefix(t('customers.statement')));
+  await capture('customer-statement');
+  await goBack({ phone, t });
+  await phone.tapTab(t('customers.tabs.collections'));
+  await phone
+    .getButton(matchPrefix(t('treasury.methods.cash')))
+    .nth(1)
+    .click();
+  await capture('collection');
+  await phone.tapButton(t('treasury.directions.collection.reverse'));
+  await expect(phone.getText(t('treasury.refundQuestion'))).toBeVisible();
+  await capture('collection-reversal');
+  await phone.tapButton(t('common.close'));
+  await goBack({ phone, t }, 3);
+
+  await phone.tapButton(matchPrefix(t('settings.menu.treasury')));
+  await phone.tapButton(matchPrefix(`${t('common.date')}:`));
+  await phone.chooseOption(t('common.periods.all'));
+  await capture('treasury');
+  await phone.tapButton(t('treasury.directions.collection.record'));
+  await phone.tapButton(matchPrefix(`${t('customers.customer')}:`));
+  await phone.chooseOption('Bar La Plaza');
+  await phone.fillFields({ [t('common.amount')]: '25' });
+  await capture('collection-form');
+  await phone
+    .getText(/^Ticket #/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await capture('collection-allocations');
+});
+
+defineCaptures('first customer', async ({ phone, t, capture }) => {
+  await phone.signIn((await registerShop()).login);
+  await openFromMore(phone, matchPrefix(t('settings.menu.treasury')));
+  await capture('treasury-empty');
+  await goBack({ phone, t });
+  await phone.tapButton(matchPrefix(t('settings.menu.customers')));
+  await capture('customers-empty');
+  await phone.tapButton(t('customers.addCustomer'));
+  await phone.tapButton(t('customers.saveCustomer'));
+  await capture('customer-form-invalid');
+  await phone.fillFields({
+    [t('common.name')]: 'Casa Paco',
+    [t('customers.creditLimit')]: '300',
+  });
+  await phone.tapButton(t('customers.saveCustomer'));
+  await expect(phone.getButton(t('customers.editCustomer'))).toBeVisible();
+  await capture('customer-empty');
+});

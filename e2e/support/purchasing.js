@@ -1,0 +1,53 @@
+import { addDaysToDay, getLocalDay } from '../../src/utils/dates';
+
+export function getDay(dayOffset = 0) {
+  return addDaysToDay(getLocalDay(Date.now(), 'Europe/Madrid'), dayOffset);
+}
+
+export function createSupplier({ api }, fields) {
+  return api.post('/suppliers', {
+    name: 'Sierra Meats',
+    termsDays: 30,
+    ...fields,
+  });
+}
+
+/** Receives 10 kg of Mince at 7.00. */
+export function receiveDelivery({ api, store, mince }, supplier, fields) {
+  return api.post('/delivery-notes', {
+    supplierId: supplier.id,
+    storeId: store.id,
+    number: 'A-1',
+    date: getDay(),
+    lines: [{ itemId: mince.id, quantity: '10', unitCost: '7.00' }],
+    isReceived: true,
+    ...fields,
+  });
+}
+
+/** Creates an invoice of one charge. */
+export function createInvoice(
+  { api },
+  supplier,
+  { total = '70.00', ...fields } = {},
+) {
+  return api.post('/invoices', {
+    supplierId: supplier.id,
+    number: 'F-1',
+    date: getDay(),
+    lines: [{ name: 'Meat', unitCost: total }],
+    ...fields,
+  });
+}
+
+export function createCustomer({ api }) {
+  return api.post('/customers', { name: 'Casa Paco', creditLimit: '2000.00' });
+}
+
+/** Opens More, then taps each of `buttonNames` in turn. */
+export async function openFromMore(phone, ...buttonNames) {
+  await phone.tapTab(/^(More|Más)$/);
+  for (const name of buttonNames) {
+    await phone.tapButton(name);
+  }
+}

@@ -1,0 +1,96 @@
+import { createSale, openTill } from './support/api';
+import { expect, test } from './support/fixtures';
+import {
+  createCustomer,
+  createInvoice,
+  createSupplier,
+  getDay,
+  openFromMore,
+} from './support/purchasing';
+
+test('a cash collection reduces the debt and goes into the till', async ({
+  phone,
+  page,
+  shop,
+}) => {
+  const session = await openTill(shop, '50.00');
+  const customer = await createCustomer(shop);
+  await createSale(shop, {
+    method: 'account',
+    customerId: customer.id,
+    quantity: '125',
+  });
+  await openFromMore(phone, /^Customers/, /^Casa Paco/, 'Record collection');
+
+  await phone.fillFields({ Amount: '500' });
+  await phone.tapButton('Save collection');
+
+  await expect(
+    phone.getByRole('group', 'Outstanding: €1,000.00'),
+  ).toBeVisible();
+  expect((await shop.api.get(`/cash-sessions/${session.id}`)).expected).toBe(
+    '550.00',
+  );
+  await phone.tapButton(/^Statement/);
+  await expect(phone.getByRole('group', 'Balance: €1,000.00')).toBeVisible();
+  const download = page.waitForEvent('download');
+  await phone.tapButton('Share');
+  expect((await download).suggestedFilename()).toMatch(/^statement-.*\.png$/);
+});
+
+test('a supplier payment goes to the chosen invoice and keeps the form when refused', async ({
+  phone,
+  shop,
+}) => {
+  const supplier = await createSupplier(shop);
+  await createInvoice(shop, supplier);
+  await createInvoice(shop, supplier, { number: 'F-2' });
+  await openFromMore(phone, /^Treasury/);
+  await phone.tapTab('Supplier payments');
+  await phone.tapButton('Record payment');
+  await phone.tapButton(/^Supplier:/);
+  await phone.chooseOption('Sierra Meats');
+  await phone.getByRole('switch', 'Choose the invoices').click();
+
+  await phone.fillFields({ Amount: '20', 'Invoice F-2': '25' });
+  await phone.tapButton('Save payment');
+  await expect(phone.getText(/^You have allocated 25.00/)).toBeVisible();
+  await phone.fillFields({ Amount: '25' });
+  await phone.tapButton('Save payment');
+
+  await expect(
+    phone.getByRole('group', 'Paid to suppliers: €25.00'),
+  ).toBeVisible();
+  await phone.tapButton(/^Sierra Meats/);
+  await expect(phone.getButton(/^Invoice/)).toHaveText(['Invoice F-2€25.00']);
+});
+
+test("reversing a closed till's collection opens a till for the refund", async ({
+  phone,
+  shop,
+}) => {
+  const session = await openTill(shop, '50.00');
+  await shop.api.post('/payments', {
+    direction: 'collection',
+    partyId: (await createCustomer(shop)).id,
+    amount: '20.00',
+    method: 'cash',
+    date: getDay(),
+    cashSessionId: session.id,
+  });
+  await shop.api.post(`/cash-sessions/${session.id}/close`, {
+    counted: '70.00',
+  });
+  await openFromMore(phone, /^Treasury/, /^Casa Paco/, 'Reverse collection');
+
+  await phone.fillFields({ Reason: 'Paid twice' });
+  await phone.chooseOption(/^Yes, give back €20.00/);
+  await phone.tapButton('Reverse collection');
+  await phone.fillFields({ 'Opening float': '70' });
+  await phone.tapButton('Open till and reverse');
+
+  await expect(phone.getText(/^Reversed on .*Paid twice/)).toBeVisible();
+  expect(
+    (await shop.api.get('/cash-sessions?status=open')).results,
+  ).toMatchObject([{ expected: '50.00' }]);
+});

@@ -1,0 +1,130 @@
+import { useTranslation } from 'react-i18next';
+
+import { InfoCircleIcon } from '../../assets/icons';
+import {
+  Badge,
+  Card,
+  ListCard,
+  ListRow,
+  MoneyField,
+  Notice,
+  SectionHeader,
+  SwitchField,
+} from '../../components';
+import { useFormatter } from '../../hooks';
+import { useDayText } from '../../hooks/useDayText';
+import {
+  allocateOldestFirst,
+  calculateRemainder,
+  parseAllocations,
+} from '../../models/treasury/allocations';
+import { parseDecimal } from '../../utils/decimalInput';
+import { getSign, hasWholeCents, subtractMoney } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
+
+/** Shows what a payment settles, and lets the user choose the amounts instead. */
+export function AllocationFields({ form, direction, documents }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const formatDay = useDayText();
+  const { amount: amountText, isChosen, allocationTexts } = form.watch();
+  const amount = parseDecimal(amountText) ?? '0';
+  const preview = allocateOldestFirst(amount, documents);
+  const excess = calculateRemainder(amount, preview);
+  const unchosenAmount = subtractMoney(
+    calculateRemainder(amount, parseAllocations(allocationTexts, documents)),
+    excess,
+  );
+  const getTitle = ({ number }) =>
+    t(`treasury.directions.${direction}.document`, { number });
+  const getDetails = ({ date, outstanding }) =>
+    joinDetails(
+      formatDay(date),
+      t('treasury.amountLeft', { amount: formatMoney(outstanding) }),
+    );
+
+  function validateAllocation(value, { outstanding }) {
+    if (getSign(value) < 0) {
+      return t('common.notPositive');
+    }
+    if (!hasWholeCents(value)) {
+      return t('common.tooManyDecimals');
+    }
+    return (
+      getSign(subtractMoney(outstanding, value)) >= 0 ||
+      t('treasury.allocationTooLarge', { amount: formatMoney(outstanding) })
+    );
+  }
+
+  return (
+    <>
+      {(documents.length > 1 || isChosen) && (
+        <Card gap="lg">
+          <SwitchField
+            form={form}
+            name="isChosen"
+            label={t(`treasury.directions.${direction}.choose`)}
+            hint={t('treasury.oldestFirst')}
+          />
+          {isChosen &&
+            documents.map(entry => (
+              <MoneyField
+                key={entry.docId}
+                form={form}
+                name={`allocationTexts.${entry.docId}`}
+                label={getTitle(entry)}
+                hint={getDetails(entry)}
+                value={allocationTexts[entry.docId] ?? ''}
+                isOptional
+                validate={value => validateAllocation(value, entry)}
+                onSubmitEditing={undefined}
+              />
+            ))}
+        </Card>
+      )}
+      {!isChosen && preview.length > 0 && (
+        <>
+          <SectionHeader title={t('treasury.appliedTo')} />
+          <ListCard>
+            {preview.map(entry => (
+              <ListRow
+                key={entry.docId}
+                title={getTitle(entry)}
+                subtitle={getDetails(entry)}
+                value={formatMoney(entry.amount)}
+                badge={
+                  <Badge
+                    title={
+                      entry.isSettled
+                        ? t('treasury.inFull')
+                        : t('treasury.inPart')
+                    }
+                    tone={entry.isSettled ? 'success' : 'warning'}
+                  />
+                }
+              />
+            ))}
+          </ListCard>
+        </>
+      )}
+      {isChosen && getSign(unchosenAmount) > 0 && (
+        <Notice
+          tone="blue"
+          icon={InfoCircleIcon}
+          message={t('treasury.restGoesToOldest', {
+            amount: formatMoney(unchosenAmount),
+          })}
+        />
+      )}
+      {direction === 'collection' && getSign(excess) > 0 && (
+        <Notice
+          tone="success"
+          icon={InfoCircleIcon}
+          message={t('treasury.excessIsCredit', {
+            amount: formatMoney(excess),
+          })}
+        />
+      )}
+    </>
+  );
+}

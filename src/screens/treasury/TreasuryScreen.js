@@ -1,0 +1,137 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MoneyReciveIcon, MoneySendIcon } from '../../assets/icons';
+import {
+  Button,
+  Card,
+  ChipRow,
+  DateFilterChip,
+  EmptyState,
+  FilterChip,
+  NoResults,
+  PagedList,
+  ScreenContainer,
+  SegmentedControl,
+} from '../../components';
+import { FigureRow } from '../../components/content/FigureRow';
+import { useAppStore, useFormatter, useQuery } from '../../hooks';
+import { useDayText } from '../../hooks/useDayText';
+import { getPeriodRange } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import { combineResults } from '../parties/combineResults';
+import { buildMethodOptions } from './paymentMethods';
+import { PaymentRow } from './PaymentRow';
+import { RecordPaymentButton } from './RecordPaymentButton';
+
+const DIRECTIONS = ['collection', 'supplierPayment'];
+
+export const TreasuryScreen = observer(function TreasuryScreen() {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const formatDay = useDayText();
+  const { profile, treasury } = useAppStore();
+  const [direction, setDirection] = useState('collection');
+  const [dates, setDates] = useState({ period: 'month' });
+  const [method, setMethod] = useState(null);
+  const today = profile.getToday();
+  const filters = {
+    method,
+    ...(dates.range ?? getPeriodRange(dates.period, today)),
+  };
+  const list = useQuery(treasury.payments, { direction, ...filters });
+  const summary = useQuery(treasury.summary, filters, {
+    keepsPreviousResult: true,
+  });
+
+  function clearFilters() {
+    setDates({ period: 'all' });
+    setMethod(null);
+  }
+
+  return (
+    <ScreenContainer
+      title={t('treasury.title')}
+      toolbar={
+        <>
+          <SegmentedControl
+            options={DIRECTIONS.map(value => ({
+              value,
+              label: t(`treasury.directions.${value}.tab`),
+            }))}
+            value={direction}
+            onChange={setDirection}
+          />
+          <ChipRow>
+            <DateFilterChip value={dates} today={today} onChange={setDates} />
+            <FilterChip
+              title={t('treasury.method')}
+              options={[
+                { value: null, label: t('treasury.anyMethod') },
+                ...buildMethodOptions(t),
+              ]}
+              value={method}
+              onChange={setMethod}
+            />
+          </ChipRow>
+        </>
+      }
+      footer={<RecordPaymentButton direction={direction} />}
+    >
+      <PagedList
+        result={combineResults(list, summary)}
+        header={
+          summary.data && (
+            <Card>
+              <FigureRow
+                figures={[
+                  {
+                    label: t('treasury.collected'),
+                    value: formatMoney(summary.data.collectionTotal),
+                    color: 'success',
+                  },
+                  {
+                    label: t('treasury.paidOut'),
+                    value: formatMoney(summary.data.supplierPaymentTotal),
+                  },
+                ]}
+              />
+            </Card>
+          )
+        }
+        renderRow={payment => (
+          <PaymentRow
+            payment={payment}
+            title={payment.partyName}
+            subtitle={joinDetails(
+              formatDay(payment.date),
+              t(`treasury.methods.${payment.method}`),
+            )}
+          />
+        )}
+        emptyState={
+          method ? (
+            <NoResults onClear={clearFilters} />
+          ) : (
+            <EmptyState
+              icon={
+                direction === 'collection' ? MoneyReciveIcon : MoneySendIcon
+              }
+              title={t(`treasury.directions.${direction}.empty`)}
+              message={t(`treasury.directions.${direction}.emptyHelp`)}
+            >
+              {dates.period !== 'all' && (
+                <Button
+                  title={t('treasury.showAllDates')}
+                  variant="secondary"
+                  onPress={clearFilters}
+                />
+              )}
+            </EmptyState>
+          )
+        }
+      />
+    </ScreenContainer>
+  );
+});
