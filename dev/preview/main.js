@@ -8,6 +8,8 @@ import { App } from '../../src/App';
 import { browserDevice } from './browserDevice';
 
 const storage = createAsyncStorage('kilotill');
+// For the browser's console and end-to-end tests.
+window.previewStorage = storage;
 
 // `?server=none` behaves like a release build, and `?server=/other-api` uses another address.
 const server = new URLSearchParams(location.search).get('server') ?? '/api';

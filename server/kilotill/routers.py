@@ -16,6 +16,7 @@ from kilotill.items.router import router as items_router
 from kilotill.labels.router import router as labels_router
 from kilotill.leave.router import router as leave_router
 from kilotill.members.router import router as members_router
+from kilotill.overview.router import router as overview_router
 from kilotill.payments.router import router as payments_router
 from kilotill.price_changes.router import router as price_changes_router
 from kilotill.profiles.router import router as profiles_router
@@ -52,6 +53,7 @@ ROUTERS = [
     labels_router,
     leave_router,
     members_router,
+    overview_router,
     payments_router,
     price_changes_router,
     profiles_router,

@@ -77,6 +77,19 @@ export const cash = {
       '{{count}} cash sales this day, for {{total}}, were made with no till open',
     noUncoveredSales: 'None on these dates',
     noUncoveredSalesHelp: 'Every cash sale was made while a till was open.',
+    queueSentFirst_one:
+      '{{count}} entry on this phone will be sent first, so the figures may change.',
+    queueSentFirst_other:
+      '{{count}} entries on this phone will be sent first, so the figures may change.',
+    unmatchedTickets_one:
+      "{{count}} scale ticket (PLU {{plus}}) isn't counted until an owner matches it.",
+    unmatchedTickets_other:
+      "{{count}} scale tickets (PLU {{plus}}) aren't counted until an owner matches them.",
+    scaleCardHint:
+      "The scales didn't say how their tickets were paid. Enter 0 if it was all cash.",
+    scaleCardBase: 'Out of {{total}} with no payment method',
+    scaleCardCorrectionHint:
+      'Include late tickets. Only the adjusted difference changes.',
   },
   es: {
     title: 'Caja',
@@ -159,5 +172,18 @@ export const cash = {
     noUncoveredSales: 'Ninguna en estas fechas',
     noUncoveredSalesHelp:
       'Todas las ventas en efectivo se hicieron con la caja abierta.',
+    queueSentFirst_one:
+      'Antes se enviará {{count}} registro de este teléfono, así que las cifras pueden cambiar.',
+    queueSentFirst_other:
+      'Antes se enviarán {{count}} registros de este teléfono, así que las cifras pueden cambiar.',
+    unmatchedTickets_one:
+      '{{count}} ticket de balanza (PLU {{plus}}) no cuenta hasta que un propietario lo asigne.',
+    unmatchedTickets_other:
+      '{{count}} tickets de balanza (PLU {{plus}}) no cuentan hasta que un propietario los asigne.',
+    scaleCardHint:
+      'Las balanzas no indican cómo se pagaron sus tickets. Escribe 0 si todo fue en efectivo.',
+    scaleCardBase: 'De {{total}} sin forma de pago',
+    scaleCardCorrectionHint:
+      'Incluye los tickets tardíos. Solo cambia la diferencia ajustada.',
   },
 };

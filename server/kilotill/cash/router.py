@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.auth.dependencies import CurrentOwner, CurrentSeller
-from kilotill.cash import queries, service
+from kilotill.cash import closing_check, queries, service
 from kilotill.cash.models import CashSession
 from kilotill.cash.schemas import (
     CashMovementCreate,
@@ -15,6 +15,7 @@ from kilotill.cash.schemas import (
     CashSessionListQuery,
     CashSessionOpening,
     CashSessionResponse,
+    ClosingCheck,
     OwnerCashSessionResponse,
     ScaleCardCorrection,
 )
@@ -58,6 +59,15 @@ async def create_cash_movement(
         db, member=owner, cash_session_id=cash_session_id, body=body
     )
     return CashMovementResponse.model_validate(movement)
+
+
+@router.get("/{cash_session_id}/closing-check")
+async def get_closing_check(
+    db: Database, seller: CurrentSeller, cash_session_id: UUID
+) -> ClosingCheck:
+    return await closing_check.get_closing_check(
+        db, business_id=seller.business_id, cash_session_id=cash_session_id
+    )
 
 
 @router.post("/{cash_session_id}/close")

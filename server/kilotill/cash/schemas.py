@@ -86,3 +86,11 @@ class OwnerCashSessionResponse(CashSessionResponse):
 class CashSessionDetail(OwnerCashSessionResponse):
     movements: list[CashMovementResponse]
     corrections: list[CashCorrectionResponse] = Field(description="The latest 50.")
+
+
+class ClosingCheck(Schema):
+    """What to ask and mention before a closing. It has no amounts, so a count stays blind."""
+
+    has_tickets_without_method: bool
+    unmatched_ticket_count: int
+    unmatched_plus: list[int]

@@ -9,10 +9,15 @@ from kilotill.core.dates import get_now
 from kilotill.members.models import Member
 from kilotill.sync.entries import QueuedClockIn, QueuedClockOut
 from kilotill.time_entries import clocking, errors
-from kilotill.time_entries.models import TimeEntry, TimeEntryEdit, TimeEntrySource
+from kilotill.time_entries.models import (
+    MAX_UNREVIEWED_MINUTES,
+    TimeEntry,
+    TimeEntryEdit,
+    TimeEntrySource,
+)
 
 # A clock-out later than this after a clock-in cannot belong to that shift.
-MAX_SHIFT_DURATION = timedelta(hours=16)
+MAX_SHIFT_DURATION = timedelta(minutes=MAX_UNREVIEWED_MINUTES)
 
 
 async def force_clock_entry(
@@ -81,6 +86,7 @@ async def _move_clock_out(
     if time_entry is None or instant - time_entry.clock_in > MAX_SHIFT_DURATION:
         raise errors.NotClockedInError(name=member.name)
     edit.old_clock_in, edit.old_clock_out = time_entry.clock_in, time_entry.clock_out
+    edit.old_store_id = time_entry.store_id
     time_entry.clock_out = instant
     await _save_edit(db, time_entry=time_entry, edit=edit)
 

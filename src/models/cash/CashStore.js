@@ -9,12 +9,15 @@ export const CashStore = types
   .model('CashStore', {
     latestSession: defineQuery(cashApi.getLatestCashSession, TOPICS),
     session: defineQuery(cashApi.getCashSession, TOPICS),
+    closingCheck: defineQuery(cashApi.getClosingCheck, ['sale', 'scaleTicket']),
     sessions: definePagedQuery(cashApi.listCashSessions, TOPICS),
   })
   .actions(self => {
     const { http } = getEnv(self);
     return {
       openSession: body => cashApi.openCashSession(http, body),
+      correctScaleCardTotal: (sessionId, body) =>
+        cashApi.correctScaleCardTotal(http, sessionId, body),
       createMovement: (sessionId, body) =>
         cashApi.createCashMovement(http, sessionId, body),
 

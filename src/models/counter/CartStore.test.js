@@ -44,3 +44,43 @@ test('the cart survives a restart', async () => {
 
   expect(restarted.appStore.cart.total).toBe('9.00');
 });
+
+test("a price label's printed total replaces the formula", () => {
+  const cart = CartStore.create();
+
+  cart.addLabelLine(
+    { ...MINCE, price: '24.90' },
+    { quantity: '1.204', labelBarcode: '0200101029978', printedTotal: '29.97' },
+  );
+
+  expect(cart.total).toBe('29.97');
+});
+
+test('reweighing a label line drops its printed total', () => {
+  const cart = CartStore.create();
+  cart.addLabelLine(MINCE, {
+    quantity: '0.750',
+    labelBarcode: '0200101009000',
+    printedTotal: '9.00',
+  });
+
+  cart.setLineQuantity(cart.lines[0].id, '0.500');
+
+  expect(cart.lines).toMatchObject([
+    { lineTotal: '6.00', labelBarcode: undefined },
+  ]);
+});
+
+test('resuming a parked cart parks the current one', () => {
+  const cart = CartStore.create();
+  cart.addLine(MINCE, '0.750');
+  cart.park();
+  cart.addUnit(BURGER);
+
+  cart.resumeParkedCart(cart.parkedCarts[0]);
+
+  expect([cart.total, cart.parkedCarts.map(({ total }) => total)]).toEqual([
+    '9.00',
+    ['2.21'],
+  ]);
+});

@@ -1,10 +1,22 @@
 import { getEnv, types } from 'mobx-state-tree';
 
+import { getOverview } from '../../services/api/overview';
 import * as reviewApi from '../../services/api/reviewItems';
-import { definePagedQuery } from '../core/queries';
+import { definePagedQuery, defineQuery } from '../core/queries';
+
+const OVERVIEW_TOPICS = [
+  'review',
+  'timeEntry',
+  'leaveRequest',
+  'invoice',
+  'payment',
+  'customer',
+  'scaleTicket',
+];
 
 export const ReviewStore = types
   .model('ReviewStore', {
+    overview: defineQuery(getOverview, OVERVIEW_TOPICS),
     list: definePagedQuery(reviewApi.listReviewItems, ['review']),
   })
   .actions(self => {

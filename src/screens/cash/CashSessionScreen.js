@@ -15,11 +15,13 @@ import {
 import { layout } from '../../constants/layout';
 import { useAppStore, useFormatter, useQuery } from '../../hooks';
 import { getLocalDay } from '../../utils/dates';
+import { getSign } from '../../utils/money';
 import { CashBreakdown } from './CashBreakdown';
 import { CashCorrectionList } from './CashCorrectionList';
 import { CashMovementList } from './CashMovementList';
 import { describeDifference } from './describeDifference';
 import { OpenSessionView } from './OpenSessionView';
+import { ScaleCardRow } from './ScaleCardRow';
 import { UncoveredSalesNotice } from './UncoveredSalesNotice';
 
 export const CashSessionScreen = observer(function CashSessionScreen({
@@ -48,6 +50,9 @@ export const CashSessionScreen = observer(function CashSessionScreen({
                   day={getLocalDay(session.openedAt, profile.timeZone)}
                 />
                 <CashBreakdown session={session} />
+                {getSign(session.assumedCashTotal) +
+                  getSign(session.scaleCardTotal) >
+                  0 && <ScaleCardRow session={session} />}
                 {session.corrections.length > 0 && (
                   <CashCorrectionList session={session} />
                 )}

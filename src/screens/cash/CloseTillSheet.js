@@ -1,3 +1,4 @@
+import { observer } from 'mobx-react-lite';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -7,16 +8,19 @@ import {
   DividedList,
   FormSheet,
   MoneyField,
+  Notice,
   showToast,
   ValueRow,
 } from '../../components';
-import { useAppForm, useAppStore, useFormatter } from '../../hooks';
+import { useAppForm, useAppStore, useFormatter, useQuery } from '../../hooks';
 import { parseDecimal } from '../../utils/decimalInput';
 import { subtractMoney } from '../../utils/money';
 import { describeDifference } from './describeDifference';
 
+const MAX_NAMED_PLU_COUNT = 8;
+
 /** Without `expected`, the count is blind. */
-export function CloseTillSheet({
+export const CloseTillSheet = observer(function CloseTillSheet({
   store,
   cashSessionId,
   expected,
@@ -24,13 +28,17 @@ export function CloseTillSheet({
   onClose,
 }) {
   const { t } = useTranslation();
-  const { cash } = useAppStore();
+  const { cash, queue } = useAppStore();
+  const check = useQuery(cash.closingCheck, cashSessionId).data;
+  const waitingCount = queue.waitingEntries.length;
   const form = useAppForm({
-    defaultValues: { counted: '' },
-    async onSubmit({ counted }) {
-      const session = await cash.closeSession(cashSessionId, {
+    defaultValues: { counted: '', scaleCardAmount: '' },
+    async onSubmit({ counted, scaleCardAmount }) {
+      const body = {
         counted: parseDecimal(counted),
-      });
+        scaleCardAmount: parseDecimal(scaleCardAmount),
+      };
+      const session = await cash.closeSession(cashSessionId, body);
       showToast(t('cash.closingSaved'));
       onClose();
       onClosed?.(session);
@@ -45,6 +53,17 @@ export function CloseTillSheet({
       submitTitle={t('cash.closeTill')}
       onClose={onClose}
     >
+      {waitingCount > 0 && (
+        <Notice message={t('cash.queueSentFirst', { count: waitingCount })} />
+      )}
+      {check?.unmatchedTicketCount > 0 && (
+        <Notice
+          message={t('cash.unmatchedTickets', {
+            count: check.unmatchedTicketCount,
+            plus: formatPlus(check.unmatchedPlus),
+          })}
+        />
+      )}
       <MoneyField
         form={form}
         name="counted"
@@ -52,25 +71,46 @@ export function CloseTillSheet({
         autoFocus
         onSubmitEditing={Keyboard.dismiss}
       />
+      {check?.hasTicketsWithoutMethod && (
+        <MoneyField
+          form={form}
+          name="scaleCardAmount"
+          label={t('cash.corrections.scaleCard')}
+          hint={t('cash.scaleCardHint')}
+          onSubmitEditing={Keyboard.dismiss}
+        />
+      )}
       {expected !== undefined && (
         <CountComparison form={form} expected={expected} />
       )}
     </FormSheet>
+  );
+});
+
+function formatPlus(plus) {
+  return (
+    plus.slice(0, MAX_NAMED_PLU_COUNT).join(', ') +
+    (plus.length > MAX_NAMED_PLU_COUNT ? '…' : '')
   );
 }
 
 function CountComparison({ form, expected }) {
   const { t } = useTranslation();
   const { formatMoney, formatSignedMoney } = useFormatter();
-  const counted = parseDecimal(
-    useWatch({ control: form.control, name: 'counted' }),
-  );
-  const difference = counted && subtractMoney(counted, expected);
+  const [counted, scaleCardAmount] = useWatch({
+    control: form.control,
+    name: ['counted', 'scaleCardAmount'],
+  }).map(parseDecimal);
+  const expectedCash = subtractMoney(expected, scaleCardAmount ?? 0);
+  const difference = counted && subtractMoney(counted, expectedCash);
 
   return (
     <Column>
       <DividedList>
-        <ValueRow label={t('cash.expected')} value={formatMoney(expected)} />
+        <ValueRow
+          label={t('cash.expected')}
+          value={formatMoney(expectedCash)}
+        />
         <ValueRow
           label={t('cash.difference')}
           value={difference ? formatSignedMoney(difference) : '—'}

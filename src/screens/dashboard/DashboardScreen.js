@@ -15,6 +15,7 @@ import {
 import { ROUTES } from '../../constants/routes';
 import { useAppStore, useQuery } from '../../hooks';
 import { QueueNotice } from '../queue/QueueNotice';
+import { ReviewNotice } from '../review/ReviewNotice';
 import { SaleRow } from '../sales/SaleRow';
 import { DashboardHeader } from './DashboardHeader';
 import { FirstSalePrompt } from './FirstSalePrompt';
@@ -42,6 +43,7 @@ export const DashboardScreen = observer(function DashboardScreen({
             <>
               <SalesTiles figures={figures} onPress={openTodaysSales} />
               <StatusTiles figures={figures} />
+              <ReviewNotice />
               <QueueNotice />
               {figures.ticketCount > 0 ? (
                 <HourlySalesCard figures={figures} />

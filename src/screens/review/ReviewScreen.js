@@ -10,6 +10,8 @@ import {
   ScreenContainer,
 } from '../../components';
 import { useAppStore, useDisclosure, useQuery } from '../../hooks';
+import { PendingLeaveSection } from '../leave/PendingLeaveSection';
+import { FlaggedEntriesSection } from '../time-entries/FlaggedEntriesSection';
 import { ReviewItemRow } from './ReviewItemRow';
 import { ReviewItemSheet } from './ReviewItemSheet';
 
@@ -17,6 +19,7 @@ export const ReviewScreen = observer(function ReviewScreen({ navigation }) {
   const { t } = useTranslation();
   const { review } = useAppStore();
   const result = useQuery(review.list);
+  const overview = useQuery(review.overview);
   const itemSheet = useDisclosure();
   const acknowledgeSheet = useDisclosure();
   const findingIds = (result.data?.results ?? [])
@@ -39,6 +42,12 @@ export const ReviewScreen = observer(function ReviewScreen({ navigation }) {
     >
       <PagedList
         result={result}
+        header={
+          <>
+            <PendingLeaveSection />
+            <FlaggedEntriesSection />
+          </>
+        }
         getSectionTitle={() => t('review.salesAndEntries')}
         renderRow={reviewItem => (
           <ReviewItemRow
@@ -47,18 +56,20 @@ export const ReviewScreen = observer(function ReviewScreen({ navigation }) {
           />
         )}
         emptyState={
-          <EmptyState
-            icon={TickCircleIcon}
-            tone="success"
-            title={t('review.nothingToReview')}
-            message={t('review.nothingToReviewHelp')}
-          >
-            <Button
-              title={t('common.done')}
-              variant="secondary"
-              onPress={navigation.goBack}
-            />
-          </EmptyState>
+          overview.data?.reviewCount === 0 && (
+            <EmptyState
+              icon={TickCircleIcon}
+              tone="success"
+              title={t('review.nothingToReview')}
+              message={t('review.nothingToReviewHelp')}
+            >
+              <Button
+                title={t('common.done')}
+                variant="secondary"
+                onPress={navigation.goBack}
+              />
+            </EmptyState>
+          )
         }
       />
       {itemSheet.isOpen && (

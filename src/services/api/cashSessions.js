@@ -1,4 +1,4 @@
-/** @import { CashMovementCreate, CashMovementResponse, CashSessionClosing, CashSessionDetail, CashSessionOpening, CashSessionResponse, PageOwnerCashSessionResponse } from './schema' */
+/** @import { CashMovementCreate, CashMovementResponse, CashSessionClosing, CashSessionDetail, CashSessionOpening, CashSessionResponse, ClosingCheck, ScaleCardCorrection, PageOwnerCashSessionResponse } from './schema' */
 import { getBody } from './httpClient';
 
 /** @returns {Promise<PageOwnerCashSessionResponse>} */
@@ -41,4 +41,21 @@ export function createCashMovement(http, cashSessionId, body) {
  */
 export function closeCashSession(http, cashSessionId, body) {
   return http.post(`/cash-sessions/${cashSessionId}/close`, body).then(getBody);
+}
+
+/** @returns {Promise<ClosingCheck>} */
+export function getClosingCheck(http, cashSessionId) {
+  return http
+    .get(`/cash-sessions/${cashSessionId}/closing-check`)
+    .then(getBody);
+}
+
+/**
+ * @param {ScaleCardCorrection} body
+ * @returns {Promise<CashSessionDetail>}
+ */
+export function correctScaleCardTotal(http, cashSessionId, body) {
+  return http
+    .post(`/cash-sessions/${cashSessionId}/scale-card`, body)
+    .then(getBody);
 }
