@@ -69,14 +69,13 @@ def read_item_record(reader: RowReader) -> ItemRecord:
             ImportField.PRICE: reader.read_money(ImportField.PRICE),
             ImportField.COST: reader.read_money(ImportField.COST),
             ImportField.TAX_RATE: reader.read_percentage(ImportField.TAX_RATE),
-            ImportField.BARCODE: _read_barcode(reader),
+            ImportField.BARCODE: reader.read_code(ImportField.BARCODE),
             ImportField.PLU: _read_sku_as_plu(reader) if plu is None else plu,
             ImportField.MIN_STOCK: _read_stock(reader, ImportField.MIN_STOCK),
             ImportField.STOCK: _read_stock(reader, ImportField.STOCK),
         },
     )
-    is_described = record.category or record.unit or record.plu or record.barcode
-    if not is_described and normalize_keyword(record.name) in SUMMARY_NAMES:
+    if not (record.category or record.unit) and normalize_keyword(record.name) in SUMMARY_NAMES:
         raise reader.build_error(ImportField.NAME, row_errors.SUMMARY_ROW)
     return record
 
@@ -96,15 +95,9 @@ def _read_unit(reader: RowReader) -> ItemUnit | None:
     )
 
 
-def _read_barcode(reader: RowReader) -> str | None:
-    barcode = reader.read_code(ImportField.BARCODE)
-    # A column formatted as a number gets thousands separators.
-    return normalize_keyword(barcode) if barcode and GROUPED_INTEGER.fullmatch(barcode) else barcode
-
-
 def _read_sku_as_plu(reader: RowReader) -> int | None:
     sku = reader.read_code(ImportField.SKU) or ""
-    plu = int(normalize_keyword(sku)) if GROUPED_INTEGER.fullmatch(sku) else 0
+    plu = int(sku) if GROUPED_INTEGER.fullmatch(sku) else 0
     return plu if 1 <= plu <= MAX_PLU else None
 
 

@@ -20,6 +20,7 @@ DIGIT_PATTERNS: dict[DecimalSeparator, re.Pattern[str]] = {
     ".": re.compile(r"(\d*|[1-9]\d{0,2}(?:[,' \u2019]\d{3})+)(?:\.(\d+))?"),
     ",": re.compile(r"(\d*|[1-9]\d{0,2}(?:[.' \u2019]\d{3})+)(?:,(\d+))?"),
 }
+SCIENTIFIC_NOTATION = re.compile(r"-?\d([.,]\d+E[-+]?|E[-+])\d\d?", re.IGNORECASE)
 MAX_MAGNITUDE = 15
 
 
@@ -57,6 +58,8 @@ def has_decimal_places(value: Decimal) -> bool:
 
 @lru_cache(maxsize=2**14)
 def _split_text(text: str) -> WrittenNumber | None:
+    if SCIENTIFIC_NOTATION.fullmatch(text):
+        return split_number(Decimal(format(Decimal(text.replace(",", ".")).normalize(), "f")))
     match = NUMBER.fullmatch(text.lower().removeprefix("'"))
     if not match or (match["prefix"] and match["suffix"]):
         return None

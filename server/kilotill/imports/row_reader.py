@@ -15,7 +15,7 @@ from kilotill.core.validation import NOT_A_NUMBER, NOT_AN_INTEGER, build_validat
 from kilotill.imports import row_errors
 from kilotill.imports.cells import Cell, SourceRow, normalize_keyword
 from kilotill.imports.headers import GRAM_WORDS, KILOGRAM_WORDS
-from kilotill.imports.numbers import CURRENCY_NAMES, split_number
+from kilotill.imports.numbers import CURRENCY_NAMES, SCIENTIFIC_NOTATION, split_number
 from kilotill.imports.row_errors import RowError
 from kilotill.imports.schemas import ImportField, ImportMapping
 from kilotill.imports.tables import Table
@@ -31,8 +31,7 @@ NULL_MARKERS = {"", "-", "--", "–", "—", "n/a", "#n/a", "na", "null", "none"
 MAX_QUOTED_LENGTH = 40
 
 TEXT_FORMULA = re.compile(r'="(.*)"')
-SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+E[-+]?|E[-+])\d+", re.IGNORECASE)
-ZERO_DECIMALS = re.compile(r"^(\d+)[.,]0{1,2}$")
+ZERO_DECIMALS = re.compile(r"^(\d+(?:[., ]\d{3})*)[.,]0{1,2}$")
 GROUPED_INTEGER = re.compile(r"\d{1,20}|[1-9]\d{0,2}([., ]\d{3}){1,5}", re.ASCII)
 # A replacement character, UTF-8 that was saved again as Windows-1252, or a failed formula.
 DAMAGED_TEXT = re.compile(r"\ufffd|Ã[\xa1-\xbf]|^#(REF!|NAME\?|VALUE!|DIV/0!|##+)$")
@@ -86,13 +85,15 @@ class RowReader:
         code = (self.read_text(field) or "").removeprefix(TEXT_MARKER)
         if SCIENTIFIC_NOTATION.fullmatch(code):
             raise self.build_error(field, row_errors.DAMAGED_CODE)
-        return ZERO_DECIMALS.sub(r"\1", code) or None
+        # A column formatted as a number gets decimals and thousands separators.
+        code = ZERO_DECIMALS.sub(r"\1", code)
+        return normalize_keyword(code) if GROUPED_INTEGER.fullmatch(code) else code or None
 
     def read_integer(self, field: ImportField) -> int | None:
         code = self.read_code(field)
         if code and not GROUPED_INTEGER.fullmatch(code):
             raise self.build_error(field, NOT_AN_INTEGER)
-        return int(normalize_keyword(code)) if code else None
+        return int(code) if code else None
 
     def read_keyword(
         self, field: ImportField, values: Mapping[str, ValueT], message: Translation

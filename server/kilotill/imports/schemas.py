@@ -80,6 +80,7 @@ class ImportUpdate(Schema):
 
 class ImportListQuery(PageQuery):
     kind: ImportKind | None = None
+    store_id: UUID | None = None
 
 
 class ImportRowQuery(PageQuery):

@@ -33,6 +33,9 @@ async def list_imports(
     statement = select(ImportJob).where(ImportJob.business_id == business_id)
     if query.kind:
         statement = statement.where(ImportJob.kind == query.kind)
+    if query.store_id:
+        await get_store(db, business_id=business_id, store_id=query.store_id)
+        statement = statement.where(ImportJob.store_id == query.store_id)
     sort_columns = (ImportJob.created_at, ImportJob.id)
     return await fetch_page(
         db, statement, query=query, sort_columns=sort_columns, is_descending=True

@@ -21,8 +21,13 @@ from kilotill.imports.ticket_records import TicketFile
 from kilotill.scales.identity import TicketRecord, build_ticket_records
 from kilotill.scales.ingestion import TicketOutcome, ingest_tickets, plan_tickets
 from kilotill.scales.models import ScaleTicketStatus
+from kilotill.scales.terminals import list_latest_tickets
 from kilotill.stores.models import Store
 
+TERMINAL_QUESTION = Translation(
+    en="Which scale are the rows without one from? This store has: {names}.",
+    es="¿De qué balanza son las filas que no la indican? Esta tienda tiene: {names}.",
+)
 DUPLICATE = Translation(en="Already received.", es="Ya se había recibido.")
 TOTAL_MISMATCH = Translation(
     en="Weight × price is {formula_total}, not {total}. The sale goes to Review.",
@@ -62,6 +67,14 @@ async def preview_rows(
         except RowError as error:
             outcomes.append(RowOutcome(row_number=reader.row.number))
             outcomes[-1].set_error(error)
+
+    if not all(ticket.terminal_ref for ticket in tickets.values()):
+        # The terminal is part of a ticket's identity, so without it a known ticket would repeat.
+        names = [ticket.terminal_ref for ticket in await list_latest_tickets(db, store=store)]
+        if names and all(names):
+            question = TERMINAL_QUESTION.format_texts(names=", ".join(names))
+            resolver.questions["defaultTerminalRef"] = question
+            return []
 
     records = build_ticket_records(tickets, time_zone=business.time_zone)
     plan = await plan_tickets(

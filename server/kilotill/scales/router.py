@@ -124,7 +124,9 @@ async def get_scale_overview(
             "payment_point": store.payment_point,
             "keys": await keys.list_active_keys(db, store=store),
             "latest_tickets": await terminals.list_latest_tickets(db, store=store),
-            "unmatched_count": await queries.count_unmatched_tickets(db, **scope),
+            "unmatched_count": await queries.count_unmatched_tickets(
+                db, business_id=store.business_id
+            ),
             "held_count": await queries.count_held_tickets(db, **scope),
             "price_difference_count": await terminals.count_price_differences(db, store=store),
         }

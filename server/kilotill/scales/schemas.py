@@ -164,6 +164,6 @@ class ScaleOverview(Schema):
     payment_point: PaymentPoint | None
     keys: list[ScaleKeyResponse]
     latest_tickets: list[ScaleTicketResponse] = Field(description="One per terminal, up to 50.")
-    unmatched_count: int
+    unmatched_count: int = Field(description="Of every store, like the list of unmatched PLUs.")
     held_count: int
     price_difference_count: int

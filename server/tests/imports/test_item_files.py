@@ -26,6 +26,7 @@ VARIANTS = {
     "padding": CLEAN_FILE.replace(",", " ,\u00a0"),
     "formatted numbers": SEMICOLON_FILE.replace("1250,50", "1.250,50 €").replace(";21;", ";21%;"),
     "quoted thousands": CLEAN_FILE.replace("1250.50", '"$1,250.50"'),
+    "exponent": CLEAN_FILE.replace("1250.50", "1.25050E+03"),
     "stock in grams": CLEAN_FILE.replace("1.250", "1250 g"),
     "barcode as a formula": CLEAN_FILE.replace("0050000463916", '="050000463916"'),
     "null markers": CLEAN_FILE.replace(",,", ",N/A,"),

@@ -116,6 +116,30 @@ async def test_weight_that_the_total_does_not_explain_is_asked_about(ticket_impo
     assert job["questions"] == {"weightUnit": "Is the weight “75” in grams or in kilos?"}
 
 
+async def test_missing_terminal_is_asked_about_and_finds_duplicates(
+    owner_client, ticket_importer, store
+):
+    await send_tickets(owner_client, build_ticket(store))
+    content = VARIANTS["clean"].replace("Scale 1", "")
+
+    unanswered_job = await ticket_importer.preview_file(content)
+    answered_job = await ticket_importer.preview_file(content, defaultTerminalRef="scale 1")
+
+    assert list(unanswered_job["questions"]) == ["defaultTerminalRef"]
+    assert get_row_counts(answered_job) == {"skip": 1}
+
+
+@pytest.mark.parametrize("cell", ["1 002", "1.002", '"1,002.00"', "01002"])
+async def test_formatted_ticket_number_is_the_same_ticket(
+    owner_client, ticket_importer, store, cell
+):
+    await send_tickets(owner_client, build_ticket(store, ticketNumber=1002))
+
+    job = await ticket_importer.preview_file(f"{HEADER},ticketNumber\n{ROW},{cell}")
+
+    assert get_row_counts(job) == {"skip": 1}
+
+
 async def test_unit_item_keeps_its_count_in_a_file_of_grams(ticket_importer):
     job = await ticket_importer.preview_file(
         "Date,PLU,Weight,Price,Total\n"

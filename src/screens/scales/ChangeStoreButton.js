@@ -1,0 +1,26 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+
+import { ShopIcon } from '../../assets/icons';
+import { IconButton } from '../../components';
+import { useAppStore, useDisclosure } from '../../hooks';
+import { StorePickerSheet } from '../settings/StorePickerSheet';
+
+/** A header action for businesses with several stores. */
+export const ChangeStoreButton = observer(function ChangeStoreButton() {
+  const { t } = useTranslation();
+  const { profile } = useAppStore();
+  const sheet = useDisclosure();
+  return (
+    profile.activeStores.length > 1 && (
+      <>
+        <IconButton
+          icon={ShopIcon}
+          label={t('settings.changeStore')}
+          onPress={sheet.open}
+        />
+        {sheet.isOpen && <StorePickerSheet onClose={sheet.close} />}
+      </>
+    )
+  );
+});
