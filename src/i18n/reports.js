@@ -32,7 +32,7 @@ export const reports = {
       today: '{{change}} on yesterday',
       week: '{{change}} on last week',
       month: '{{change}} on last month',
-      custom: '{{change}} on previous',
+      custom: '{{change}} vs. previous',
     },
     noChange: 'No change',
     previousTotal: '{{range}}: {{amount}}',
@@ -55,7 +55,6 @@ export const reports = {
     shifts: 'Shifts',
     hours: 'Hours',
     perHour: 'Per hour',
-    duration: '{{hours}} h {{minutes}} min',
     noEmployeeSales: 'Nobody made a sale in this period.',
     noHours: 'Nobody clocked hours in this period.',
     noSalesPerHour: 'This shows once your team clocks in and sells.',
@@ -130,16 +129,8 @@ export const reports = {
     shareOfSales: '{{share}} of sales',
     byReason: 'By reason',
     byItem: 'By item',
-    wasteReasons: {
-      spoiled: 'Spoiled',
-      trim: 'Trim',
-      expired: 'Expired',
-      other: 'Other',
-      transferShortfall: 'Missing from a transfer',
-    },
     exports: 'Exports',
-    exportsHelp:
-      'Each is a CSV file that opens in a spreadsheet set to English.',
+    exportsHelp: 'CSV files for a spreadsheet set to English.',
     files: {
       sales: {
         title: 'Sales by tax rate',
@@ -228,7 +219,6 @@ export const reports = {
     shifts: 'Turnos',
     hours: 'Horas',
     perHour: 'Por hora',
-    duration: '{{hours}} h {{minutes}} min',
     noEmployeeSales: 'Nadie ha vendido en este periodo.',
     noHours: 'Nadie ha fichado horas en este periodo.',
     noSalesPerHour: 'Aparecerá cuando tu equipo fiche y venda.',
@@ -303,16 +293,8 @@ export const reports = {
     shareOfSales: '{{share}} de las ventas',
     byReason: 'Por motivo',
     byItem: 'Por artículo',
-    wasteReasons: {
-      spoiled: 'Estropeado',
-      trim: 'Recortes',
-      expired: 'Caducado',
-      other: 'Otro',
-      transferShortfall: 'Faltante en un traspaso',
-    },
     exports: 'Exportaciones',
-    exportsHelp:
-      'Son archivos CSV que se abren en una hoja de cálculo en español.',
+    exportsHelp: 'Archivos CSV para una hoja de cálculo en español.',
     files: {
       sales: {
         title: 'Ventas por tipo de impuesto',

@@ -23,7 +23,8 @@ def build_stock_value_export(scope: ReportScope) -> ExportTable:
         .lateral()
     )
     quantity = StockLevel.quantity - later_movements.c.delta
-    value = quantity * Item.cost
+    # As in the Stock list, negative stock has no value.
+    value = func.greatest(quantity, 0) * Item.cost
     columns: list[ExportColumn] = [
         (texts.STORE, Store.name),
         (Translation(en="Category", es="Categoría"), Category.name),

@@ -29,8 +29,16 @@ async def test_quantity_is_that_at_the_end_of_the_date(owner_client, store, item
 
 async def test_store_filter_excludes_other_stores(owner_client, store, second_store, item):
     await add_stock(owner_client, store=store, item=item, quantity="10")
-    await add_stock(owner_client, store=second_store, item=item, quantity="-2")
+    await add_stock(owner_client, store=second_store, item=item, quantity="2")
 
     rows = await get_export_rows(owner_client, "stock-value", {}, storeId=second_store["id"])
 
-    assert pick_fields(rows, "Store", "Value with tax") == [("High Street", "-14.00")]
+    assert pick_fields(rows, "Store", "Value with tax") == [("High Street", "14.00")]
+
+
+async def test_negative_stock_is_listed_without_value(owner_client, store, item):
+    await add_stock(owner_client, store=store, item=item, quantity="-2")
+
+    rows = await get_export_rows(owner_client, "stock-value", {})
+
+    assert pick_fields(rows, "Quantity", "Value with tax") == [("-2.000", "0.00")]

@@ -3,8 +3,9 @@ import io
 
 from tests.support.cash import close_cash_session, open_cash_session
 from tests.support.clock import set_clock
-from tests.support.http import get_json, read_json
+from tests.support.http import get_json
 from tests.support.sales import create_sale
+from tests.support.scales import send_tickets
 
 MARCH = {"from": "2026-03-01", "to": "2026-03-31"}
 
@@ -40,17 +41,12 @@ async def create_sale_at(client, instant, **options):
         return await create_sale(client, **options)
 
 
-async def send_scale_records(client, records):
-    result = read_json(await client.post("/scale/tickets", json=records))
-    assert result["matchedCount"] == len(records), f"result={result}"
-
-
 async def record_scale_session(client, *, store, start, end, records, card_amount):
     """Open a till, receive scale `records` and close it, declaring `card_amount` paid by card."""
     with set_clock(start):
         session = await open_cash_session(client, store=store)
     with set_clock(end):
-        await send_scale_records(client, records)
+        await send_tickets(client, *records)
         return await close_cash_session(
             client, session=session, counted="60.00", scaleCardAmount=card_amount
         )

@@ -9,6 +9,7 @@ import {
 } from '../../components';
 import { DataTable } from '../../components/content/DataTable';
 import { getSign } from '../../utils/money';
+import { useStockText } from '../stock/useStockText';
 import { RankingCard } from './RankingCard';
 import { ReportHeadline } from './ReportHeadline';
 import { useReportFormatter } from './useReportFormatter';
@@ -81,15 +82,9 @@ export function TaxReport({ result }) {
 
 export function WasteReport({ result }) {
   const { t } = useTranslation();
-  const { formatMoney, formatPercent, formatQuantity } = useReportFormatter();
+  const { formatMoney, formatPercent } = useReportFormatter();
+  const { formatStock } = useStockText();
   const { rows, reasons, totals } = result.data;
-
-  function describeQuantity({ quantity, unit }) {
-    const text = formatQuantity(quantity, unit);
-    return unit === 'kg'
-      ? text
-      : t('common.unitCount', { count: Number(quantity), quantity: text });
-  }
 
   return (
     <CardList
@@ -99,7 +94,7 @@ export function WasteReport({ result }) {
       renderRow={row => (
         <ListRow
           title={row.name}
-          subtitle={describeQuantity(row)}
+          subtitle={formatStock(row.quantity, row.unit)}
           value={formatMoney(row.value)}
         />
       )}
@@ -124,7 +119,7 @@ export function WasteReport({ result }) {
             totals={totals}
             field="value"
             color="danger"
-            getLabel={row => t(`reports.wasteReasons.${row.reason}`)}
+            getLabel={row => t(`stock.waste.reasons.${row.reason}`)}
             formatFigures={row => [null, formatMoney(row.value)]}
           />
         </>

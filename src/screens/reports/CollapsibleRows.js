@@ -8,7 +8,7 @@ import { spacing } from '../../constants/theme';
 /** Calls `children(visibleRows)` with the first `collapsedCount` rows until the user asks for all. */
 export function CollapsibleRows({
   rows,
-  collapsedCount = 5,
+  collapsedCount = 6,
   expandTitle,
   children,
 }) {

@@ -6,6 +6,7 @@ import { DataTable } from '../../components/content/DataTable';
 import { ROUTES } from '../../constants/routes';
 import { getSign } from '../../utils/money';
 import { rankRows } from '../../utils/reportRows';
+import { formatDuration } from '../../utils/workTime';
 import { CollapsibleRows } from './CollapsibleRows';
 import { RankingCard } from './RankingCard';
 import { ReportHeadline } from './ReportHeadline';
@@ -34,7 +35,7 @@ export function EmployeeSalesCard({ report: { rows, totals } }) {
 export function EmployeeHoursCard({ report: { rows, totals } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMinutes, formatNumber } = useReportFormatter();
+  const { formatNumber } = useReportFormatter();
   return (
     <RankingCard
       title={t('reports.hoursPerEmployee')}
@@ -45,7 +46,7 @@ export function EmployeeHoursCard({ report: { rows, totals } }) {
       color="orangeFill"
       formatFigures={row => [
         formatNumber(row.shiftCount),
-        formatMinutes(row.minutes),
+        formatDuration(row.minutes),
       ]}
       emptyMessage={t('reports.noHours')}
     >
@@ -82,15 +83,14 @@ export function SalesPerHourCard({ report: { rows, totals } }) {
 export function LabourCostCard({ report: { rows, totals } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMinutes, formatMoney, formatOptionalPercent } =
-    useReportFormatter();
+  const { formatMoney, formatOptionalPercent } = useReportFormatter();
   const workedRows = rows.filter(row => row.minutes > 0);
   const missingCostCount = workedRows.filter(
     row => getSign(row.labourCost) === 0,
   ).length;
   const buildCells = (label, row) => [
     label,
-    formatMinutes(row.minutes),
+    formatDuration(row.minutes),
     formatMoney(row.labourCost),
   ];
 

@@ -35,7 +35,9 @@ export const LineReport = observer(function LineReport({ result }) {
           value: formatMetric(row, metric),
         }),
       )
-      .join(' · ');
+      // A line may break between two metrics, but not inside one.
+      .map(caption => caption.replace(/ /g, '\u00a0'))
+      .join('\u00a0· ');
 
   return (
     <CardList

@@ -51,7 +51,7 @@ export const PeriodChartCard = observer(function PeriodChartCard({
   const tableRows = listElapsedRows(rows, today);
 
   return (
-    <Card gap="xs">
+    <Card gap="sm">
       <Column>
         <ReportHeadline
           title={title}
@@ -73,7 +73,7 @@ export const PeriodChartCard = observer(function PeriodChartCard({
         <BarChart bars={bars} label={title} color={color} height={170} />
       </Column>
       {totals.ticketCount === 0 ? (
-        <AppText color="muted" align="center">
+        <AppText variant="caption" color="muted" align="center">
           {t('reports.noSalesHelp')}
         </AppText>
       ) : (
@@ -103,6 +103,6 @@ function getAxisPattern(grouping, barCount) {
   return {
     day: barCount <= 7 ? 'EEE' : 'd',
     week: 'd MMM',
-    month: barCount <= 12 ? 'MMM' : 'MMM yy',
+    month: barCount <= 12 ? 'MMM' : 'MMM ’yy',
   }[grouping];
 }
