@@ -7,16 +7,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.core.dates import get_day_start, get_now
 from kilotill.reports.expressions import build_percentage, build_rounded_sum, build_sum
-from kilotill.reports.periods import Grouping, Period, get_previous_period, split_period
-from kilotill.reports.schemas import DailySalesReport, PreviousSales
+from kilotill.reports.periods import Period, get_previous_period, split_period
+from kilotill.reports.schemas import DailySalesQuery, DailySalesReport, PreviousSales
 from kilotill.reports.scope import Instant, ReportScope, build_period_table
 from kilotill.sales.models import Sale
 
 
 async def get_daily_sales(
-    db: AsyncSession, *, scope: ReportScope, grouping: Grouping
+    db: AsyncSession, *, scope: ReportScope, query: DailySalesQuery
 ) -> DailySalesReport:
-    periods = build_period_table(split_period(scope.period, grouping), scope.time_zone)
+    periods = build_period_table(split_period(scope.period, query.group_by), scope.time_zone)
     # One index range per group needs no sort or hash, and a group without sales still has a row.
     sums = _select_sums(scope, start=periods.c.start_at, end=periods.c.end_at).lateral()
     result = await db.execute(
@@ -30,9 +30,8 @@ async def get_daily_sales(
         .order_by(periods.c.from_date.nulls_last())
     )
     *rows, totals = result.all()
-    return DailySalesReport(
-        rows=rows, totals=totals, previous=await _get_previous_sales(db, scope=scope)
-    )
+    previous = await _get_previous_sales(db, scope=scope) if query.include_previous else None
+    return DailySalesReport(rows=rows, totals=totals, previous=previous)
 
 
 async def _get_previous_sales(db: AsyncSession, *, scope: ReportScope) -> PreviousSales:

@@ -25,7 +25,7 @@ async def get_daily_sales_report(
     db: Database, owner: CurrentOwner, query: Annotated[DailySalesQuery, Query()]
 ) -> DailySalesReport:
     scope = await load_scope(db, business=owner.business, query=query)
-    return await daily_sales.get_daily_sales(db, scope=scope, grouping=query.group_by)
+    return await daily_sales.get_daily_sales(db, scope=scope, query=query)
 
 
 @router.get("/employees")

@@ -33,12 +33,21 @@ async def get_category_report(db: AsyncSession, *, scope: ReportScope) -> LineRe
 
 
 async def get_tax_report(db: AsyncSession, *, scope: ReportScope) -> TaxReport:
-    *rows, totals = await db.execute(
+    # PostgreSQL never runs a rollup in parallel, so the lines are first summed without one.
+    sums = (
         select(*TAX_FIGURES)
         .join_from(Sale, SaleLine)
         .where(scope.build_sale_condition())
-        .group_by(func.rollup(SaleLine.tax_rate))
-        .order_by(SaleLine.tax_rate.nulls_last())
+        .group_by(SaleLine.tax_rate)
+        .subquery()
+    )
+    figures = [
+        build_sum(column).label(column.name) for column in (sums.c.base, sums.c.tax, sums.c.total)
+    ]
+    *rows, totals = await db.execute(
+        select(sums.c.rate, *figures)
+        .group_by(func.rollup(sums.c.rate))
+        .order_by(sums.c.rate.nulls_last())
     )
     return TaxReport(rows=rows, totals=totals)
 

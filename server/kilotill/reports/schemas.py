@@ -27,6 +27,7 @@ class ReportQuery(PeriodQuery):
 
 class DailySalesQuery(ReportQuery):
     group_by: Grouping = Grouping.DAY
+    include_previous: bool = False
 
 
 class SalesFigures(Schema):
@@ -53,7 +54,7 @@ class PreviousSales(SalesFigures):
 class DailySalesReport(Schema):
     rows: list[DailySalesRow]
     totals: SalesFigures
-    previous: PreviousSales
+    previous: PreviousSales | None = Field(description="Null without `includePrevious`.")
 
 
 class LabourFigures(Schema):

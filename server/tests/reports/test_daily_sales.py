@@ -85,9 +85,11 @@ async def test_profit_keeps_the_cost_and_tax_rate_of_the_sale(owner_client, stor
     ],
 )
 async def test_previous_period_has_as_many_days_or_whole_months(owner_client, dates, expected):
-    previous = (await get_report(owner_client, "daily-sales", build_range(*dates)))["previous"]
+    report = await get_report(
+        owner_client, "daily-sales", build_range(*dates), includePrevious=True
+    )
 
-    assert (previous["from"], previous["to"]) == expected
+    assert pick_fields([report["previous"]], "from", "to") == [expected]
 
 
 @pytest.mark.parametrize(
@@ -105,7 +107,10 @@ async def test_week_in_progress_is_compared_up_to_the_same_local_time(
 
     with set_clock(now):
         report = await get_report(
-            owner_client, "daily-sales", build_range("2026-03-30", "2026-04-05")
+            owner_client,
+            "daily-sales",
+            build_range("2026-03-30", "2026-04-05"),
+            includePrevious=True,
         )
 
     previous = report["previous"]
@@ -116,6 +121,6 @@ async def test_comparison_with_a_shorter_month_excludes_the_current_one(owner_cl
     await create_sale_at(owner_client, "2026-03-01T10:00+01:00", store=store, item=item)
 
     with set_clock("2026-03-31T12:00+02:00"):
-        report = await get_report(owner_client, "daily-sales")
+        report = await get_report(owner_client, "daily-sales", includePrevious=True)
 
     assert report["previous"]["salesTotal"] == "0.00"

@@ -29,7 +29,11 @@ export const ReportsScreen = observer(function ReportsScreen({ navigation }) {
   const params = reports.filter.getParams();
   const grouping = reports.filter.getGrouping();
   const result = combineResults([
-    useQuery(reports.dailySales, { ...params, groupBy: grouping }),
+    useQuery(reports.dailySales, {
+      ...params,
+      groupBy: grouping,
+      includePrevious: true,
+    }),
     useQuery(reports.employees, params),
   ]);
 
