@@ -40,6 +40,7 @@ export const prices = {
     undone: 'Undone',
     undoneAt: 'The old prices were put back on {{time}}.',
     restored: 'Old prices restored',
+    wholeCategory: 'The whole category',
   },
   es: {
     title: 'Cambio de precios',
@@ -84,5 +85,6 @@ export const prices = {
     undone: 'Deshecho',
     undoneAt: 'Los precios anteriores se restauraron el {{time}}.',
     restored: 'Precios anteriores restaurados',
+    wholeCategory: 'Toda la categoría',
   },
 };

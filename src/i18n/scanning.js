@@ -14,7 +14,7 @@ export const scanning = {
     },
     codeProblems: {
       unknownCode:
-        'No item has the barcode {{code}}. Search by name, or ask an owner to add it.',
+        'No item here has the barcode {{code}}. Search by name, or ask an owner to add it.',
       unknownLayout:
         "This kind of scale label isn't set up yet. Ask an owner to scan one.",
       unknownPlu:
@@ -38,6 +38,7 @@ export const scanning = {
     scaleLabelHelp: 'Set up its layout by hand',
     ownBarcode: "An item's own barcode",
     ownBarcodeHelp: 'Create an item with this barcode',
+    unknownInStore: 'No item sold in this store has the barcode {{code}}.',
   },
   es: {
     scanBarcode: 'Escanear un código',
@@ -56,7 +57,7 @@ export const scanning = {
     },
     codeProblems: {
       unknownCode:
-        'Ningún artículo tiene el código {{code}}. Busca por nombre o pide a un propietario que lo añada.',
+        'Aquí ningún artículo tiene el código {{code}}. Busca por nombre o pide a un propietario que lo añada.',
       unknownLayout:
         'Este tipo de etiqueta de balanza aún no está configurado. Pide a un propietario que escanee una.',
       unknownPlu:
@@ -80,5 +81,6 @@ export const scanning = {
     scaleLabelHelp: 'Configura su formato a mano',
     ownBarcode: 'El código propio de un artículo',
     ownBarcodeHelp: 'Crea un artículo con este código',
+    unknownInStore: 'Ningún artículo de esta tienda tiene el código {{code}}.',
   },
 };

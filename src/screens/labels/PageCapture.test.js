@@ -7,11 +7,14 @@ import {
   renderApp,
   typeText,
 } from '../../../dev/testing/renderApp';
+import { LABEL_FORMATS } from '../../constants/print';
 
 const PAGE_IMAGE =
   'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAAAAAA6fptVAAAACklEQVR4nGNgAAAAAgABSK+kcQAAAABJRU5ErkJggg==';
 // The width of a 58 mm label at 300 dpi, in points of a 2x screen.
 const PAGE_WIDTH = 342.5;
+
+afterEach(() => jest.restoreAllMocks());
 
 /** Reports the layout of the off-screen page, as the native renderer would. */
 async function layOutPage() {
@@ -55,12 +58,24 @@ test('the progress advances after each captured page', async () => {
   );
 });
 
-test('a long job is offered in batches', async () => {
-  await openPreview({ captureView: async () => PAGE_IMAGE, copyCount: 101 });
+test('a long job is shared batch by batch', async () => {
+  jest.replaceProperty(LABEL_FORMATS.single, 'batchSize', 1);
+  const device = await openPreview({
+    captureView: async () => PAGE_IMAGE,
+    copyCount: 2,
+  });
 
-  expect(
-    screen.getByRole('button', { name: 'Print or share pages 1–100' }),
-  ).toBeEnabled();
+  for (const name of ['Print or share page 1', 'Print or share page 2']) {
+    await pressControl(name);
+    await layOutPage();
+  }
+
+  await waitFor(() =>
+    expect(device.shareImages.mock.calls).toMatchObject([
+      [[{ fileName: expect.stringMatching(/-001$/) }]],
+      [[{ fileName: expect.stringMatching(/-002$/) }]],
+    ]),
+  );
 });
 
 test('a failed capture shares nothing and says so', async () => {

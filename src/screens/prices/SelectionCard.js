@@ -28,6 +28,9 @@ export const SelectionCard = observer(function SelectionCard({
     ({ id }) => id === selection?.categoryId,
   );
   const itemIds = selection && (selection.itemIds ?? previewedItemIds);
+  const helpText = selection
+    ? t('prices.wholeCategory')
+    : t('prices.selectionHelp');
 
   function openItemSheet() {
     categorySheet.close();
@@ -48,7 +51,7 @@ export const SelectionCard = observer(function SelectionCard({
           subtitle={
             itemIds
               ? t('labels.selectedCount', { count: itemIds.length })
-              : t('prices.selectionHelp')
+              : helpText
           }
           hasChevron
           onPress={selection?.itemIds ? itemSheet.open : categorySheet.open}

@@ -43,7 +43,11 @@ export const CounterEntrySheets = observer(function CounterEntrySheets({
       )}
       {type === 'item' && <AddWeightSheet item={item} onClose={prompt.close} />}
       {type === 'unknownCode' && (
-        <UnknownCodeSheet barcode={barcode} onClose={prompt.close} />
+        <UnknownCodeSheet
+          barcode={barcode}
+          message={t('scanning.unknownInStore', { code: barcode })}
+          onClose={prompt.close}
+        />
       )}
       {type === 'unknownLayout' && (
         <UnknownLayoutSheet

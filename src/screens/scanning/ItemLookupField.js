@@ -12,6 +12,8 @@ import { UnknownCodeSheet } from './UnknownCodeSheet';
 import { useScanner } from './useScanner';
 
 const EMPTY_INDEX = createItemIndex([]);
+// A PLU or a short barcode. It may also be part of a name, so it is not reported when unknown.
+const SHORT_CODE_PATTERN = /^(?=.*\d)[!-~]{1,7}$/;
 
 /**
  * An owner's item search that also takes codes from the camera or a keyboard scanner. The server
@@ -70,8 +72,13 @@ export function ItemLookupField({
   // A keyboard scanner types faster than state updates, so the text comes from the event.
   function submitSearch({ nativeEvent }) {
     const text = nativeEvent.text.trim();
-    if (/^[!-~]{1,40}$/.test(text)) {
-      lookup.run(text, { isScanned: isLikelyBarcode(text) });
+    if (isLikelyBarcode(text)) {
+      lookup.run(text, { isScanned: true });
+      return;
+    }
+    inputRef.current.blur();
+    if (SHORT_CODE_PATTERN.test(text)) {
+      lookup.run(text, { isScanned: false });
     }
   }
 

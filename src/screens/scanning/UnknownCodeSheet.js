@@ -5,7 +5,7 @@ import { ConfirmSheet } from '../../components';
 import { ROUTES } from '../../constants/routes';
 
 /** Offers an owner a new item with `barcode`. `onNavigate` runs before the item form opens. */
-export function UnknownCodeSheet({ barcode, onNavigate, onClose }) {
+export function UnknownCodeSheet({ barcode, message, onNavigate, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -19,7 +19,7 @@ export function UnknownCodeSheet({ barcode, onNavigate, onClose }) {
   return (
     <ConfirmSheet
       title={t('scanning.unknownCode')}
-      message={t('counter.unknownBarcode', { code: barcode })}
+      message={message ?? t('counter.unknownBarcode', { code: barcode })}
       confirmTitle={t('scanning.createItem')}
       variant="primary"
       onConfirm={openItemForm}

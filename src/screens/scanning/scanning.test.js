@@ -96,7 +96,7 @@ test.each([
   ],
   [
     '13404900',
-    'No item has the barcode 13404900. Search by name, or ask an owner to add it.',
+    'No item here has the barcode 13404900. Search by name, or ask an owner to add it.',
   ],
 ])(
   'an employee who scans the unknown code %s is told to ask an owner',
