@@ -59,6 +59,8 @@ function waitUntilHealthy(port) {
 module.exports = async function startServers() {
   configureEnvironment();
   const vite = await import('vite');
+  await Promise.all([prepareDatabase(), vite.build(VITE_OPTIONS)]);
+
   const apiPorts = [PORTS.API_PORT, PORTS.SECOND_API_PORT];
   const processes = apiPorts.map(port =>
     startServerProcess(
@@ -78,7 +80,6 @@ module.exports = async function startServers() {
     ),
   );
 
-  await Promise.all([prepareDatabase(), vite.build(VITE_OPTIONS)]);
   await Promise.all(apiPorts.map(waitUntilHealthy));
   const preview = await vite.preview({ ...VITE_OPTIONS, logLevel: 'silent' });
 
