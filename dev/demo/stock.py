@@ -36,7 +36,7 @@ CUT_SHARES = {
     "Stewing beef": 0.16,
     "Mince": 0.29,
 }
-TRANSFER_KG = {"Mince": 4, "Stewing beef": 2.5, "Ribeye": 1.2}
+TRANSFER_KG = {"Mince": 4, "Stewing beef": 2.5, "Brisket": 1.8, "Fillet": 0.8}
 WASTE_REASONS = {
     "Sirloin": "trim",
     "Pork loin": "trim",

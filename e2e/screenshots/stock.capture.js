@@ -127,6 +127,7 @@ defineCaptures('first waste and count', async context => {
   const { phone, t, capture } = context;
   const shop = await registerShop();
   await addStock(shop, '24', shop.burger);
+  await shop.api.patch(`/items/${shop.burger.id}`, { cost: '1.15' });
   await openItemsTab(context, shop.login, 'stock');
   await phone.tapButton(/^Mince/);
   await capture('stock-item-empty');

@@ -94,7 +94,7 @@ export const counts = {
     notCounted: 'Sin contar',
     skip: 'Saltar',
     clearLine: 'Borrar',
-    noneLeft: 'No queda nada',
+    noneLeft: 'No queda',
     closed: 'Este recuento se ha cerrado y no se puede cambiar.',
     review: 'Revisar diferencias',
     variance: 'Diferencia a coste',

@@ -11,6 +11,7 @@ from kilotill.core.models import Record
 from kilotill.core.pagination import RecordPage, fetch_page
 from kilotill.cuttings.models import Cutting
 from kilotill.delivery_notes.models import DeliveryNote
+from kilotill.imports.models import ImportJob
 from kilotill.items.service import get_item
 from kilotill.members.models import Member
 from kilotill.sales.models import Sale
@@ -28,6 +29,7 @@ DOCUMENT_MODELS: dict[StockDocumentType, type[Record]] = {
     StockDocumentType.CUTTING: Cutting,
     StockDocumentType.WASTE: WasteRecord,
     StockDocumentType.STOCK_COUNT: StockCount,
+    StockDocumentType.IMPORT: ImportJob,
 }
 # `kind` does not identify the table: a count can come from an import, and a count offset keeps
 # the `ref_id` of the movement that it cancels. Scalar subqueries stay primary-key lookups, whereas

@@ -5,6 +5,7 @@ import pytest
 
 from tests.support.http import get_json, get_results, patch_json, post_json, read_error, read_json
 from tests.support.items import create_item
+from tests.support.purchasing import cancel_note, create_received_note, create_supplier
 from tests.support.stock import add_stock, build_lines, count_item, post_cutting
 
 INITIAL_STATE = {
@@ -159,3 +160,29 @@ async def test_template_omits_archived_cuts(owner_client, cut_side, side, ribeye
     template = await get_json(owner_client, "/cuttings/template", itemId=side["id"])
 
     assert [line["name"] for line in template["lines"]] == ["Mince"]
+
+
+async def test_cancelling_skips_the_cost_of_a_note_cancelled_since(
+    owner_client, store, cut_side, ribeye, get_state
+):
+    supplier = await create_supplier(owner_client)
+    note = await create_received_note(owner_client, supplier=supplier, store=store, item=ribeye)
+    cutting = read_json(await cut_side())
+    await cancel_note(owner_client, note=note)
+
+    await post_cancellation(owner_client, cutting)
+
+    assert await get_state() == INITIAL_STATE
+
+
+async def test_cancelling_a_later_note_skips_a_cancelled_cutting(
+    owner_client, store, cut_side, ribeye, get_state
+):
+    supplier = await create_supplier(owner_client)
+    cutting = read_json(await cut_side())
+    note = await create_received_note(owner_client, supplier=supplier, store=store, item=ribeye)
+    await post_cancellation(owner_client, cutting)
+
+    await cancel_note(owner_client, note=note)
+
+    assert await get_state() == INITIAL_STATE

@@ -1,5 +1,7 @@
 from tests.support.http import get_json, post_json, read_json
+from tests.support.imports import Importer
 from tests.support.items import create_item
+from tests.support.purchasing import cancel_note, create_received_note, create_supplier
 from tests.support.sales import create_sale, void_sale
 from tests.support.stock import (
     add_stock,
@@ -49,3 +51,30 @@ async def test_pages_split_movements_of_one_instant(owner_client, store, item):
         "waste",
     ]
     assert second["nextCursor"] is None
+
+
+async def test_receipt_and_its_reversal_name_the_delivery_note(owner_client, store, item):
+    supplier = await create_supplier(owner_client)
+    note = await create_received_note(
+        owner_client, supplier=supplier, store=store, item=item, number="A-17"
+    )
+    await cancel_note(owner_client, note=note)
+
+    movements = await list_movements(owner_client, store=store, item=item)
+
+    assert [(row["documentType"], row["refId"], row["documentNumber"]) for row in movements] == [
+        ("deliveryNote", note["id"], "A-17")
+    ] * 2
+
+
+async def test_opening_stock_names_its_import(owner_client, store, item):
+    importer = Importer(owner_client, store=store, kind="items")
+    job = await importer.import_file(b"Name,Price,In stock\nMince,12.00,4\n")
+
+    [movement] = await list_movements(owner_client, store=store, item=item)
+
+    assert (movement["kind"], movement["documentType"], movement["refId"]) == (
+        "count",
+        "import",
+        job["id"],
+    )

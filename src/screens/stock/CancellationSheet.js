@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet, showToast, TextField } from '../../components';
+import { AppText, FormSheet, showToast, TextField } from '../../components';
 import { useAppForm } from '../../hooks';
 import { parseOptionalText } from '../../utils/decimalInput';
 
 /** Asks why a record is cancelled, and calls `onConfirm({ reason })`. */
 export function CancellationSheet({
+  message,
   isReasonOptional,
   successMessage,
   onConfirm,
@@ -29,6 +30,7 @@ export function CancellationSheet({
       onClose={onClose}
       {...sheetProps}
     >
+      <AppText color="muted">{message}</AppText>
       <TextField
         form={form}
         name="reason"

@@ -22,39 +22,35 @@ export function CountLineSheet({ stockCountId, line, onNext, onClose }) {
     onClose();
   });
 
+  // The next item's sheet has Skip where Save was, so a double tap never counts it as zero.
+  function renderFooter({ quantity, isEmpty }) {
+    return (
+      <Row align="stretch">
+        <Button
+          title={isCounted ? t('counts.clearLine') : t('counts.noneLeft')}
+          variant="secondary"
+          flex={1}
+          isBusy={clearing.isRunning}
+          requiresConnection
+          onPress={isCounted ? clearing.run : () => saving.run('0')}
+        />
+        <Button
+          title={isEmpty && !isCounted ? t('counts.skip') : t('common.save')}
+          flex={1}
+          isBusy={saving.isRunning}
+          requiresConnection
+          onPress={isEmpty && !isCounted ? onNext : () => saving.run(quantity)}
+        />
+      </Row>
+    );
+  }
+
   return (
     <QuantitySheet
       title={line.name}
       unit={line.unit}
       initialQuantity={line.quantity ?? '0'}
-      renderFooter={({ quantity, isEmpty }) => (
-        <Row align="stretch">
-          {isCounted ? (
-            <Button
-              title={t('counts.clearLine')}
-              variant="secondary"
-              flex={1}
-              isBusy={clearing.isRunning}
-              requiresConnection
-              onPress={clearing.run}
-            />
-          ) : (
-            <Button
-              title={t('counts.skip')}
-              variant="secondary"
-              flex={1}
-              onPress={onNext}
-            />
-          )}
-          <Button
-            title={isEmpty ? t('counts.noneLeft') : t('common.save')}
-            flex={1.5}
-            isBusy={saving.isRunning}
-            requiresConnection
-            onPress={() => saving.run(quantity)}
-          />
-        </Row>
-      )}
+      renderFooter={renderFooter}
       onClose={onClose}
     />
   );

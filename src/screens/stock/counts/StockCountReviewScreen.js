@@ -21,7 +21,7 @@ import {
   useFormatter,
   useQuery,
 } from '../../../hooks';
-import { getSign } from '../../../utils/money';
+import { getSign, subtractMoney } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
 import { combineResults } from '../combineResults';
 import { StockFigureCard } from '../StockFigureCard';
@@ -100,7 +100,7 @@ export const StockCountReviewScreen = observer(function StockCountReviewScreen({
 
 function VarianceSummary({ count }) {
   const { t } = useTranslation();
-  const { formatSignedMoney } = useFormatter();
+  const { formatMoney, formatSignedMoney } = useFormatter();
   const uncountedItemCount = count.itemCount - count.countedItemCount;
 
   return (
@@ -109,8 +109,8 @@ function VarianceSummary({ count }) {
         label={t('counts.variance')}
         figure={formatSignedMoney(count.varianceValue)}
         caption={t('counts.varianceParts', {
-          shortage: formatSignedMoney(count.shortageValue),
-          surplus: formatSignedMoney(count.surplusValue),
+          shortage: formatMoney(subtractMoney('0', count.shortageValue)),
+          surplus: formatMoney(count.surplusValue),
         })}
         badge={
           <Badge title={t(`counts.statuses.${count.status}`)} tone="onFill" />

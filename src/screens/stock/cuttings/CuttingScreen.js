@@ -98,7 +98,7 @@ export const CuttingScreen = observer(function CuttingScreen({
       {cancellationSheet.isOpen && (
         <CancellationSheet
           title={t('cutting.cancelTitle', { name: cutting.name })}
-          subtitle={t('cutting.cancelHelp')}
+          message={t('cutting.cancelHelp')}
           submitTitle={t('cutting.cancel')}
           successMessage={t('cutting.cancelled')}
           onConfirm={body => cuttings.cancelCutting(cuttingId, body)}

@@ -97,7 +97,7 @@ export const TransferScreen = observer(function TransferScreen({
       {cancellationSheet.isOpen && (
         <CancellationSheet
           title={t('transfers.cancelTitle', storeNames)}
-          subtitle={
+          message={
             isDraft
               ? t('transfers.cancelDraftHelp')
               : t('transfers.cancelSentHelp', storeNames)

@@ -87,7 +87,7 @@ export const WasteDetailSheet = observer(function WasteDetailSheet({
       {cancellationSheet.isOpen && (
         <CancellationSheet
           title={t('stock.waste.cancelTitle', { name: waste.name })}
-          subtitle={t('stock.waste.cancelHelp')}
+          message={t('stock.waste.cancelHelp')}
           submitTitle={t('stock.waste.cancel')}
           successMessage={t('stock.waste.cancelled')}
           onConfirm={body => stock.cancelWaste(wasteId, body).then(onClose)}

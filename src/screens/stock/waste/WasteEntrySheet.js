@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -12,7 +13,6 @@ import {
 import {
   useAppForm,
   useAppStore,
-  useDisclosure,
   useFormatter,
   usePriceText,
 } from '../../../hooks';
@@ -32,39 +32,40 @@ export const WasteEntrySheet = observer(function WasteEntrySheet({
   const { t } = useTranslation();
   const { formatUnitPrice } = usePriceText();
   const { profile } = useAppStore();
-  const reasonSheet = useDisclosure();
+  const [entry, setEntry] = useState({ quantity: '0', isConfirmed: false });
 
-  return (
-    <>
-      <QuantitySheet
-        title={item.name}
-        subtitle={joinDetails(
-          profile.getStoreName(storeId),
-          t('stock.cost', {
-            cost: formatUnitPrice({ price: item.cost, unit: item.unit }),
-          }),
-        )}
-        unit={item.unit}
-        price={item.cost}
-        renderFooter={({ quantity, isEmpty }) => (
-          <Button
-            title={t('stock.waste.next')}
-            isDisabled={isEmpty}
-            onPress={() => reasonSheet.openWith(quantity)}
-          />
-        )}
-        onClose={onClose}
+  if (entry.isConfirmed) {
+    return (
+      <WasteReasonSheet
+        item={item}
+        storeId={storeId}
+        quantity={entry.quantity}
+        onSaved={onClose}
+        onClose={() => setEntry({ ...entry, isConfirmed: false })}
       />
-      {reasonSheet.isOpen && (
-        <WasteReasonSheet
-          item={item}
-          storeId={storeId}
-          quantity={reasonSheet.value}
-          onSaved={onClose}
-          onClose={reasonSheet.close}
+    );
+  }
+  return (
+    <QuantitySheet
+      title={item.name}
+      subtitle={joinDetails(
+        profile.getStoreName(storeId),
+        t('stock.cost', {
+          cost: formatUnitPrice({ price: item.cost, unit: item.unit }),
+        }),
+      )}
+      unit={item.unit}
+      price={item.cost}
+      initialQuantity={entry.quantity}
+      renderFooter={({ quantity, isEmpty }) => (
+        <Button
+          title={t('stock.waste.next')}
+          isDisabled={isEmpty}
+          onPress={() => setEntry({ quantity, isConfirmed: true })}
         />
       )}
-    </>
+      onClose={onClose}
+    />
   );
 });
 
