@@ -9,6 +9,16 @@ import {
 
 const HOUR_MS = 3_600_000;
 
+async function createFlaggedEntry(shop, employee) {
+  const entry = await employee.api.post('/time-entries/clock-in', {
+    storeId: shop.store.id,
+  });
+  await shop.api.patch(`/time-entries/${entry.id}`, {
+    clockIn: new Date(Date.now() - 17 * HOUR_MS),
+    reason: 'Started earlier',
+  });
+}
+
 test('check 7: an offline clock-in is queued and reaches the owner', async ({
   phone,
   secondPhone,
@@ -168,13 +178,7 @@ test('an owner closes a flagged entry and the employee sees the change', async (
   shop,
 }) => {
   const employee = await createEmployee(shop);
-  const entry = await employee.api.post('/time-entries/clock-in', {
-    storeId: shop.store.id,
-  });
-  await shop.api.patch(`/time-entries/${entry.id}`, {
-    clockIn: new Date(Date.now() - 17 * HOUR_MS),
-    reason: 'Started earlier',
-  });
+  await createFlaggedEntry(shop, employee);
   await openEmployee(phone);
   await phone.tapButton(/Over 16 h$/);
 
@@ -186,4 +190,27 @@ test('an owner closes a flagged entry and the employee sees the change', async (
   await secondPhone.tapButton(/edited by Ana 8 h 00 min$/);
   await expect(secondPhone.getText('Forgot to clock out')).toBeVisible();
   await expect(secondPhone.getButton('Edit entry')).toBeHidden();
+});
+
+test('Review resolves a long shift and a leave request', async ({
+  phone,
+  shop,
+}) => {
+  const employee = await createEmployee(shop);
+  await createFlaggedEntry(shop, employee);
+  await employee.api.post('/time-entries/clock-out');
+  await requestLeave(employee, 10, 12);
+  await openMenuLink(phone, /^Review/);
+
+  await phone.tapButton(/Pending$/);
+  await phone.tapButton('Approve');
+  await phone.tapButton(/Over 16 h$/);
+  await phone.tapButton('Confirm hours');
+  await phone.tapButton('Confirm');
+  await phone.tapButton('Back');
+
+  await expect(phone.getButton(/^Lucía Martín/)).toHaveCount(0);
+  expect(await employee.api.get('/time-entries/weekly-totals')).toMatchObject({
+    totalMinutes: 1020,
+  });
 });

@@ -31,6 +31,7 @@ EMPLOYEES_BY_STORE = [
 SHIFT_STARTS = [timedelta(minutes=-8), timedelta(hours=5, minutes=25)]
 
 # Days are offsets from today.
+DAYS_OFF = {LUCIA: (1, 2), MARCO: (5, 6), ELENA: (1, 2), PABLO: (5, 6)}  # Modulo 7.
 EDITED_SHIFT = (LUCIA, -2)
 # Pablo clocks out only on the next day, when he is on leave.
 FLAGGED_SHIFT = (PABLO, -4)
@@ -55,14 +56,14 @@ async def set_up_staff(db: AsyncSession, shop: DemoShop) -> DaySimulation:
         day_offset = (get_local_date(day.opens_at, TIME_ZONE) - today).days
         for member, start in zip(employees_by_store[day.store.id], SHIFT_STARTS, strict=True):
             await _request_leave(db, shop, member=member, today=today, day_offset=day_offset)
-            if not _is_on_leave(member, day_offset):
+            if not _is_away(member, day_offset):
                 await _record_shift(
                     db, shop, day, member=member, start=start, day_offset=day_offset
                 )
         shop.sellers_by_store[day.store.id] = [
             member
             for member in employees_by_store[day.store.id]
-            if not _is_on_leave(member, day_offset)
+            if not _is_away(member, day_offset)
         ]
         if day_offset == -1 and day.store is shop.stores[0]:
             body = MemberCreate(name="Sara Molina", role="employee", can_sell=False)
@@ -84,8 +85,8 @@ async def _create_employee(
     return member
 
 
-def _is_on_leave(member: Member, day_offset: int) -> bool:
-    return any(
+def _is_away(member: Member, day_offset: int) -> bool:
+    return day_offset % 7 in DAYS_OFF[member.name] or any(
         name == member.name and first_day <= day_offset <= last_day and decision == "approved"
         for name, _, first_day, last_day, _, _, decision, _ in LEAVE_ROWS
     )

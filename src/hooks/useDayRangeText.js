@@ -12,6 +12,13 @@ export function useDayRangeText() {
       isOneYear && getYear(to) === getYear(Date.now())
         ? formatShortDate(to)
         : formatDate(to);
-    return from === to ? end : `${start} – ${end}`;
+    if (from === to) {
+      return end;
+    }
+    const isOneMonth =
+      formatPattern(from, 'yyyy-MM') === formatPattern(to, 'yyyy-MM');
+    return isOneMonth
+      ? `${formatPattern(from, 'd')}–${end}`
+      : `${start} – ${end}`;
   };
 }

@@ -4,7 +4,7 @@ export const timeEntries = {
     clockIn: 'Clock in',
     clockOut: 'Clock out',
     notClockedIn: 'Not clocked in',
-    clockedInSince: 'Clocked in {{time}}',
+    clockedInSince: 'Clocked in since {{time}}',
     clockedInAt: 'Clocked in at {{time}}',
     clockedOutAt: 'Clocked out at {{time}}',
     overdueHelp:

@@ -151,3 +151,25 @@ async def test_ids_of_another_business_are_refused(
     ]
 
     assert [response.status_code for response in responses] == [404, 404, 404]
+
+
+async def test_queued_clock_in_inside_an_extended_entry_is_rejected(
+    owner_client, employee_client, store
+):
+    async def sync_entry(entry_type, device_time):
+        queued_entry = {
+            "clientId": str(uuid4()),
+            "type": entry_type,
+            "deviceTime": device_time,
+            "payload": {"storeId": store["id"]},
+        }
+        response = await employee_client.post("/sync", json={"entries": [queued_entry]})
+        return read_json(response)["results"][0]
+
+    entry = await record_shift(employee_client, store=store, start="2024-01-15T07:00Z")
+    await sync_entry("clockOut", "2024-01-15T12:00Z")
+    await patch_time_entry(owner_client, entry, clockOut="2024-01-15T15:00Z")
+
+    result = await sync_entry("clockIn", "2024-01-15T13:00Z")
+
+    assert result["error"]["code"] == "time_entry_overlap"

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { TimerPauseIcon, TimerStartIcon } from '../../assets/icons';
 import {
@@ -12,7 +12,6 @@ import {
   Icon,
   Notice,
   Row,
-  showToast,
   Surface,
   Touchable,
 } from '../../components';
@@ -45,7 +44,7 @@ export const ClockCard = observer(function ClockCard() {
   return (
     <>
       <Card gap="md" style={styles.card}>
-        <Column gap="xs" align="center">
+        <Column gap="sm" align="center">
           <Row gap="sm" justify="center" style={styles.status}>
             <ClockStatusBadge openEntry={openEntry} />
             {!openEntry && profile.activeStores.length > 1 && (
@@ -69,6 +68,7 @@ export const ClockCard = observer(function ClockCard() {
   );
 });
 
+// The status badge confirms the tap. A toast would cover the offline banner and its count.
 function ClockButton({ isClockedIn }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
@@ -77,10 +77,14 @@ function ClockButton({ isClockedIn }) {
     const time = formatTime(Date.now());
     if (isClockedIn) {
       await clock.clockOut();
-      showToast(t('timeEntries.clockedOutAt', { time }));
+      AccessibilityInfo.announceForAccessibility(
+        t('timeEntries.clockedOutAt', { time }),
+      );
     } else {
       await clock.clockIn();
-      showToast(t('timeEntries.clockedInAt', { time }));
+      AccessibilityInfo.announceForAccessibility(
+        t('timeEntries.clockedInAt', { time }),
+      );
     }
     await waitForDelay(DEBOUNCE_MS);
   });
@@ -124,7 +128,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: spacing.sm,
+    paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
   },
 });
