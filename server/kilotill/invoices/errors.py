@@ -1,4 +1,5 @@
 from kilotill.core.errors import AppError
+from kilotill.core.inputs import FieldValueError
 from kilotill.core.translation import Translation
 
 
@@ -20,11 +21,12 @@ class DueDateTooEarlyError(AppError):
     )
 
 
-class InvoiceLinesRequiredError(AppError):
+class InvoiceLinesRequiredError(FieldValueError):
     code = "invoice_lines_required"
     field = "lines"
     user_message = Translation(
-        en="Link a delivery note or add a line.", es="Vincula un albarán o añade una línea."
+        en="The invoice has no lines. Add one or link a delivery note.",
+        es="La factura no tiene líneas. Añade una o vincula un albarán.",
     )
 
 

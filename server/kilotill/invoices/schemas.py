@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from kilotill.core.idempotency import IdempotentRequest
 from kilotill.core.inputs import (
@@ -18,6 +18,7 @@ from kilotill.core.inputs import (
 from kilotill.core.pagination import PageQuery
 from kilotill.core.schemas import OMITTED, Money, PatchSchema, Schema
 from kilotill.delivery_notes.models import DeliveryNoteStatus
+from kilotill.invoices.errors import InvoiceLinesRequiredError
 from kilotill.invoices.models import InvoiceStatus
 from kilotill.items.models import ItemUnit
 from kilotill.sales.schemas import TaxTotalResponse
@@ -47,8 +48,14 @@ class InvoiceLineInput(Schema):
     )
 
 
+def require_lines(lines: list[InvoiceLineInput]) -> list[InvoiceLineInput]:
+    if not lines:
+        raise InvoiceLinesRequiredError
+    return lines
+
+
 InvoiceLinesInput = Annotated[
-    list[InvoiceLineInput], Field(min_length=1, max_length=MAX_LINE_COUNT)
+    list[InvoiceLineInput], Field(max_length=MAX_LINE_COUNT), AfterValidator(require_lines)
 ]
 
 

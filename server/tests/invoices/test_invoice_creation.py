@@ -177,6 +177,16 @@ async def test_invalid_invoice_is_refused(submit_invoice, options, field):
     assert read_invalid_fields(await submit_invoice(**options)) == [field]
 
 
+async def test_removing_every_line_does_not_restore_the_notes_lines(
+    submit_invoice, receive_delivery
+):
+    response = await submit_invoice(notes=[await receive_delivery()], lines=[])
+
+    assert response.json()["fields"] == {
+        "lines": "The invoice has no lines. Add one or link a delivery note."
+    }
+
+
 async def test_item_cannot_have_a_negative_cost(item, submit_invoice):
     response = await submit_invoice(lines=[build_note_line(item, "1", "-1.00")])
 

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, IconTile, ListRow } from '../../components';
+import { Badge, IconTile, ListRow } from '../../components';
 import { FigureRow } from '../../components/content/FigureRow';
 import { ROUTES } from '../../constants/routes';
-import { useAppStore, useFormatter, useQuery } from '../../hooks';
+import { useAppStore, useFormatter } from '../../hooks';
 import { getSign } from '../../utils/money';
 import { PartyDirectory } from '../parties/PartyDirectory';
 import { describeAccount } from './describeAccount';
@@ -17,7 +17,6 @@ export const CustomerListScreen = observer(function CustomerListScreen({
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormatter();
   const { customers } = useAppStore();
-  const summary = useQuery(customers.summary).data;
   const openForm = () => navigation.navigate(ROUTES.CUSTOMER_FORM);
 
   return (
@@ -26,24 +25,21 @@ export const CustomerListScreen = observer(function CustomerListScreen({
       query={customers.list}
       createTitle={t('customers.newCustomer')}
       onCreate={openForm}
-      summary={
-        summary && (
-          <Card>
-            <FigureRow
-              figures={[
-                {
-                  label: t('customers.outstanding'),
-                  value: formatMoney(summary.outstandingTotal),
-                },
-                {
-                  label: t('customers.debtors'),
-                  value: formatNumber(summary.debtorCount),
-                },
-              ]}
-            />
-          </Card>
-        )
-      }
+      summaryQuery={customers.summary}
+      renderSummary={summary => (
+        <FigureRow
+          figures={[
+            {
+              label: t('customers.outstanding'),
+              value: formatMoney(summary.outstandingTotal),
+            },
+            {
+              label: t('customers.debtors'),
+              value: formatNumber(summary.debtorCount),
+            },
+          ]}
+        />
+      )}
       renderRow={customer => <CustomerRow customer={customer} />}
       emptyState={<FirstCustomerPrompt onCreate={openForm} />}
     />

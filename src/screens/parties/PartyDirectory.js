@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AddIcon } from '../../assets/icons';
 import {
+  Card,
   Chip,
   Column,
   IconButton,
@@ -15,12 +16,14 @@ import {
   SearchField,
 } from '../../components';
 import { useDebouncedValue, useQuery } from '../../hooks';
+import { combineResults } from './combineResults';
 
 /** The searchable list of customers or of suppliers, with the archived ones under their own chip. */
 export const PartyDirectory = observer(function PartyDirectory({
   title,
   query,
-  summary,
+  summaryQuery,
+  renderSummary,
   renderRow,
   emptyState,
   createTitle,
@@ -35,6 +38,7 @@ export const PartyDirectory = observer(function PartyDirectory({
     { search, active },
     { keepsPreviousResult: true },
   );
+  const summary = useQuery(summaryQuery);
   const isFiltered = search !== '' || !active;
 
   function clearFilters() {
@@ -72,8 +76,12 @@ export const PartyDirectory = observer(function PartyDirectory({
       }
     >
       <PagedList
-        result={result}
-        header={!isFiltered && result.data?.results.length > 0 && summary}
+        result={combineResults(result, summary)}
+        header={
+          !isFiltered &&
+          result.data?.results.length > 0 &&
+          summary.data && <Card>{renderSummary(summary.data)}</Card>
+        }
         skeleton={<ListSkeleton headerHeight={82} />}
         renderRow={renderRow}
         emptyState={

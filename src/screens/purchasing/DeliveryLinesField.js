@@ -56,6 +56,13 @@ export const DeliveryLinesField = observer(function DeliveryLinesField({
   );
   const editedIndex = editSheet.value;
 
+  async function startAdding() {
+    // The supplier decides the suggested costs and whether they include tax.
+    if (await form.trigger('supplierId')) {
+      addSheet.open();
+    }
+  }
+
   function replaceEditedLine(...replacements) {
     field.onChange(
       lines.flatMap((line, index) =>
@@ -108,7 +115,7 @@ export const DeliveryLinesField = observer(function DeliveryLinesField({
           }
         />
       )}
-      <CreateCard title={t('purchasing.addItems')} onPress={addSheet.open} />
+      <CreateCard title={t('purchasing.addItems')} onPress={startAdding} />
       {lines.length === 0 && repeatableLines.length > 0 && (
         <Button
           title={t('purchasing.repeatLastDelivery')}

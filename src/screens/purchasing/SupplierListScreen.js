@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, IconTile, ListRow } from '../../components';
+import { Badge, IconTile, ListRow } from '../../components';
 import { ROUTES } from '../../constants/routes';
-import { useAppStore, useFormatter, useQuery } from '../../hooks';
+import { useAppStore, useFormatter } from '../../hooks';
 import { getSign } from '../../utils/money';
 import { PartyDirectory } from '../parties/PartyDirectory';
 import { DebtFigures } from './DebtFigures';
@@ -15,7 +15,6 @@ export const SupplierListScreen = observer(function SupplierListScreen({
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { purchasing } = useAppStore();
-  const summary = useQuery(purchasing.invoicesSummary).data;
   const openForm = () => navigation.navigate(ROUTES.SUPPLIER_FORM);
 
   return (
@@ -24,13 +23,8 @@ export const SupplierListScreen = observer(function SupplierListScreen({
       query={purchasing.suppliers}
       createTitle={t('purchasing.newSupplier')}
       onCreate={openForm}
-      summary={
-        summary && (
-          <Card>
-            <DebtFigures {...summary} />
-          </Card>
-        )
-      }
+      summaryQuery={purchasing.invoicesSummary}
+      renderSummary={summary => <DebtFigures {...summary} />}
       renderRow={supplier => (
         <ListRow
           leading={<IconTile name={supplier.name} tone="indigo" />}
