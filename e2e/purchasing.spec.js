@@ -186,3 +186,23 @@ test('an overdue invoice is found by its status and cancelled', async ({
 
   await expect(phone.getText('No results')).toBeVisible();
 });
+
+test('a draft is edited and received in one step', async ({ phone, shop }) => {
+  await receiveDelivery(shop, await createSupplier(shop), {
+    isReceived: false,
+  });
+  await openFromMore(
+    phone,
+    /^Delivery notes and invoices/,
+    /^Sierra Meats/,
+    'Edit delivery note',
+    /^Mince/,
+  );
+  await phone.tapKeys('8250');
+  await phone.tapButton('Done');
+
+  await phone.tapButton('Receive');
+
+  await expect(phone.getText('Received')).toBeVisible();
+  expect((await getMince(shop)).stockQuantity).toBe('8.250');
+});

@@ -35,7 +35,7 @@ export function AccountSaleRow({ sale }) {
     <ListRow
       icon={Receipt21Icon}
       tone={STATUS_TONES[status]}
-      title={t('sales.ticketNumber', { number: sale.ticketNumber })}
+      title={t('sales.ticketNumber', { number: `#${sale.ticketNumber}` })}
       subtitle={joinDetails(
         formatDate(sale.at),
         status === 'partial' &&

@@ -59,7 +59,7 @@ export const StatementCard = observer(function StatementCard({
             key={row.docId}
             title={
               row.kind === 'sale'
-                ? t('sales.ticketNumber', { number: row.ticketNumber })
+                ? t('sales.ticketNumber', { number: `#${row.ticketNumber}` })
                 : joinDetails(
                     t('customers.paymentReceived'),
                     t(`treasury.methods.${row.method}`),

@@ -10,6 +10,7 @@ import { useDayText } from '../../hooks/useDayText';
 import { joinDetails } from '../../utils/text';
 import { describeNoteStatus } from './documentStatuses';
 
+/** With `showsSupplier` the row has no date, which its list shows as a heading. */
 export const DeliveryNoteRow = observer(function DeliveryNoteRow({
   note,
   showsSupplier = false,
@@ -27,8 +28,7 @@ export const DeliveryNoteRow = observer(function DeliveryNoteRow({
       tone={status.tone}
       title={showsSupplier ? note.supplierName : note.number}
       subtitle={joinDetails(
-        showsSupplier && note.number,
-        formatDay(note.date),
+        showsSupplier ? note.number : formatDay(note.date),
         profile.stores.length > 1 && profile.getStoreName(note.storeId),
       )}
       value={formatMoney(note.total)}

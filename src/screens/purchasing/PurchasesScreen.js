@@ -16,7 +16,12 @@ import {
   SegmentedControl,
 } from '../../components';
 import { ROUTES } from '../../constants/routes';
-import { useAppStore, useDebouncedValue, useQuery } from '../../hooks';
+import {
+  useAppStore,
+  useDebouncedValue,
+  useFormatter,
+  useQuery,
+} from '../../hooks';
 import { getPeriodRange } from '../../utils/dates';
 import { combineResults } from '../parties/combineResults';
 import { DebtFigures } from './DebtFigures';
@@ -130,6 +135,7 @@ const DeliveryNoteList = observer(function DeliveryNoteList({
   params,
   emptyState,
 }) {
+  const { formatDayHeading } = useFormatter();
   const { purchasing } = useAppStore();
   const result = useQuery(purchasing.notes, params, {
     keepsPreviousResult: true,
@@ -139,6 +145,7 @@ const DeliveryNoteList = observer(function DeliveryNoteList({
     <PagedList
       result={result}
       emptyState={emptyState}
+      getSectionTitle={note => formatDayHeading(note.date)}
       renderRow={note => <DeliveryNoteRow note={note} showsSupplier />}
     />
   );
