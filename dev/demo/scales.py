@@ -11,7 +11,7 @@ from kilotill.core.money import calculate_line_total
 from kilotill.items.models import ItemUnit
 from kilotill.scales.identity import build_ticket_records
 from kilotill.scales.ingestion import ingest_tickets
-from kilotill.scales.keys import authenticate_key, create_key
+from kilotill.scales.keys import create_key
 from kilotill.scales.schemas import ScaleKeyCreate, ScaleTicketInput
 
 DAY_COUNT = 10
@@ -25,7 +25,7 @@ PRICE_DIFFERENCE = Decimal("1.40")
 async def set_up_scales(db: AsyncSession, shop: DemoShop) -> DaySimulation:
     store = shop.stores[0]
     key_body = ScaleKeyCreate(store_id=store.id, name="Counter scales")
-    _, secret = await create_key(db, member=shop.owner, body=key_body)
+    key, _ = await create_key(db, member=shop.owner, body=key_body)
     items = [item for item in shop.items if item.plu and item.unit is ItemUnit.KG]
     outdated_item = items.pop(1)
 
@@ -60,8 +60,8 @@ async def set_up_scales(db: AsyncSession, shop: DemoShop) -> DaySimulation:
             index: build_ticket(day.opens_at + duration * shop.random.uniform(0.01, 0.99), *offer)
             for index, offer in enumerate(offers)
         }
-        await authenticate_key(db, secret=secret)
         records = build_ticket_records(tickets, time_zone=TIME_ZONE)
         await ingest_tickets(db, business_id=store.business_id, records=records)
+        key.last_used_at = records[-1].at
 
     return simulate_day

@@ -1,3 +1,4 @@
+import time
 from datetime import timedelta
 from functools import partial
 from threading import Thread
@@ -54,8 +55,15 @@ def purge_expired_imports() -> None:
 @app.task(name=PROCESS_IMPORT_TASK)
 def process_import(job_id: str) -> None:
     has_next_step = run_service(partial(import_processing.start_attempt, job_id=UUID(job_id)))
+    chunk_size = import_processing.MIN_CHUNK_SIZE
     while has_next_step:
-        has_next_step = run_service(partial(import_processing.run_next_step, job_id=UUID(job_id)))
+        started_at = time.perf_counter()
+        has_next_step = run_service(
+            partial(import_processing.run_next_step, job_id=UUID(job_id), chunk_size=chunk_size)
+        )
+        chunk_size = import_processing.calculate_next_chunk_size(
+            chunk_size, elapsed_seconds=time.perf_counter() - started_at
+        )
 
 
 @app.task

@@ -237,7 +237,7 @@ export const imports = {
       },
       moneyUnit: {
         label: 'Importes',
-        units: 'Unidades (12,50)',
+        units: 'Con decimales (12,50)',
         cents: 'Céntimos (1250)',
       },
       decimalSeparator: {

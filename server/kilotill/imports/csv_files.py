@@ -13,7 +13,9 @@ DELIMITERS = ",;\t|"
 
 
 def decode_text(content: bytes) -> str:
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1.0).best()
+    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1.0)
+    # `best()` ranks by resemblance to prose, and can prefer Windows-1252 for UTF-8 with a "€".
+    match = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
     if match is None or "\x00" in str(match):
         raise UnreadableFileError(byte_count=len(content))
     return str(match)

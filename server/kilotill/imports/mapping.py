@@ -43,7 +43,7 @@ DECIMAL_QUESTION = Translation(
 )
 MONEY_QUESTION = Translation(
     en="Is the price “{value}” in cents or in whole units?",
-    es="¿El precio «{value}» está en céntimos o en unidades?",
+    es="¿El precio «{value}» está en céntimos o es el importe completo?",
 )
 WEIGHT_QUESTION = Translation(
     en="Is the weight “{value}” in grams or in kilos?",

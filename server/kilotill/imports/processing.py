@@ -30,6 +30,9 @@ from kilotill.stores.models import Store
 
 IMPORTERS = {ImportKind.ITEMS: item_import, ImportKind.SCALE_TICKETS: ticket_import}
 MAX_ATTEMPT_COUNT = 5
+MIN_CHUNK_SIZE = 50
+# A counter sale can wait this long for the store's lock and still answer within a second.
+TARGET_STEP_SECONDS = 0.3
 RETENTION_PERIOD = timedelta(days=30)
 SAMPLE_ROW_COUNT = 20
 
@@ -46,18 +49,24 @@ async def start_attempt(db: AsyncSession, *, job_id: UUID) -> bool:
     return job.status is ImportStatus.PROCESSING
 
 
-async def run_next_step(db: AsyncSession, *, job_id: UUID) -> bool:
+async def run_next_step(db: AsyncSession, *, job_id: UUID, chunk_size: int = CHUNK_SIZE) -> bool:
     """Build the preview or apply the next chunk, and return whether a step remains."""
     job = await db.scalar(_select_for_processing(job_id, skip_locked=False))
     if job is None:
         return False
     if job.confirmed_at:
-        await _apply_chunk(db, job)
+        await _apply_chunk(db, job, chunk_size)
     else:
         await _build_preview(db, job)
     job.attempt_count = 0
     add_import_event(db, job)
     return job.status is ImportStatus.PROCESSING
+
+
+def calculate_next_chunk_size(chunk_size: int, *, elapsed_seconds: float) -> int:
+    """Scale `chunk_size` so that a step lasts `TARGET_STEP_SECONDS`, also on a slow host."""
+    scaled_size = round(chunk_size * TARGET_STEP_SECONDS / elapsed_seconds)
+    return max(MIN_CHUNK_SIZE, min(scaled_size, CHUNK_SIZE))
 
 
 async def list_stalled_job_ids(db: AsyncSession, *, idle_period: timedelta) -> list[UUID]:
@@ -132,8 +141,8 @@ async def _build_preview(db: AsyncSession, job: ImportJob) -> None:
     job.status = ImportStatus.READY
 
 
-async def _apply_chunk(db: AsyncSession, job: ImportJob) -> None:
-    end_index = min(job.applied_count + CHUNK_SIZE, job.applicable_count)
+async def _apply_chunk(db: AsyncSession, job: ImportJob, chunk_size: int) -> None:
+    end_index = min(job.applied_count + chunk_size, job.applicable_count)
     rows = list(
         await db.scalars(
             select(ImportRow)

@@ -74,6 +74,15 @@ async def test_columns_of_other_systems_need_no_mapping(item_importer, content):
     ]
 
 
+@pytest.mark.parametrize("encoding", ["utf-8", "cp1252"])
+async def test_short_file_with_a_euro_sign_keeps_its_text(item_importer, encoding):
+    job = await item_importer.preview_file(
+        "Name;Price\n€ Café;0.92\n".encode(encoding), defaultUnit="kg"
+    )
+
+    assert [row["title"] for row in await item_importer.list_rows(job)] == ["€ Café"]
+
+
 async def test_square_variation_becomes_an_item_without_its_text_sku(item_importer):
     job = await item_importer.import_file("Item Name,Variation Name,SKU,Price\nPie,Large,P-1,4.50")
 

@@ -6,23 +6,23 @@ import { layout } from '../../constants/layout';
 import { spacing } from '../../constants/theme';
 import { useFormatter, usePriceText } from '../../hooks';
 import { joinDetails } from '../../utils/text';
+import { useTicketCalculationText } from '../scales/useTicketCalculationText';
 
 /** Shows a row's values as the server read them, so that a wrong unit or date order is visible. */
 export function ImportRow({ row }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatMoney, formatNumber } = useFormatter();
+  const { formatDateTime, formatMoney } = useFormatter();
   const { formatUnitPrice } = usePriceText();
-  const { at, plu, price, total, unit, weightKg } = row.record;
+  const formatCalculation = useTicketCalculationText();
+  const { at, plu, price, total, unit } = row.record;
   const rowName = t('imports.row', { number: row.rowNumber });
   const details = at
-    ? joinDetails(
-        formatDateTime(at),
-        `${formatNumber(weightKg)} × ${formatMoney(price)}`,
-      )
+    ? joinDetails(formatDateTime(at), formatCalculation(row.record))
     : plu && `PLU ${plu}`;
   const value = total
     ? formatMoney(total)
     : price && unit && formatUnitPrice(row.record);
+  const isRowNamed = !row.title || row.messages[0]?.startsWith(`${rowName},`);
   const noteColor = row.hasWarning ? 'warning' : 'text';
 
   return (
@@ -37,7 +37,7 @@ export function ImportRow({ row }) {
           </AppText>
         )}
       </Row>
-      {Boolean(row.title) && (
+      {!isRowNamed && (
         <AppText variant="caption" color="muted">
           {joinDetails(rowName, details)}
         </AppText>

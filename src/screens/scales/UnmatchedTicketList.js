@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { useAppStore, useFormatter } from '../../hooks';
 import { joinDetails } from '../../utils/text';
+import { useTicketCalculationText } from './useTicketCalculationText';
 
 /** Lists one PLU's tickets. Of several, a tap selects one and a second tap selects all again. */
 export const UnmatchedTicketList = observer(function UnmatchedTicketList({
@@ -22,7 +23,8 @@ export const UnmatchedTicketList = observer(function UnmatchedTicketList({
   onSelect,
 }) {
   const { t } = useTranslation();
-  const { formatMoney, formatNumber, formatRecentTime } = useFormatter();
+  const { formatMoney, formatRecentTime } = useFormatter();
+  const formatCalculation = useTicketCalculationText();
   const { profile } = useAppStore();
   const isSelectable = result.data?.results.length > 1;
 
@@ -37,7 +39,7 @@ export const UnmatchedTicketList = observer(function UnmatchedTicketList({
     return (
       <ListRow
         key={ticket.id}
-        title={`${formatNumber(ticket.weightKg)} × ${formatMoney(ticket.price)}`}
+        title={formatCalculation(ticket)}
         titleColor={isSelected ? 'blue' : 'text'}
         subtitle={joinDetails(
           formatRecentTime(ticket.at),
