@@ -121,3 +121,17 @@ test('the counter follows the order of the categories', async ({
   await phone.tapTab('Counter');
   await expect(phone.getButton(/^(Beef|Pork)$/)).toHaveText(['Pork', 'Beef']);
 });
+
+test('each tool of the catalogue opens its screen', async ({ phone }) => {
+  for (const name of [/^Categories/, /^Bulk prices/, /^Labels/, /^Import/]) {
+    await phone.tapButton('Tools');
+
+    await phone
+      .getByRole('dialog', 'Tools')
+      .getByRole('button', { name })
+      .click();
+
+    await expect(phone.getByRole('heading', name).first()).toBeVisible();
+    await phone.tapButton('Back');
+  }
+});

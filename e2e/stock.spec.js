@@ -93,6 +93,24 @@ test('waste is valued at cost and leaves the stock', async ({
   expect(await getStockQuantities(shop, shop.mince)).toEqual(['9.250']);
 });
 
+test('waste is cancelled from its movement', async ({ phone, shop }) => {
+  await shop.api.post('/waste', {
+    storeId: shop.store.id,
+    itemId: shop.mince.id,
+    quantity: '0.750',
+    reason: 'trim',
+  });
+  await openMinceStock(phone);
+  await phone.tapButton(/^Waste /);
+
+  await phone.tapButton('Cancel this waste');
+  await phone.fillFields({ Reason: 'Wrong item' });
+  await phone.tapButton('Cancel this waste');
+
+  await expect(phone.getButton(/^Waste cancelled .*Wrong item/)).toBeVisible();
+  expect(await getStockQuantities(shop, shop.mince)).toEqual(['0.000']);
+});
+
 test('a count resumes after a restart and keeps a sale made since counting', async ({
   phone,
   shop,
@@ -103,9 +121,9 @@ test('a count resumes after a restart and keeps a sale made since counting', asy
   await phone.tapButton('Start a count');
   await phone.chooseOption('Beef');
   await phone.tapButton(/^Burger/);
-  await phone.tapButton('Skip');
+  await phone.tapButton('None left');
   await tapSheetButtons(phone, 'Mince', [...'9500', 'Save']);
-  await expect(phone.getText('1 of 2 counted')).toBeVisible();
+  await expect(phone.getText('2 of 2 counted')).toBeVisible();
   await createSale(shop, { quantity: '2' });
 
   await phone.page.reload();

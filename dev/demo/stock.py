@@ -47,6 +47,7 @@ WASTE_REASONS = {
     "Cooked ham": "expired",
 }
 COUNT_DAYS_AGO = 3
+COUNT_VARIANCES = {"Lamb chops": "-0.240", "Lamb shank": "0.060", "Leg of lamb": "-0.085"}
 
 
 async def set_up_stock(db: AsyncSession, shop: DemoShop) -> DaySimulation:
@@ -152,7 +153,7 @@ async def _count_lamb(db: AsyncSession, shop: DemoShop) -> None:
     for item in shop.items:
         if item.category_id == category_id:
             stock = await get_item_stock(db, business_id=item.business_id, item_id=item.id)
-            variance = Decimal(shop.random.choice(["0", "0", "-0.085", "-0.240", "0.060"]))
+            variance = Decimal(COUNT_VARIANCES.get(item.name, "0"))
             quantity = max(stock.levels[0].quantity + variance, Decimal(0))
             await count_service.set_count_line(
                 db, member=shop.owner, stock_count_id=count.id, item_id=item.id, quantity=quantity

@@ -21,6 +21,10 @@ export function CountLineSheet({ stockCountId, line, onNext, onClose }) {
     await stockCounts.deleteLine(lineKey);
     onClose();
   });
+  const savingZero = useAction(async () => {
+    await stockCounts.setLine({ ...lineKey, quantity: '0' });
+    onNext();
+  });
 
   // The next item's sheet has Skip where Save was, so a double tap never counts it as zero.
   function renderFooter({ quantity, isEmpty }) {
@@ -30,9 +34,9 @@ export function CountLineSheet({ stockCountId, line, onNext, onClose }) {
           title={isCounted ? t('counts.clearLine') : t('counts.noneLeft')}
           variant="secondary"
           flex={1}
-          isBusy={clearing.isRunning}
+          isBusy={clearing.isRunning || savingZero.isRunning}
           requiresConnection
-          onPress={isCounted ? clearing.run : () => saving.run('0')}
+          onPress={isCounted ? clearing.run : savingZero.run}
         />
         <Button
           title={isEmpty && !isCounted ? t('counts.skip') : t('common.save')}
