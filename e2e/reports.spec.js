@@ -66,7 +66,7 @@ test("the month's sales by tax rate are shared as a CSV file", async ({
 }) => {
   await createSale(shop);
   await phone.tapTab('More');
-  await phone.tapButton('Exports');
+  await phone.tapButton(/^Exports/);
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kilotill.core.dates import get_day_start, get_now
 from kilotill.reports.expressions import build_percentage, build_rounded_sum, build_sum
 from kilotill.reports.periods import Period, get_previous_period, split_period
+from kilotill.reports.rollups import fetch_rollup
 from kilotill.reports.schemas import DailySalesQuery, DailySalesReport, PreviousSales
 from kilotill.reports.scope import Instant, ReportScope, build_period_table
 from kilotill.sales.models import Sale
@@ -19,7 +20,8 @@ async def get_daily_sales(
     periods = build_period_table(split_period(scope.period, query.group_by), scope.time_zone)
     # One index range per group needs no sort or hash, and a group without sales still has a row.
     sums = _select_sums(scope, start=periods.c.start_at, end=periods.c.end_at).lateral()
-    result = await db.execute(
+    rows, totals = await fetch_rollup(
+        db,
         select(
             periods.c.from_date.label("date"),
             periods.c.to_date.label("last_date"),
@@ -27,9 +29,8 @@ async def get_daily_sales(
         )
         .join_from(periods, sums, true())
         .group_by(func.rollup(tuple_(periods.c.from_date, periods.c.to_date)))
-        .order_by(periods.c.from_date.nulls_last())
+        .order_by(periods.c.from_date.nulls_last()),
     )
-    *rows, totals = result.all()
     previous = await _get_previous_sales(db, scope=scope) if query.include_previous else None
     return DailySalesReport(rows=rows, totals=totals, previous=previous)
 

@@ -3,6 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.members.models import Member
 from kilotill.reports.expressions import build_percentage, build_ratio, build_sum
+from kilotill.reports.rollups import fetch_rollup
 from kilotill.reports.schemas import EmployeeReport
 from kilotill.reports.scope import ReportScope
 from kilotill.sales.models import Sale
@@ -18,7 +19,8 @@ async def get_employee_report(db: AsyncSession, *, scope: ReportScope) -> Employ
     # Rounded per member, like a wage, so that the rows add up to the total.
     labour_cost = build_sum(func.round(Member.hourly_cost * shifts.c.minutes / 60, 2))
 
-    *rows, totals = await db.execute(
+    rows, totals = await fetch_rollup(
+        db,
         select(
             Member.id.label("member_id"),
             Member.name,
@@ -34,7 +36,7 @@ async def get_employee_report(db: AsyncSession, *, scope: ReportScope) -> Employ
         .join_from(sales, shifts, sales.c.member_id == shifts.c.member_id, full=True)
         .outerjoin(Member, Member.id == func.coalesce(sales.c.member_id, shifts.c.member_id))
         .group_by(func.rollup(tuple_(Member.id, Member.name)))
-        .order_by(func.grouping(Member.id), sales_total.desc(), Member.name)
+        .order_by(func.grouping(Member.id), sales_total.desc(), Member.name),
     )
     return EmployeeReport(rows=rows, totals=totals)
 

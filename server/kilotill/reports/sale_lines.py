@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kilotill.categories.models import Category
 from kilotill.items.models import Item, ItemUnit
 from kilotill.reports.expressions import build_percentage, build_rounded_sum, build_sum
+from kilotill.reports.rollups import fetch_rollup
 from kilotill.reports.schemas import LineReport, TaxReport
 from kilotill.reports.scope import ReportScope
 from kilotill.sales.models import Sale, SaleLine
@@ -21,14 +22,14 @@ TAX_FIGURES = (
 
 
 async def get_item_report(db: AsyncSession, *, scope: ReportScope) -> LineReport:
-    *rows, totals = await db.execute(_select_line_figures(scope, group_model=Item))
+    rows, totals = await fetch_rollup(db, _select_line_figures(scope, group_model=Item))
     return LineReport(rows=rows, totals=totals)
 
 
 async def get_category_report(db: AsyncSession, *, scope: ReportScope) -> LineReport:
     """Group the sold lines by their item's current category."""
     statement = _select_line_figures(scope, group_model=Category)
-    *rows, totals = await db.execute(statement.join(Category, Category.id == Item.category_id))
+    rows, totals = await fetch_rollup(db, statement.join(Category, Category.id == Item.category_id))
     return LineReport(rows=rows, totals=totals)
 
 
@@ -44,10 +45,11 @@ async def get_tax_report(db: AsyncSession, *, scope: ReportScope) -> TaxReport:
     figures = [
         build_sum(column).label(column.name) for column in (sums.c.base, sums.c.tax, sums.c.total)
     ]
-    *rows, totals = await db.execute(
+    rows, totals = await fetch_rollup(
+        db,
         select(sums.c.rate, *figures)
         .group_by(func.rollup(sums.c.rate))
-        .order_by(sums.c.rate.nulls_last())
+        .order_by(sums.c.rate.nulls_last()),
     )
     return TaxReport(rows=rows, totals=totals)
 

@@ -3,6 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.items.models import Item
 from kilotill.reports.expressions import build_percentage, build_sum
+from kilotill.reports.rollups import fetch_rollup
 from kilotill.reports.schemas import WasteReport
 from kilotill.reports.scope import ReportScope
 from kilotill.sales.models import Sale
@@ -31,12 +32,13 @@ async def get_waste_report(db: AsyncSession, *, scope: ReportScope) -> WasteRepo
         .group_by(Item.id)
         .order_by(value.desc(), Item.search_name)
     )
-    *reasons, totals = await db.execute(
+    reasons, totals = await fetch_rollup(
+        db,
         select(
             WasteRecord.reason, value, build_percentage(value, sales_total).label("sales_percent")
         )
         .where(condition)
         .group_by(func.rollup(WasteRecord.reason))
-        .order_by(WasteRecord.reason.is_(None), value.desc(), WasteRecord.reason)
+        .order_by(WasteRecord.reason.is_(None), value.desc(), WasteRecord.reason),
     )
     return WasteReport(rows=rows.all(), reasons=reasons, totals=totals)

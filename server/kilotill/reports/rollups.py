@@ -1,0 +1,15 @@
+from typing import Any
+
+from sqlalchemy import Executable
+from sqlalchemy.ext.asyncio import AsyncSession
+
+ReportRow = dict[str, Any]
+
+
+async def fetch_rollup(
+    db: AsyncSession, statement: Executable
+) -> tuple[list[ReportRow], ReportRow]:
+    """Return the groups and the totals of a rollup `statement` that sorts its totals last."""
+    # Pydantic validates a dictionary several times faster than the attributes of a `Row`.
+    *rows, totals = (row._asdict() for row in await db.execute(statement))
+    return rows, totals
