@@ -44,7 +44,7 @@ export const reports = {
     withTax: 'With tax',
     withoutTax: 'Without tax',
     noSales: 'No sales in this period',
-    noSalesHelp: 'No sales in this period. Try other dates or another store.',
+    noSalesHelp: 'No sales in this period.\nTry other dates or another store.',
     noWaste: 'No waste in this period',
     emptyHelp: 'Try other dates or another store.',
     salesPerEmployee: 'Sales per employee',
@@ -208,7 +208,7 @@ export const reports = {
     withoutTax: 'Sin impuestos',
     noSales: 'No hay ventas en este periodo',
     noSalesHelp:
-      'No hay ventas en este periodo. Prueba con otras fechas u otra tienda.',
+      'No hay ventas en este periodo.\nPrueba con otras fechas u otra tienda.',
     noWaste: 'No hay mermas en este periodo',
     emptyHelp: 'Prueba con otras fechas u otra tienda.',
     salesPerEmployee: 'Ventas por empleado',

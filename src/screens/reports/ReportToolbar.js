@@ -25,6 +25,8 @@ export const ReportToolbar = observer(function ReportToolbar({ filter }) {
   const { formatRange } = useReportFormatter();
   const rangeSheet = useDisclosure();
   const range = filter.getRange();
+  // A line may break after the dash, but not inside a date.
+  const rangeText = formatRange(range).replace(/([^–]) /g, '$1\u00a0');
 
   return (
     <>
@@ -63,7 +65,7 @@ export const ReportToolbar = observer(function ReportToolbar({ filter }) {
             numberOfLines={2}
             style={layout.shrink}
           >
-            {formatRange(range)}
+            {rangeText}
           </AppText>
           <IconButton
             icon={ArrowRight2Icon}
