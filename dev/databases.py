@@ -4,6 +4,9 @@ import asyncio
 import os
 import subprocess
 import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import uuid4
 
 from sqlalchemy import make_url, text
 
@@ -22,6 +25,17 @@ def create_database_if_missing(database_url: str) -> None:
 
 def drop_database(database_url: str) -> None:
     _run_admin_statement(database_url, "DROP DATABASE IF EXISTS {name} WITH (FORCE)")
+
+
+@contextmanager
+def create_temporary_database(database_url: str, *, prefix: str) -> Iterator[str]:
+    """Yield the URL of a new, empty database on the same server, and drop it afterwards."""
+    url = replace_database_name(database_url, f"{prefix}_{uuid4().hex}")
+    create_database_if_missing(url)
+    try:
+        yield url
+    finally:
+        drop_database(url)
 
 
 def run_alembic(database_url: str, *arguments: str) -> None:

@@ -5,7 +5,7 @@ from uuid import uuid4
 
 import pytest
 
-from dev import databases
+from dev.databases import create_temporary_database, run_alembic
 from dev.environment import load_development_environment
 from kilotill.main import create_app
 from tests.support import accounts
@@ -18,15 +18,10 @@ from tests.support.servers import serve_app, wait_until
 @pytest.fixture(scope="session")
 def database_url():
     load_development_environment()
-    name = f"kilotill_test_{uuid4().hex}"
-    url = databases.replace_database_name(os.environ["DATABASE_URL"], name)
-    os.environ.update(DATABASE_URL=url, BCRYPT_ROUNDS="4", TASK_QUEUE=name)
-    databases.create_database_if_missing(url)
-    try:
-        databases.run_alembic(url, "upgrade", "head")
+    with create_temporary_database(os.environ["DATABASE_URL"], prefix="kilotill_test") as url:
+        os.environ.update(DATABASE_URL=url, BCRYPT_ROUNDS="4", TASK_QUEUE=f"test_{uuid4().hex}")
+        run_alembic(url, "upgrade", "head")
         yield url
-    finally:
-        databases.drop_database(url)
 
 
 @pytest.fixture(scope="session")

@@ -20,7 +20,7 @@ async def get_catalog(
     db: Database,
     seller: CurrentSeller,
     query: Annotated[StoreQuery, Query()],
-    if_none_match: Annotated[str | None, Header()] = None,
+    if_none_match: Annotated[str | None, Header(max_length=200)] = None,
 ) -> Response:
     store = await get_store(db, business_id=seller.business_id, store_id=query.store_id)
     catalog = await service.get_catalog(db, store=store, time_zone=seller.business.time_zone)

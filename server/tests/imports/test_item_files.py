@@ -55,14 +55,14 @@ async def test_variant_gives_the_clean_files_result(item_importer, variant):
     [
         "Handle,SKU,Name,Category,Description,Sold by weight,Cost,Barcode,Price [Depot],"
         "Price [Market Hall],In stock [Market Hall],Low stock [Market Hall]\n"
-        "mince,10001,Mince,Beef,Lean,Y,7.00,8437000010016,9.00,12.00,4.5,2",
+        "mince,10001,Mince,Beef,Lean,Y,7.00,8437000010012,9.00,12.00,4.5,2",
         "REF,Nombre,Categoria,Vendido por peso,Coste,Codigo de barras,Precio [Centro],"
         "En inventario [Centro],Existencias bajas [Centro]\n"
-        "10001,Mince,Beef,Y,7.00,8437000010016,12.00,4.5,2",
+        "10001,Mince,Beef,Y,7.00,8437000010012,12.00,4.5,2",
         "Token,Item Name,Variation Name,SKU,Categories,Reporting Category,GTIN,Price,"
         "Default Unit Cost,Current Quantity Old Market Hall,Current Quantity Market Hall,"
         "New Quantity Market Hall,Stock Alert Count Market Hall\n"
-        "X,Mince,Regular,10001,Meat,Beef,8437000010016,12.00,7.00,9,4.5,,2",
+        "X,Mince,Regular,10001,Meat,Beef,8437000010012,12.00,7.00,9,4.5,,2",
     ],
     ids=["Loyverse", "Loyverse in Spanish", "Square"],
 )
@@ -70,7 +70,7 @@ async def test_columns_of_other_systems_need_no_mapping(item_importer, content):
     await item_importer.import_file(content)
 
     assert await item_importer.list_item_lines() == [
-        "Mince,Beef,kg,12.00,7.00,10,8437000010016,10001,2,4.5"
+        "Mince,Beef,kg,12.00,7.00,10,8437000010012,10001,2,4.5"
     ]
 
 

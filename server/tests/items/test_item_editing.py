@@ -42,7 +42,7 @@ async def test_invalid_value_is_refused_at_its_field(owner_client, field, value)
     assert await get_results(owner_client, "/items") == []
 
 
-@pytest.mark.parametrize(("field", "value"), [("plu", 101), ("barcode", "8437000010016")])
+@pytest.mark.parametrize(("field", "value"), [("plu", 101), ("barcode", "8437000010012")])
 async def test_code_is_unique_among_active_items(owner_client, field, value):
     await create_item(owner_client, **{field: value})
 

@@ -52,7 +52,7 @@ async def test_lookup_adds_the_stock_of_the_store(owner_client, store, item):
     assert found["stockQuantity"] == "-0.750"
 
 
-@pytest.mark.parametrize("code", ["8437000010016", "9" * 16, "9" * 40, "AH8888"])
+@pytest.mark.parametrize("code", ["8437000010012", "9" * 16, "9" * 40, "AH8888"])
 async def test_unknown_code_is_not_found(owner_client, item, code):
     assert read_error(await request_lookup(owner_client, code=code)) == (404, "unknown_item_code")
 

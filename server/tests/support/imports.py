@@ -16,6 +16,14 @@ async def post_import(client, content, *, store, kind="items"):
     )
 
 
+async def run_import_steps(engine, *, job):
+    """Do the worker's part of an import in this process."""
+    has_next_step = True
+    while has_next_step:
+        async with open_transaction(engine) as db:
+            has_next_step = await run_next_step(db, job_id=UUID(job["id"]))
+
+
 class Importer:
     """Drives imports through the API, and runs the worker's steps in this process."""
 
@@ -30,10 +38,7 @@ class Importer:
         return await get_json(self.client, f"/imports/{job['id']}")
 
     async def process_job(self, job):
-        has_next_step = True
-        while has_next_step:
-            async with open_transaction(self.client.app.state.engine) as db:
-                has_next_step = await run_next_step(db, job_id=UUID(job["id"]))
+        await run_import_steps(self.client.app.state.engine, job=job)
         return await self.get_job(job)
 
     async def preview_file(self, content, **mapping):

@@ -10,3 +10,8 @@ ROUTES = [
     for path, operations in OPENAPI["paths"].items()
     for method in operations
 ]
+
+
+def get_operation(route):
+    method, path = route.split()
+    return OPENAPI["paths"][path][method.lower()]

@@ -1,0 +1,54 @@
+"""These tests break their server, so they get two API workers and a database of their own."""
+
+from types import SimpleNamespace
+
+import pytest
+from httpx import AsyncClient, Limits
+
+from dev.api_server import run_api_server
+from dev.databases import create_temporary_database, run_alembic
+from kilotill.core.database import create_unpooled_engine
+from tests.support.accounts import build_registration
+from tests.support.cash import open_cash_session
+from tests.support.http import get_results, post_json
+from tests.support.items import create_item
+
+REQUEST_TIMEOUT_SECONDS = 120
+ITEM_COUNT = 5
+
+
+@pytest.fixture(scope="package")
+def isolated_database_url(database_url):
+    with create_temporary_database(database_url, prefix="kilotill_faults") as url:
+        run_alembic(url, "upgrade", "head")
+        yield url
+
+
+@pytest.fixture(scope="package")
+def api_server(isolated_database_url):
+    with run_api_server(isolated_database_url) as server:
+        yield server
+
+
+@pytest.fixture
+async def shop(api_server, isolated_database_url):
+    """Two stores with open cash sessions, and items at 12.00 per kg."""
+    api_server.wait_until_ready()
+    async with AsyncClient(
+        base_url=api_server.url,
+        timeout=REQUEST_TIMEOUT_SECONDS,
+        limits=Limits(max_connections=None, max_keepalive_connections=0),
+    ) as client:
+        registration = build_registration(storeNames=["First", "Second"])
+        tokens = await post_json(client, "/auth/register-business", **registration)
+        client.headers["Authorization"] = f"Bearer {tokens['accessToken']}"
+        stores = await get_results(client, "/stores")
+        yield SimpleNamespace(
+            server=api_server,
+            engine=create_unpooled_engine(isolated_database_url),
+            client=client,
+            access_token=tokens["accessToken"],
+            stores=stores,
+            sessions=[await open_cash_session(client, store=store) for store in stores],
+            items=[await create_item(client, name=f"Item {n}") for n in range(ITEM_COUNT)],
+        )
