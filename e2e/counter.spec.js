@@ -123,7 +123,7 @@ test('each barcode from a keyboard scanner adds its item', async ({
 }) => {
   await phone
     .getByRole('searchbox')
-    .pressSequentially('8437000010016\n8437000010016\n');
+    .pressSequentially('8437000010012\n8437000010012\n');
 
   await expect(phone.getButton('Charge €4.42')).toBeVisible();
 });

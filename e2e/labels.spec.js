@@ -43,11 +43,11 @@ test('ZXing reads back every barcode of two captured A4 sheets', async ({
     [2480, 3508],
     [2480, 3508],
   ]);
-  expect(await decodeBarcodes(pages[0])).toEqual(['8437000010016']);
+  expect(await decodeBarcodes(pages[0])).toEqual(['8437000010012']);
   expect((await decodeBarcodes(pages[1])).sort()).toEqual([
     '13404900',
     '13404901',
-    '8437000010016',
+    '8437000010012',
     GENERATED_CODE,
     'AH8888-100-42',
   ]);

@@ -77,7 +77,7 @@ export async function registerShop(options) {
       unit: 'unit',
       price: '2.21',
       plu: 105,
-      barcode: '8437000010016',
+      barcode: '8437000010012',
     }),
   };
 }

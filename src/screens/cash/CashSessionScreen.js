@@ -16,6 +16,7 @@ import { layout } from '../../constants/layout';
 import { useAppStore, useFormatter, useQuery } from '../../hooks';
 import { getLocalDay } from '../../utils/dates';
 import { getSign } from '../../utils/money';
+import { SessionPaymentsSection } from '../treasury/SessionPaymentsSection';
 import { CashBreakdown } from './CashBreakdown';
 import { CashCorrectionList } from './CashCorrectionList';
 import { CashMovementList } from './CashMovementList';
@@ -57,6 +58,7 @@ export const CashSessionScreen = observer(function CashSessionScreen({
                   <CashCorrectionList session={session} />
                 )}
                 <CashMovementList session={session} />
+                <SessionPaymentsSection cashSessionId={session.id} />
               </>
             )
           }

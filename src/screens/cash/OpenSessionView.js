@@ -12,6 +12,7 @@ import {
 import { layout } from '../../constants/layout';
 import { useDisclosure, useFormatter } from '../../hooks';
 import { getFirstName, joinDetails } from '../../utils/text';
+import { SessionPaymentsSection } from '../treasury/SessionPaymentsSection';
 import { CashBreakdown } from './CashBreakdown';
 import { CashMovementList } from './CashMovementList';
 import { CashMovementSheet } from './CashMovementSheet';
@@ -59,6 +60,7 @@ export function OpenSessionView({ session, storeName }) {
         />
       </Row>
       <CashMovementList session={session} />
+      <SessionPaymentsSection cashSessionId={session.id} />
       {movementSheet.isOpen && (
         <CashMovementSheet
           session={session}

@@ -18,6 +18,7 @@ import {
 } from '../../hooks';
 import { getSign, subtractMoney } from '../../utils/money';
 import { OpenTillSheet } from '../cash/OpenTillSheet';
+import { PaymentPointSheet } from '../scales/PaymentPointSheet';
 import { AccountCard } from './AccountCard';
 import { CartLines } from './CartLines';
 import { CashReceivedCard } from './CashReceivedCard';
@@ -39,6 +40,7 @@ export const PaymentScreen = observer(function PaymentScreen({ navigation }) {
   const customerSheet = useDisclosure();
   const overrideSheet = useDisclosure();
   const openTillSheet = useDisclosure();
+  const paymentPointSheet = useDisclosure();
 
   const cashReceived = method === 'cash' ? typedCash : null;
   const customer =
@@ -77,6 +79,8 @@ export const PaymentScreen = observer(function PaymentScreen({ navigation }) {
   function handleRefusal(error) {
     if (error.code === 'cash_session_required') {
       openTillSheet.open();
+    } else if (error.code === 'payment_point_required' && profile.isOwner) {
+      paymentPointSheet.open();
     } else {
       const message = getErrorMessage(error);
       setRefusalMessage(
@@ -157,6 +161,13 @@ export const PaymentScreen = observer(function PaymentScreen({ navigation }) {
           submitTitle={t('counter.openTillAndComplete')}
           onOpened={completion.run}
           onClose={openTillSheet.close}
+        />
+      )}
+      {paymentPointSheet.isOpen && (
+        <PaymentPointSheet
+          store={profile.currentStore}
+          onChosen={() => completion.run()}
+          onClose={paymentPointSheet.close}
         />
       )}
     </ScreenContainer>

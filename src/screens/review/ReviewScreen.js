@@ -11,6 +11,8 @@ import {
 } from '../../components';
 import { useAppStore, useDisclosure, useQuery } from '../../hooks';
 import { PendingLeaveSection } from '../leave/PendingLeaveSection';
+import { OverdueInvoicesSection } from '../purchasing/OverdueInvoicesSection';
+import { ScaleReviewSection } from '../scales/ScaleReviewSection';
 import { FlaggedEntriesSection } from '../time-entries/FlaggedEntriesSection';
 import { ReviewItemRow } from './ReviewItemRow';
 import { ReviewItemSheet } from './ReviewItemSheet';
@@ -46,6 +48,8 @@ export const ReviewScreen = observer(function ReviewScreen({ navigation }) {
           <>
             <PendingLeaveSection />
             <FlaggedEntriesSection />
+            <ScaleReviewSection />
+            <OverdueInvoicesSection />
           </>
         }
         getSectionTitle={() => t('review.salesAndEntries')}
