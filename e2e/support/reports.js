@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { addDaysToDay, getLocalDay } from '../../src/utils/dates';
-import { createApi, generateLogin } from './api';
+import { createEmployee } from './staff';
 
 /** Returns the business's day that was `dayCount` days ago. */
 export function getPastDay(dayCount) {
@@ -9,19 +9,8 @@ export function getPastDay(dayCount) {
 }
 
 /** Adds an employee who can sell, and returns their `api`, `login` and `member`. */
-export async function addSeller({ api }, name) {
-  const { inviteCode } = await api.post('/members', {
-    name,
-    role: 'employee',
-    canSell: true,
-    hourlyCost: '12.00',
-  });
-  const login = generateLogin();
-  const { accessToken, member } = await createApi().post('/auth/invite', {
-    inviteCode,
-    ...login,
-  });
-  return { api: createApi(accessToken), login, member };
+export function addSeller(business, name) {
+  return createEmployee(business, { name, canSell: true, hourlyCost: '12.00' });
 }
 
 /** Records a card sale of Mince at midday for each `{ day, quantity, price? }`. */
