@@ -24,7 +24,7 @@ async function openSavedCutting(phone, shop) {
 
 test.beforeEach(async ({ phone, shop: _shop }) => {
   await phone.tapTab('More');
-  await phone.tapButton('Cutting');
+  await phone.tapButton(/^Cutting/);
 });
 
 test('a cutting shows its yield, moves the stock and sets the costs', async ({

@@ -78,7 +78,7 @@ test('waste is valued at cost and leaves the stock', async ({
 }) => {
   await addStock(shop, '10');
   await phone.tapTab('More');
-  await phone.tapButton('Waste');
+  await phone.tapButton(/^Waste/);
 
   await phone.tapButton('Record waste');
   await phone.tapButton(/^Mince/);
@@ -117,7 +117,7 @@ test('a count resumes after a restart and keeps a sale made since counting', asy
 }) => {
   await addStock(shop, '10');
   await phone.tapTab('More');
-  await phone.tapButton('Stock counts');
+  await phone.tapButton(/^Stock counts/);
   await phone.tapButton('Start a count');
   await phone.chooseOption('Beef');
   await phone.tapButton(/^Burger/);
@@ -128,7 +128,7 @@ test('a count resumes after a restart and keeps a sale made since counting', asy
 
   await phone.page.reload();
   await phone.tapTab('More');
-  await phone.tapButton('Stock counts');
+  await phone.tapButton(/^Stock counts/);
   await phone.tapButton(/^Beef .*In progress/);
   await phone.tapButton('Review differences');
   await expect(phone.getText('−0.500 kg')).toBeVisible();
