@@ -8,7 +8,7 @@ const RETRY_DELAY_MS = 250;
 
 /**
  * Creates the app's one axios instance. Every failure rejects with an `ApiError`.
- * A request with `isPublic: true` carries no token.
+ * A request with `isPublic: true` carries no token. A POST with `isReadOnly: true` is no write.
  *
  * @param {object} options
  * @param {() => string} options.getBaseUrl
@@ -34,7 +34,7 @@ export function createHttpClient(options) {
 
   function reportAnswer(config) {
     options.onReachabilityChange(true);
-    if (config.method !== 'get' && !config.isPublic) {
+    if (config.method !== 'get' && !config.isPublic && !config.isReadOnly) {
       options.onWrite();
     }
   }
