@@ -2,13 +2,20 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.core.dates import get_now
 from kilotill.members.models import Member
-from kilotill.sync.entries import QueuedClockIn, QueuedClockOut
+from kilotill.review.errors import (
+    ClockInPendingError,
+    EarlierClockEntryPendingError,
+    FlaggedEntryPendingError,
+)
+from kilotill.review.models import ReviewItem, ReviewStatus
+from kilotill.sync.entries import QueuedClockIn, QueuedClockOut, deserialize_entry
 from kilotill.time_entries import clocking, errors
+from kilotill.time_entries.flags import build_flagged_condition
 from kilotill.time_entries.models import (
     MAX_UNREVIEWED_MINUTES,
     TimeEntry,
@@ -18,6 +25,21 @@ from kilotill.time_entries.models import (
 
 # A clock-out later than this after a clock-in cannot belong to that shift.
 MAX_SHIFT_DURATION = timedelta(minutes=MAX_UNREVIEWED_MINUTES)
+
+
+async def check_clock_in_recorded(db: AsyncSession, *, member: Member, clock_out: datetime) -> None:
+    """Refuse a clock-out that would end a forgotten entry while its own clock-in is in Review."""
+    await clocking.lock_member(db, member_id=member.id)
+    latest_entry = await clocking.find_latest_entry(db, member_id=member.id)
+    if (
+        latest_entry
+        and latest_entry.clock_out is None
+        and clock_out - latest_entry.clock_in > MAX_SHIFT_DURATION
+        and await _has_pending_clock_entry(
+            db, member=member, condition=ReviewItem.at.between(latest_entry.clock_in, clock_out)
+        )
+    ):
+        raise ClockInPendingError(member_id=member.id)
 
 
 async def force_clock_entry(
@@ -30,6 +52,9 @@ async def force_clock_entry(
     reason: str,
 ) -> None:
     """Record the entry normally if that is now possible, and otherwise as an owner's edit."""
+    # A clock-out accepted before its clock-in would lengthen the previous shift.
+    if await _has_pending_clock_entry(db, member=member, condition=ReviewItem.at < instant):
+        raise EarlierClockEntryPendingError(name=member.name)
     queued = clocking.QueuedTime(device_time=entry.device_time, occurred_at=instant)
     edit = TimeEntryEdit(
         business_id=member.business_id, editor_id=editor.id, reason=reason, at=get_now()
@@ -47,6 +72,20 @@ async def force_clock_entry(
             await _move_clock_out(db, member=member, instant=instant, edit=edit)
 
 
+async def _has_pending_clock_entry(
+    db: AsyncSession, *, member: Member, condition: ColumnElement[bool]
+) -> bool:
+    entries = await db.scalars(
+        select(ReviewItem.entry_json).where(
+            ReviewItem.member_id == member.id, ReviewItem.status == ReviewStatus.PENDING, condition
+        )
+    )
+    return any(
+        isinstance(deserialize_entry(entry_json), QueuedClockIn | QueuedClockOut)
+        for entry_json in entries
+    )
+
+
 async def _fill_gap(
     db: AsyncSession,
     *,
@@ -58,6 +97,9 @@ async def _fill_gap(
     """Count the time from `instant` to the next entry, unless an entry already covers it."""
     previous = await _find_previous_entry(db, member=member, instant=instant)
     if previous and (previous.clock_out is None or previous.clock_out > instant):
+        # A flagged entry will probably be shortened, which would leave `instant` uncovered.
+        if await db.scalar(select(build_flagged_condition()).where(TimeEntry.id == previous.id)):
+            raise FlaggedEntryPendingError(name=member.name)
         return
     next_clock_in = await db.scalar(
         select(TimeEntry.clock_in)

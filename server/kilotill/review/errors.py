@@ -21,3 +21,19 @@ class EarlierClockEntryPendingError(AppError):
         en="Decide on the earlier clock-in or clock-out of {name} first.",
         es="Resuelve primero el fichaje anterior de {name}.",
     )
+
+
+class ClockInPendingError(AppError):
+    code = "clock_in_pending"
+    user_message = Translation(
+        en="The clock-in of this shift wasn't recorded.",
+        es="La entrada de este turno no se registró.",
+    )
+
+
+class FlaggedEntryPendingError(AppError):
+    code = "flagged_entry_pending"
+    user_message = Translation(
+        en="{name} has an entry over 16 h that covers this time. Set its real clock-out first.",
+        es="{name} tiene un fichaje de más de 16 h que cubre esta hora. Corrige antes su salida.",
+    )

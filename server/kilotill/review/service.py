@@ -1,7 +1,7 @@
 from dataclasses import replace
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import ColumnElement, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.core.dates import get_now
@@ -15,7 +15,7 @@ from kilotill.review.clock_entries import force_clock_entry
 from kilotill.review.models import ReviewItem, ReviewKind, ReviewStatus
 from kilotill.sales.drafts import build_counter_draft
 from kilotill.sales.recording import record_sales
-from kilotill.sync.entries import QueuedClockIn, QueuedClockOut, QueuedSale, deserialize_entry
+from kilotill.sync.entries import QueuedSale, deserialize_entry
 from kilotill.sync.errors import MalformedEntryError
 
 EDIT_REASON = Translation(en="Accepted in Review", es="Aceptado en Revisión")
@@ -33,7 +33,6 @@ async def accept_review_item(
         if isinstance(entry, QueuedSale):
             await _force_sale(db, owner=owner, author=author, entry=entry, review_item=review_item)
         else:
-            await _check_clock_order(db, author=author, review_item=review_item)
             await force_clock_entry(
                 db,
                 editor=owner,
@@ -72,20 +71,6 @@ async def _force_sale(
     if isinstance(outcome, AppError):
         raise outcome
     review_item.sale_id = outcome.id
-
-
-async def _check_clock_order(db: AsyncSession, *, author: Member, review_item: ReviewItem) -> None:
-    """A clock-out accepted before its clock-in would lengthen the previous shift."""
-    earlier_entries = await db.scalars(
-        select(ReviewItem.entry_json).where(
-            ReviewItem.member_id == author.id,
-            ReviewItem.status == ReviewStatus.PENDING,
-            ReviewItem.at < review_item.at,
-        )
-    )
-    for entry_json in earlier_entries:
-        if isinstance(deserialize_entry(entry_json), QueuedClockIn | QueuedClockOut):
-            raise errors.EarlierClockEntryPendingError(name=author.name)
 
 
 async def _resolve_item(

@@ -17,13 +17,16 @@ from kilotill.events.schemas import Event
 from kilotill.events.service import add_event
 from kilotill.members.models import Member
 from kilotill.review.models import ReviewItem, ReviewKind, ReviewStatus
-from kilotill.sync.batch import ReceivedBatch, ReceivedEntry
+from kilotill.sync.batch import MAX_CLOCK_OFFSET, ReceivedBatch, ReceivedEntry
 from kilotill.sync.entries import serialize_entry
 
-MAX_CLOCK_OFFSET = timedelta(minutes=5)
 CLOCK_OFFSET = Translation(
-    en="This phone's clock was {minutes} min out. The times of what it sent were corrected.",
+    en="Their phone's clock was {minutes} min out. The times of what it sent were corrected.",
     es="El reloj de su teléfono tenía un desfase de {minutes} min. Se han corregido las horas.",
+)
+CLOCK_CHANGE = Translation(
+    en="Their phone's clock was changed. Entries with an impossible time count at this time.",
+    es="El reloj de su teléfono cambió. Los registros con una hora imposible cuentan a esta hora.",
 )
 
 
@@ -68,14 +71,28 @@ async def mark_rejections_accepted(db: AsyncSession, *, item_ids: Collection[UUI
         )
 
 
-async def report_clock_offset(db: AsyncSession, *, member: Member, batch: ReceivedBatch) -> None:
-    if batch.entries and abs(batch.clock_offset) > MAX_CLOCK_OFFSET:
+async def report_device_clock(db: AsyncSession, *, member: Member, batch: ReceivedBatch) -> None:
+    """Report a changed or wrong clock, unless the same report on `member` is still pending."""
+    if any(entry.has_invalid_time for entry in batch.entries):
+        error_code, messages = "clock_change", CLOCK_CHANGE.format_texts()
+    elif batch.entries and abs(batch.clock_offset) > MAX_CLOCK_OFFSET:
         minutes = round(abs(batch.clock_offset) / timedelta(minutes=1))
+        error_code, messages = "clock_offset", CLOCK_OFFSET.format_texts(minutes=minutes)
+    else:
+        return
+
+    pending_report = select(ReviewItem.id).where(
+        ReviewItem.member_id == member.id,
+        ReviewItem.status == ReviewStatus.PENDING,
+        ReviewItem.error_code == error_code,
+    )
+    if await db.scalar(pending_report.limit(1)) is None:
         row = {
             "kind": ReviewKind.CLOCK_OFFSET,
             # Derived from the batch, so that sending it again reports nothing new.
             "client_id": uuid5(batch.entries[0].raw.client_id, ReviewKind.CLOCK_OFFSET),
-            "messages": CLOCK_OFFSET.format_texts(minutes=minutes),
+            "error_code": error_code,
+            "messages": messages,
             "at": get_now(),
         }
         await _insert_new_items(db, member=member, rows=[row])

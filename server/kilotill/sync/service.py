@@ -9,13 +9,14 @@ from kilotill.core.errors import AppError
 from kilotill.core.schemas import ErrorResponse
 from kilotill.core.translation import Language
 from kilotill.members.models import Member
+from kilotill.review.clock_entries import check_clock_in_recorded
 from kilotill.review.models import ReviewItem, ReviewStatus
 from kilotill.sales.drafts import build_counter_draft
 from kilotill.sales.models import Sale
 from kilotill.sales.recording import record_sales
 from kilotill.sync import rejections
 from kilotill.sync.batch import ReceivedEntry, receive_batch
-from kilotill.sync.entries import QueuedClockIn, QueuedSale, serialize_entry
+from kilotill.sync.entries import QueuedClockIn, QueuedClockOut, QueuedSale, serialize_entry
 from kilotill.sync.errors import HandedOverError, MalformedEntryError
 from kilotill.sync.schemas import QueueHandover, SyncRequest, SyncResult
 from kilotill.time_entries.clocking import QueuedTime, record_clock_in, record_clock_out
@@ -43,19 +44,26 @@ async def sync_entries(
     new_entries = [entry for entry in batch.entries if entry not in outcomes]
     outcomes.update(await _record_sale_entries(db, member=member, entries=new_entries))
     for entry in new_entries:
-        if entry not in outcomes:
-            outcomes[entry] = await _record_clock_entry(db, member=member, entry=entry)
-
+        if entry.parsed is None:
+            outcomes[entry] = MalformedEntryError(client_id=entry.raw.client_id)
     errors = {entry: error for entry, error in outcomes.items() if isinstance(error, AppError)}
-    recorded_ids = {entry.raw.client_id for entry in new_entries if entry not in errors}
     await rejections.save_rejections(db, member=member, errors=errors)
+    for entry in new_entries:
+        if isinstance(entry.parsed, QueuedClockIn | QueuedClockOut):
+            outcomes[entry] = await _record_clock_entry(
+                db, member=member, entry=entry, parsed=entry.parsed
+            )
+
+    recorded_ids = {
+        entry.raw.client_id for entry in new_entries if not isinstance(outcomes[entry], AppError)
+    }
     await rejections.mark_rejections_accepted(
         db,
         item_ids=[
             item.id for item in earlier_rejections.values() if item.client_id in recorded_ids
         ],
     )
-    await rejections.report_clock_offset(db, member=member, batch=batch)
+    await rejections.report_device_clock(db, member=member, batch=batch)
     return [
         _build_result(entry.raw.client_id, outcomes[entry], language) for entry in batch.entries
     ]
@@ -92,19 +100,24 @@ async def _record_sale_entries(
     return dict(zip(drafts, outcomes, strict=True))
 
 
-async def _record_clock_entry(db: AsyncSession, *, member: Member, entry: ReceivedEntry) -> Outcome:
-    if entry.parsed is None:
-        return MalformedEntryError(client_id=entry.raw.client_id)
-    queued = QueuedTime(device_time=entry.parsed.device_time, occurred_at=entry.occurred_at)
+async def _record_clock_entry(
+    db: AsyncSession,
+    *,
+    member: Member,
+    entry: ReceivedEntry,
+    parsed: QueuedClockIn | QueuedClockOut,
+) -> Outcome:
+    """A rejection is saved at once, because it can affect the clock-out that follows it."""
+    queued = QueuedTime(device_time=parsed.device_time, occurred_at=entry.occurred_at)
     try:
-        if isinstance(entry.parsed, QueuedClockIn):
-            return await record_clock_in(
-                db, member=member, body=entry.parsed.payload, queued=queued
-            )
+        if isinstance(parsed, QueuedClockIn):
+            return await record_clock_in(db, member=member, body=parsed.payload, queued=queued)
+        await check_clock_in_recorded(db, member=member, clock_out=entry.occurred_at)
         return await record_clock_out(
             db, member=member, client_id=entry.raw.client_id, queued=queued
         )
     except AppError as error:
+        await rejections.save_rejections(db, member=member, errors={entry: error})
         return error
 
 

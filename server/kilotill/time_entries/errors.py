@@ -21,8 +21,8 @@ class TimeEntryOverlapError(AppError):
     code = "time_entry_overlap"
     field = "clockIn"
     user_message = Translation(
-        en="That overlaps another time entry of {name}.",
-        es="Se solapa con otro fichaje de {name}.",
+        en="{name} has a time entry that ends after this clock-in.",
+        es="{name} tiene un fichaje que termina después de esta entrada.",
     )
 
 

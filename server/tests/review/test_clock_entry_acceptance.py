@@ -1,7 +1,8 @@
 import pytest
 
-from tests.support.http import read_error, read_json
+from tests.support.http import read_error
 from tests.support.sync import (
+    accept_review_items,
     build_clock_in,
     build_clock_out,
     list_review_items,
@@ -25,11 +26,6 @@ async def recorded_shift(employee_client, store):
     )
 
 
-async def accept_all_items(client):
-    for review_item in await list_review_items(client):
-        read_json(await post_review_decision(client, review_item, "accept"))
-
-
 async def list_shift_hours(client):
     return [(start[11:13], end[11:13]) for start, end in await list_shifts(client)]
 
@@ -42,7 +38,7 @@ async def test_clock_in_adds_only_uncovered_time(
 ):
     await sync_entries(employee_client, build_clock_in(store, build_instant(hour)))
 
-    await accept_all_items(owner_client)
+    await accept_review_items(owner_client)
 
     assert await list_shift_hours(employee_client) == expected
 
@@ -50,7 +46,7 @@ async def test_clock_in_adds_only_uncovered_time(
 async def test_clock_out_moves_the_end_of_its_shift(owner_client, employee_client):
     await sync_entries(employee_client, build_clock_out(build_instant(16)))
 
-    await accept_all_items(owner_client)
+    await accept_review_items(owner_client)
 
     assert await list_shift_hours(employee_client) == [("10", "16")]
 
@@ -62,7 +58,7 @@ async def test_earlier_shift_from_another_phone_is_recorded_whole(
         employee_client, build_clock_in(store, build_instant(5)), build_clock_out(build_instant(7))
     )
 
-    await accept_all_items(owner_client)
+    await accept_review_items(owner_client)
 
     assert await list_shift_hours(employee_client) == [("05", "07"), ("10", "15")]
 

@@ -1,7 +1,7 @@
 from datetime import UTC, datetime
 from uuid import uuid4
 
-from tests.support.http import get_results, post_json
+from tests.support.http import get_results, post_json, read_json
 from tests.support.sales import build_sale
 
 
@@ -44,6 +44,11 @@ async def list_review_kinds(client):
 
 async def post_review_decision(client, review_item, decision):
     return await client.post(f"/review-items/{review_item['id']}/{decision}")
+
+
+async def accept_review_items(client):
+    for review_item in await list_review_items(client):
+        read_json(await post_review_decision(client, review_item, "accept"))
 
 
 async def list_shifts(client):
