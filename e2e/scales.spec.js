@@ -1,4 +1,6 @@
+import { createSale } from './support/api';
 import { expect, test } from './support/fixtures';
+import { PRICE_LAYOUT, saveLabelLayouts } from './support/labels';
 import { postTickets, sendTickets } from './support/scales';
 
 async function getSalesTotal({ api, store }) {
@@ -78,4 +80,28 @@ test('a key from the Scales screen works until it is revoked', async ({
 
   await expect(phone.getText('Deli revoked')).toBeVisible();
   expect((await postTickets(key, { plu: shop.mince.plu })).status).toBe(401);
+});
+
+test('Review releases a held ticket once the owner says that customers pay at the scale', async ({
+  phone,
+  shop,
+}) => {
+  const { id: itemId, plu, price } = shop.mince;
+  await saveLabelLayouts(shop, [PRICE_LAYOUT]);
+  await createSale(shop, {
+    lines: [
+      { itemId, price, quantity: '0.753', labelBarcode: '2200101009034' },
+    ],
+  });
+  await sendTickets(shop, { plu });
+  await phone.tapTab('More');
+
+  await phone.tapButton('Review 1 to review');
+  await phone.tapButton(/^Where do customers pay/);
+  expect(await getSalesTotal(shop)).toBe('9.03');
+  await phone.chooseOption(/^At the scale/);
+  await phone.tapButton('Save');
+
+  await expect(phone.getText('Nothing to review')).toBeVisible();
+  expect(await getSalesTotal(shop)).toBe('17.03');
 });

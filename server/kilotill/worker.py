@@ -12,6 +12,8 @@ from kilotill.core.jobs import enqueue_task, get_celery_app, run_service, send_h
 from kilotill.core.metadata import load_metadata
 from kilotill.imports import processing as import_processing
 from kilotill.imports.scheduling import PROCESS_IMPORT_TASK
+from kilotill.reconciliation import service as reconciliation_service
+from kilotill.time_entries import flags as time_entry_flags
 
 RESUME_INTERVAL_SECONDS = 30
 STALL_TIMEOUT_SECONDS = 30
@@ -27,6 +29,14 @@ app.conf.beat_schedule = {
     "purge_expired_imports": {
         "task": "kilotill.worker.purge_expired_imports",
         "schedule": crontab(minute=45),
+    },
+    "notify_overdue_entries": {
+        "task": "kilotill.worker.notify_overdue_entries",
+        "schedule": crontab(minute="*/5"),
+    },
+    "log_discrepancies": {
+        "task": "kilotill.worker.log_discrepancies",
+        "schedule": crontab(hour=3, minute=0),
     },
     "resume_stalled_imports": {
         "task": "kilotill.worker.resume_stalled_imports",
@@ -50,6 +60,16 @@ def purge_expired_tokens() -> None:
 @app.task
 def purge_expired_imports() -> None:
     run_service(import_processing.purge_expired_imports)
+
+
+@app.task
+def notify_overdue_entries() -> None:
+    run_service(time_entry_flags.notify_overdue_entries)
+
+
+@app.task
+def log_discrepancies() -> None:
+    run_service(reconciliation_service.log_discrepancies)
 
 
 @app.task(name=PROCESS_IMPORT_TASK)
