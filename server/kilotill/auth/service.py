@@ -2,7 +2,7 @@ import secrets
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -21,18 +21,23 @@ from kilotill.members.models import Member, MemberStatus
 
 REFRESH_TOKEN_IDLE_LIFETIME = timedelta(days=90)
 
+SELECT_SIGNED_IN_MEMBER = (
+    select(Member)
+    .join(RefreshToken)
+    .where(
+        Member.id == bindparam("member_id"),
+        Member.status == MemberStatus.ACTIVE,
+        RefreshToken.id == bindparam("refresh_token_id"),
+    )
+    .options(joinedload(Member.business, innerjoin=True))
+)
+
 
 async def get_signed_in_member(db: AsyncSession, *, claims: AccessClaims) -> Member:
     """Return the active member of an unrevoked sign-in, with its business loaded."""
     member = await db.scalar(
-        select(Member)
-        .join(RefreshToken)
-        .where(
-            Member.id == claims.member_id,
-            Member.status == MemberStatus.ACTIVE,
-            RefreshToken.id == claims.refresh_token_id,
-        )
-        .options(joinedload(Member.business, innerjoin=True))
+        SELECT_SIGNED_IN_MEMBER,
+        {"member_id": claims.member_id, "refresh_token_id": claims.refresh_token_id},
     )
     if member is None:
         raise NotAuthenticatedError(member_id=claims.member_id)

@@ -2,14 +2,14 @@ from collections.abc import Collection
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select, true
+from sqlalchemy import ColumnElement, and_, bindparam, exists, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import with_expression
 
 from kilotill.businesses.models import Business
 from kilotill.categories.models import Category
 from kilotill.categories.service import get_category
-from kilotill.core.database import flush_or_raise, get_record
+from kilotill.core.database import flush_or_raise, get_record, match_any_id
 from kilotill.core.pagination import RecordPage, fetch_page
 from kilotill.core.text import normalize_search_text
 from kilotill.events.schemas import Audience, Event
@@ -27,6 +27,10 @@ from kilotill.stock.expressions import IS_SOLD_HERE, STOCK_QUANTITY, build_level
 from kilotill.stock.models import StockLevel, StockMovement
 from kilotill.stores.service import get_store, lock_all_stores
 
+SELECT_ITEMS_BY_ID = select(Item).where(
+    Item.business_id == bindparam("business_id"), match_any_id(Item.id, "item_ids")
+)
+
 
 async def get_item(db: AsyncSession, *, business_id: UUID, item_id: UUID) -> Item:
     return await get_record(db, Item, business_id=business_id, record_id=item_id)
@@ -37,7 +41,7 @@ async def get_items_by_id(
 ) -> dict[UUID, Item]:
     """Return those of `item_ids` that belong to the business."""
     items = await db.scalars(
-        select(Item).where(Item.business_id == business_id, Item.id.in_(item_ids))
+        SELECT_ITEMS_BY_ID, {"business_id": business_id, "item_ids": list(item_ids)}
     )
     return {item.id: item for item in items}
 

@@ -61,7 +61,8 @@ class SaleBatch:
             raise errors.SellingNotAllowedError(name=draft.member.name)
         store = self._get_store(draft)
         customer = self._get_customer(draft)
-        lines = build_sale_lines(draft, items=self.items, layouts=self.layouts)
+        sale_id = uuid4()
+        lines = build_sale_lines(draft, sale_id=sale_id, items=self.items, layouts=self.layouts)
         total = sum((line.line_total for line in lines), ZERO)
         session = self._find_session(draft)
         if draft.is_live and draft.method is SaleMethod.CASH and session is None:
@@ -73,18 +74,21 @@ class SaleBatch:
         store.last_ticket_number += 1
         store.uses_scale_labels |= draft.has_labels
         return Sale(
-            id=uuid4(),
+            id=sale_id,
             business_id=store.business_id,
             client_id=draft.client_id,
             request_hash=draft.request_hash,
             store_id=store.id,
+            member_id=draft.member.id if draft.member else None,
             member=draft.member,
+            customer_id=draft.customer_id,
             customer=customer,
             approved_by=draft.approved_by,
             cash_session_id=session.id if session else None,
             ticket_number=store.last_ticket_number,
             lines=lines,
             total=total,
+            paid=ZERO,
             unrounded_profit=calculate_unrounded_profit(lines),
             unrounded_profit_without_tax=calculate_profit_without_tax(lines),
             method=draft.method,

@@ -24,7 +24,7 @@ MAX_WEIGHT = Decimal("999.999")
 
 
 def build_sale_lines(
-    draft: SaleDraft, *, items: Mapping[UUID, Item], layouts: Sequence[LabelLayout]
+    draft: SaleDraft, *, sale_id: UUID, items: Mapping[UUID, Item], layouts: Sequence[LabelLayout]
 ) -> list[SaleLine]:
     sale_lines = []
     for index, line in enumerate(draft.lines):
@@ -45,7 +45,9 @@ def build_sale_lines(
             elif draft.is_live or not draft.approved_by:
                 raise LabelMismatchError(field=f"lines.{index}.labelBarcode", name=item.name)
 
-        sale_lines.append(_build_line(line, item=item, index=index, printed_total=printed_total))
+        sale_lines.append(
+            _build_line(line, sale_id=sale_id, item=item, index=index, printed_total=printed_total)
+        )
     _assign_tax_shares(sale_lines)
     return sale_lines
 
@@ -70,13 +72,14 @@ def _assign_tax_shares(lines: Sequence[SaleLine]) -> None:
 
 
 def _build_line(
-    line: SaleLineDraft, *, item: Item, index: int, printed_total: Decimal | None
+    line: SaleLineDraft, *, sale_id: UUID, item: Item, index: int, printed_total: Decimal | None
 ) -> SaleLine:
     formula_total = calculate_line_total(line.quantity, line.price)
     line_total = formula_total if printed_total is None else printed_total
     # Profit uses the unrounded quantity × price, unless the customer paid a different total.
     revenue = line.quantity * line.price if line_total == formula_total else line_total
     return SaleLine(
+        sale_id=sale_id,
         line_index=index,
         item_id=item.id,
         name=item.name,

@@ -81,6 +81,12 @@ class Sale(IdempotentRecord):
         ),
         Index(None, "member_id", "at", "id"),
         Index(None, "customer_id", "at", "id", postgresql_where=text("customer_id IS NOT NULL")),
+        # A list filtered by a rare value would otherwise read every sale of the store.
+        Index(None, "store_id", "method", "at", "id"),
+        Index(None, "store_id", "source", "at", "id"),
+        Index(
+            "ix_sales_voided", "store_id", "at", "id", postgresql_where=text("status = 'voided'")
+        ),
     )
 
     store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))

@@ -4,9 +4,11 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.cash.postings import post_cash_sales
+from kilotill.core.bulk import build_bulk_insert, encode_records
 from kilotill.core.errors import AppError
 from kilotill.customers.accounts import settle_accounts
 from kilotill.events.schemas import Event
@@ -14,9 +16,11 @@ from kilotill.events.service import add_event
 from kilotill.sales.batch import SaleBatch, load_batch
 from kilotill.sales.drafts import SaleDraft
 from kilotill.sales.findings import add_sale_findings
-from kilotill.sales.models import Sale
+from kilotill.sales.models import Sale, SaleLine
 from kilotill.stock.models import StockMovementKind
 from kilotill.stock.movements import StockChange, apply_stock_changes
+
+INSERT_SALES = build_bulk_insert(SaleLine, "lines").add_cte(build_bulk_insert(Sale, "sales").cte())
 
 
 async def record_sales(
@@ -26,7 +30,7 @@ async def record_sales(
 
     Returns one outcome per draft: the new sale, the existing sale of a repeated client id, or
     the error that refused it. A refused draft writes nothing and affects no other. The number
-    of statements does not depend on the number of drafts.
+    of statements does not depend on the number of drafts. New sales are not attached to `db`.
     """
     if not drafts:
         return []
@@ -44,10 +48,13 @@ async def record_sales(
 
 async def _save_batch(db: AsyncSession, *, business_id: UUID, batch: SaleBatch) -> None:
     sales = batch.new_sales
-    db.add_all(sales)
+    lines = [line for sale in sales for line in sale.lines]
+    await db.execute(INSERT_SALES, {"sales": encode_records(sales), "lines": encode_records(lines)})
     await post_cash_sales(db, sales=sales, sessions=batch.sessions)
     await db.flush()
-    await settle_accounts(db, customers=batch.customers.values())
+    if batch.customers:
+        await settle_accounts(db, customers=batch.customers.values())
+        await _reload_paid_amounts(db, sales=sales)
     add_sale_findings(db, sales=sales, items=batch.items)
     await db.flush()
 
@@ -66,6 +73,14 @@ async def _save_batch(db: AsyncSession, *, business_id: UUID, batch: SaleBatch) 
     ]
     await apply_stock_changes(db, business_id=business_id, changes=changes)
     add_sale_events(db, "sale.created", business_id=business_id, sales=sales)
+
+
+async def _reload_paid_amounts(db: AsyncSession, *, sales: Sequence[Sale]) -> None:
+    sales_by_id = {sale.id: sale for sale in sales}
+    for sale_id, paid in await db.execute(
+        select(Sale.id, Sale.paid).where(Sale.id.in_(sales_by_id))
+    ):
+        sales_by_id[sale_id].paid = paid
 
 
 def add_sale_events(

@@ -5,28 +5,30 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import datetime
 from decimal import Decimal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import func, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kilotill.core.bulk import build_bulk_insert, encode_rows
 from kilotill.events.schemas import Event
 from kilotill.events.service import add_event
 from kilotill.stock.models import StockLevel, StockMovement, StockMovementKind
 
 LevelKey = tuple[UUID, UUID]  # Store id and item id.
 
-# Without `render_nulls`, rows with different null columns are sent as separate statements.
-INSERT_MOVEMENT = insert(StockMovement).execution_options(render_nulls=True)
-_INSERT_LEVEL = insert(StockLevel).execution_options(render_nulls=True)
-ADD_TO_LEVEL = _INSERT_LEVEL.on_conflict_do_update(
-    index_elements=[StockLevel.store_id, StockLevel.item_id],
-    set_={
-        "quantity": StockLevel.quantity + _INSERT_LEVEL.excluded.quantity,
-        "counted_at": func.greatest(StockLevel.counted_at, _INSERT_LEVEL.excluded.counted_at),
-    },
-).returning(StockLevel.store_id, StockLevel.item_id, StockLevel.counted_at)
+INSERT_LEVELS = build_bulk_insert(StockLevel, "levels")
+WRITE_CHANGES = (
+    INSERT_LEVELS.on_conflict_do_update(
+        index_elements=[StockLevel.store_id, StockLevel.item_id],
+        set_={
+            "quantity": StockLevel.quantity + INSERT_LEVELS.excluded.quantity,
+            "counted_at": func.greatest(StockLevel.counted_at, INSERT_LEVELS.excluded.counted_at),
+        },
+    )
+    .returning(*INSERT_LEVELS.table.columns["store_id", "item_id", "counted_at"])
+    .add_cte(build_bulk_insert(StockMovement, "movements").cte())
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -104,19 +106,18 @@ async def _write_changes(
         if change.kind is StockMovementKind.COUNT:
             new_count_instants[key] = max(change.at, new_count_instants.get(key, change.at))
 
-    await db.execute(
-        INSERT_MOVEMENT, [{"business_id": business_id, **vars(change)} for change in changes]
+    movements = encode_rows(
+        {"id": uuid4(), "business_id": business_id, **vars(change)} for change in changes
     )
-    levels = await db.execute(
-        ADD_TO_LEVEL,
-        [
-            {
-                "store_id": store_id,
-                "item_id": item_id,
-                "quantity": delta,
-                "counted_at": new_count_instants.get((store_id, item_id)),
-            }
-            for (store_id, item_id), delta in deltas.items()
-        ],
+    levels = encode_rows(
+        {
+            "store_id": store_id,
+            "item_id": item_id,
+            "quantity": delta,
+            "counted_at": new_count_instants.get((store_id, item_id)),
+            "is_sold_here": True,
+        }
+        for (store_id, item_id), delta in deltas.items()
     )
-    return {(store_id, item_id): counted_at for store_id, item_id, counted_at in levels}
+    rows = await db.execute(WRITE_CHANGES, {"movements": movements, "levels": levels})
+    return {(store_id, item_id): counted_at for store_id, item_id, counted_at in rows}

@@ -115,7 +115,7 @@ async def test_offset_links_to_the_late_sale(owner_client, store, item, record_c
     ]
 
 
-async def test_sale_after_a_count_takes_two_statements(engine, store, item, record_count):
+async def test_sale_after_a_count_takes_one_statement(engine, store, item, record_count):
     await record_count("10", hour=10)
     change = build_sale_change(store=store, item=item, quantity="1", hour=11)
     statements = []
@@ -125,4 +125,4 @@ async def test_sale_after_a_count_takes_two_statements(engine, store, item, reco
         event.listen(connection, "before_cursor_execute", lambda *args: statements.append(args[2]))
         await apply_stock_changes(db, business_id=UUID(store["businessId"]), changes=[change])
 
-    assert len(statements) == 2
+    assert len(statements) == 1
