@@ -5,7 +5,12 @@ from fastapi import APIRouter, Query
 
 from kilotill.auth.dependencies import CurrentOwner
 from kilotill.categories import service
-from kilotill.categories.schemas import CategoryInput, CategoryOrder, CategoryResponse
+from kilotill.categories.schemas import (
+    CategoryInput,
+    CategoryListRow,
+    CategoryOrder,
+    CategoryResponse,
+)
 from kilotill.core.dependencies import Database
 from kilotill.core.pagination import Page, PageQuery
 
@@ -15,9 +20,9 @@ router = APIRouter(prefix="/categories", tags=["categories"])
 @router.get("")
 async def list_categories(
     db: Database, owner: CurrentOwner, query: Annotated[PageQuery, Query()]
-) -> Page[CategoryResponse]:
+) -> Page[CategoryListRow]:
     page = await service.list_categories(db, business_id=owner.business_id, query=query)
-    return Page[CategoryResponse].model_validate(page)
+    return Page[CategoryListRow].model_validate(page)
 
 
 @router.post("", status_code=201)

@@ -21,3 +21,7 @@ class CategoryResponse(Schema):
     business_id: UUID
     name: str
     sort_order: int
+
+
+class CategoryListRow(CategoryResponse):
+    item_count: int = Field(description="Active items, whichever stores sell them.")

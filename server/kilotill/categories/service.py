@@ -1,7 +1,9 @@
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Bundle
 
 from kilotill.categories import errors
 from kilotill.categories.models import Category
@@ -11,6 +13,7 @@ from kilotill.core.errors import NotFoundError
 from kilotill.core.pagination import PageQuery, RecordPage, fetch_page
 from kilotill.events.schemas import Audience, Event
 from kilotill.events.service import add_event
+from kilotill.items.models import Item
 
 
 async def get_category(db: AsyncSession, *, business_id: UUID, category_id: UUID) -> Category:
@@ -19,8 +22,26 @@ async def get_category(db: AsyncSession, *, business_id: UUID, category_id: UUID
 
 async def list_categories(
     db: AsyncSession, *, business_id: UUID, query: PageQuery
-) -> RecordPage[Category]:
-    statement = select(Category).where(Category.business_id == business_id)
+) -> RecordPage[Any]:
+    """List the categories in their order, each with its number of active items."""
+    row = Bundle[Any](
+        "category",
+        Category.id,
+        Category.business_id,
+        Category.name,
+        Category.sort_order,
+        func.count(Item.id).label("item_count"),
+    )
+    item_condition = and_(
+        Item.business_id == business_id, Item.category_id == Category.id, Item.active
+    )
+    statement = (
+        select(row)
+        .select_from(Category)
+        .outerjoin(Item, item_condition)
+        .where(Category.business_id == business_id)
+        .group_by(Category.id)
+    )
     return await fetch_page(
         db, statement, query=query, sort_columns=[Category.sort_order, Category.id]
     )

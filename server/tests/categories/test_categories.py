@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.http import get_results, patch_json, read_error, read_invalid_fields
 from tests.support.items import create_category
+from tests.support.stock import set_sold_here
 
 
 @pytest.fixture
@@ -69,3 +70,19 @@ async def test_other_business_cannot_reach_category(other_business_client, categ
 
 async def test_other_business_cannot_reorder_categories(other_business_client, categories):
     assert (await post_order(other_business_client, categories)).status_code == 404
+
+
+async def test_item_count_includes_an_item_not_sold_in_the_store(owner_client, store, item):
+    await set_sold_here(owner_client, store=store, item=item, is_sold_here=False)
+
+    [category] = await get_results(owner_client, "/categories")
+
+    assert category["itemCount"] == 1
+
+
+async def test_item_count_excludes_an_archived_item(owner_client, item):
+    await patch_json(owner_client, f"/items/{item['id']}", active=False)
+
+    [category] = await get_results(owner_client, "/categories")
+
+    assert category["itemCount"] == 0

@@ -8,7 +8,7 @@ export const ItemStore = types
   .model('ItemStore', {
     list: definePagedQuery(itemsApi.listItems, ['item', 'category', 'stock']),
     detail: defineQuery(itemsApi.getItem, ['item']),
-    categories: defineQuery(categoriesApi.listCategories, ['category']),
+    categories: defineQuery(categoriesApi.listCategories, ['category', 'item']),
   })
   .actions(self => {
     const { http } = getEnv(self);

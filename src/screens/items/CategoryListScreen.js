@@ -21,8 +21,7 @@ import { CategorySheet } from './CategorySheet';
 
 export const CategoryListScreen = observer(function CategoryListScreen() {
   const { t } = useTranslation();
-  const { catalog, items } = useAppStore();
-  const { itemIndex } = catalog;
+  const { items } = useAppStore();
   const result = useQuery(items.categories);
   const categorySheet = useDisclosure();
   const move = useAction(items.moveCategory);
@@ -34,9 +33,7 @@ export const CategoryListScreen = observer(function CategoryListScreen() {
           <ListRow
             icon={CategoryIcon}
             title={category.name}
-            subtitle={t('common.itemCount', {
-              count: itemIndex.listItems(category.id).length,
-            })}
+            subtitle={t('common.itemCount', { count: category.itemCount })}
             onPress={() => categorySheet.openWith(category)}
           />
         </Column>
