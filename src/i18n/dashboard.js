@@ -14,6 +14,22 @@ export const dashboard = {
     latestSales: 'Latest sales',
     noSales: 'No sales yet today',
     noSalesHelp: "Each sale shows up here the moment it's made.",
+    setup: 'Get started',
+    setupProgress: '{{completedCount}} of {{stepCount}}',
+    setupSteps: {
+      item: 'Add your first item',
+      sale: 'Make your first sale',
+      recoveryCode: 'Create your recovery code',
+    },
+    setupHints: {
+      item: 'Type it in or import a spreadsheet',
+      sale: 'Tap an item, weigh it and charge',
+      recoveryCode: 'In case you forget your password',
+    },
+    completedSetupSteps: {
+      item: 'First item added',
+      recoveryCode: 'Recovery code created',
+    },
   },
   es: {
     tab: 'Inicio',
@@ -30,5 +46,21 @@ export const dashboard = {
     latestSales: 'Últimas ventas',
     noSales: 'Aún no hay ventas hoy',
     noSalesHelp: 'Cada venta aparece aquí en cuanto se hace.',
+    setup: 'Primeros pasos',
+    setupProgress: '{{completedCount}} de {{stepCount}}',
+    setupSteps: {
+      item: 'Añade tu primer artículo',
+      sale: 'Haz tu primera venta',
+      recoveryCode: 'Crea tu código de recuperación',
+    },
+    setupHints: {
+      item: 'A mano o desde un archivo',
+      sale: 'Toca un artículo, pésalo y cobra',
+      recoveryCode: 'Por si olvidas tu contraseña',
+    },
+    completedSetupSteps: {
+      item: 'Primer artículo añadido',
+      recoveryCode: 'Código de recuperación creado',
+    },
   },
 };

@@ -24,3 +24,6 @@ class DashboardResponse(Schema):
     )
     hourly_sales: list[HourlySales] = Field(description="Only the local hours that have sales.")
     recent_sales: list[OwnerSaleResponse]
+    has_items: bool = Field(description="Whether the business has ever had an item.")
+    has_sales: bool = Field(description="Whether any store of the business has ever made a sale.")
+    has_recovery_code: bool = Field(description="Whether the caller has an unused recovery code.")

@@ -3,13 +3,15 @@ from datetime import date, datetime, timedelta
 from decimal import Decimal
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kilotill.auth.models import AuthUser
 from kilotill.cash.queries import find_open_session
 from kilotill.core.dates import get_day_end, get_day_start, get_now
 from kilotill.core.money import ZERO, round_money
 from kilotill.dashboard.schemas import DashboardResponse, HourlySales
+from kilotill.items.models import Item
 from kilotill.members.models import Member
 from kilotill.sales.models import Sale, SaleStatus
 from kilotill.sales.queries import list_sales, summarize_sales
@@ -46,7 +48,24 @@ async def get_dashboard(db: AsyncSession, *, owner: Member, store: Store) -> Das
         ),
         hourly_sales=await _list_hourly_sales(db, store=store, day=today, time_zone=time_zone),
         recent_sales=recent_sales.results,
+        **await _get_setup_flags(db, owner=owner),
     )
+
+
+async def _get_setup_flags(db: AsyncSession, *, owner: Member) -> dict[str, bool]:
+    has_items = exists().where(Item.business_id == owner.business_id)
+    has_sales = exists().where(Store.business_id == owner.business_id, Store.last_ticket_number > 0)
+    has_recovery_code = exists().where(
+        AuthUser.id == owner.auth_user_id, AuthUser.recovery_code_hash.is_not(None)
+    )
+    result = await db.execute(
+        select(
+            has_items.label("has_items"),
+            has_sales.label("has_sales"),
+            has_recovery_code.label("has_recovery_code"),
+        )
+    )
+    return result.one()._asdict()
 
 
 def _build_period_condition(store: Store, start: datetime, end: datetime) -> ColumnElement[bool]:

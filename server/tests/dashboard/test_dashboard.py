@@ -1,7 +1,8 @@
 import pytest
 
+from tests.support.accounts import PASSWORD
 from tests.support.clock import set_clock
-from tests.support.http import get_json, patch_json
+from tests.support.http import get_json, patch_json, post_json
 from tests.support.items import create_item
 from tests.support.sales import create_sale, void_sale
 from tests.support.stock import add_stock
@@ -108,3 +109,26 @@ async def test_other_business_cannot_read_dashboard(other_business_client, store
     response = await other_business_client.get("/dashboard", params={"storeId": store["id"]})
 
     assert response.status_code == 404
+
+
+@pytest.mark.parametrize("flag", ["hasItems", "hasSales", "hasRecoveryCode"])
+async def test_new_business_has_no_setup_step_completed(owner_client, store, flag):
+    assert (await get_dashboard(owner_client, store=store))[flag] is False
+
+
+async def test_first_item_sets_only_has_items(owner_client, store, item):
+    dashboard = await get_dashboard(owner_client, store=store)
+
+    assert (dashboard["hasItems"], dashboard["hasSales"]) == (True, False)
+
+
+async def test_sale_in_another_store_sets_has_sales(owner_client, store, second_store, item):
+    await create_sale(owner_client, store=second_store, item=item)
+
+    assert (await get_dashboard(owner_client, store=store))["hasSales"] is True
+
+
+async def test_recovery_code_sets_has_recovery_code(owner_client, store):
+    await post_json(owner_client, "/auth/recovery-code", currentPassword=PASSWORD)
+
+    assert (await get_dashboard(owner_client, store=store))["hasRecoveryCode"] is True

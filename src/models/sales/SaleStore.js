@@ -30,11 +30,9 @@ export const SaleStore = types
       return self.chosenFilters === DEFAULT_FILTERS;
     },
     /** A search for a ticket covers all dates. */
-    getListParams(search) {
+    getListParams({ search, today }) {
       const { dates, ...filters } = self.filters;
-      const range =
-        dates.range ??
-        getPeriodRange(dates.period, getRoot(self).profile.getToday());
+      const range = dates.range ?? getPeriodRange(dates.period, today);
       return search ? { ...filters, search } : { ...filters, ...range };
     },
   }))

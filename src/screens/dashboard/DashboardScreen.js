@@ -14,13 +14,15 @@ import {
 } from '../../components';
 import { ROUTES } from '../../constants/routes';
 import { useAppStore, useQuery } from '../../hooks';
+import { useToday } from '../../hooks/useToday';
 import { QueueNotice } from '../queue/QueueNotice';
 import { ReviewNotice } from '../review/ReviewNotice';
 import { SaleRow } from '../sales/SaleRow';
 import { DashboardHeader } from './DashboardHeader';
-import { FirstSalePrompt } from './FirstSalePrompt';
 import { HourlySalesCard } from './HourlySalesCard';
+import { NoSalesPrompt } from './NoSalesPrompt';
 import { SalesTiles } from './SalesTiles';
+import { SetupGuide } from './SetupGuide';
 import { StatusTiles } from './StatusTiles';
 
 export const DashboardScreen = observer(function DashboardScreen({
@@ -28,7 +30,11 @@ export const DashboardScreen = observer(function DashboardScreen({
 }) {
   const { t } = useTranslation();
   const { dashboard, profile, sales } = useAppStore();
-  const result = useQuery(dashboard.figures, profile.currentStore.id);
+  // The server chooses the day; `today` is a parameter so that midnight starts a new query.
+  const result = useQuery(dashboard.figures, {
+    storeId: profile.currentStore.id,
+    today: useToday(),
+  });
 
   function openTodaysSales() {
     sales.resetFilters();
@@ -45,10 +51,11 @@ export const DashboardScreen = observer(function DashboardScreen({
               <StatusTiles figures={figures} />
               <ReviewNotice />
               <QueueNotice />
+              <SetupGuide progress={figures} />
               {figures.ticketCount > 0 ? (
                 <HourlySalesCard figures={figures} />
               ) : (
-                <FirstSalePrompt />
+                figures.hasSales && <NoSalesPrompt />
               )}
               {figures.recentSales.length > 0 && (
                 <>

@@ -11,6 +11,7 @@ import {
 } from '../../components';
 import { ROUTES } from '../../constants/routes';
 import { useAppStore, useDebouncedValue } from '../../hooks';
+import { useToday } from '../../hooks/useToday';
 import { QueuedSalesSection } from '../queue/QueuedSalesSection';
 import { SaleFilterChips } from './SaleFilterChips';
 import { SaleList } from './SaleList';
@@ -19,6 +20,7 @@ export const SaleListScreen = observer(function SaleListScreen({ navigation }) {
   const { t } = useTranslation();
   const { profile, sales } = useAppStore();
   const search = useDebouncedValue(sales.search.trim());
+  const today = useToday();
 
   const emptyState =
     sales.hasDefaultFilters && !search ? (
@@ -60,7 +62,7 @@ export const SaleListScreen = observer(function SaleListScreen({ navigation }) {
       }
     >
       <SaleList
-        params={sales.getListParams(search)}
+        params={sales.getListParams({ search, today })}
         header={<QueuedSalesSection search={search} />}
         emptyState={emptyState}
       />

@@ -2,6 +2,6 @@
 import { getBody } from './httpClient';
 
 /** @returns {Promise<DashboardResponse>} */
-export function getDashboard(http, storeId) {
+export function getDashboard(http, { storeId }) {
   return http.get('/dashboard', { params: { storeId } }).then(getBody);
 }
