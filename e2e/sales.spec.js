@@ -1,5 +1,6 @@
 import { createSale, openTill } from './support/api';
 import { expect, test } from './support/fixtures';
+import { sendTickets } from './support/scales';
 
 async function startVoid(phone) {
   await phone.tapTab('Sales');
@@ -97,4 +98,32 @@ test('refunding a sale of a closed session opens the till and takes the cash fro
   await expect(phone.getByRole('alert')).toContainText('Voided on');
   const { results } = await shop.api.get('/cash-sessions?status=open');
   expect(results).toMatchObject([{ expected: '91.00' }]);
+});
+
+test('voiding an account sale says that no cash is paid out', async ({
+  phone,
+  shop,
+}) => {
+  const customer = await shop.api.post('/customers', {
+    name: 'La Plaza',
+    creditLimit: '100.00',
+  });
+  await createSale(shop, { method: 'account', customerId: customer.id });
+
+  await startVoid(phone);
+
+  await expect(
+    phone.getText('La Plaza will owe €9.00 less. No cash is paid out.'),
+  ).toBeVisible();
+});
+
+test('voiding a cash sale without a session mentions no closed till', async ({
+  phone,
+  shop,
+}) => {
+  await sendTickets(shop, { plu: 101 });
+
+  await startVoid(phone);
+
+  await expect(phone.getText(/^No till was open for this sale/)).toBeVisible();
 });

@@ -44,6 +44,14 @@ export const sales = {
     reference: 'Ref. {{reference}}',
     scale: 'Scale',
     customer: 'Customer',
+    voidEffects: {
+      cash: 'The till will expect {{total}} less.',
+      card: 'Refund the card on your card terminal.',
+      account: '{{name}} will owe {{total}} less. No cash is paid out.',
+    },
+    refundQuestionWithoutTill:
+      'No till was open for this sale. Are you giving cash back now?',
+    refundNoHelpWithoutTill: 'No till changes.',
   },
   es: {
     title: 'Ventas',
@@ -91,5 +99,13 @@ export const sales = {
     reference: 'Ref. {{reference}}',
     scale: 'Balanza',
     customer: 'Cliente',
+    voidEffects: {
+      cash: 'La caja esperará {{total}} menos.',
+      card: 'Haz la devolución en tu datáfono.',
+      account: '{{name}} deberá {{total}} menos. No se devuelve efectivo.',
+    },
+    refundQuestionWithoutTill:
+      'Esta venta se hizo sin caja abierta. ¿Devuelves efectivo ahora?',
+    refundNoHelpWithoutTill: 'No cambia ninguna caja.',
   },
 };

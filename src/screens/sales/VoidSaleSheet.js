@@ -1,7 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField, FormSheet, showToast, TextField } from '../../components';
+import {
+  AppText,
+  ChoiceField,
+  FormSheet,
+  showToast,
+  TextField,
+} from '../../components';
 import {
   useAppForm,
   useAppStore,
@@ -20,13 +26,18 @@ export const VoidSaleSheet = observer(function VoidSaleSheet({
   const { cash, profile, sales } = useAppStore();
   const openTillSheet = useDisclosure();
   const isCashSale = sale.method === 'cash';
+  const hasSession = sale.cashSessionId !== null;
   const session = useQuery(cash.session, sale.cashSessionId, {
-    isEnabled: isCashSale && sale.cashSessionId !== null,
+    isEnabled: isCashSale && hasSession,
   });
   const asksAboutRefund =
-    isCashSale &&
-    (sale.cashSessionId === null || session.data?.status === 'closed');
-  const values = { number: sale.ticketNumber, total: formatMoney(sale.total) };
+    isCashSale && (!hasSession || session.data?.status === 'closed');
+  const isEffectKnown = !isCashSale || session.data?.status === 'open';
+  const values = {
+    number: sale.ticketNumber,
+    total: formatMoney(sale.total),
+    name: sale.customerName,
+  };
 
   const form = useAppForm({
     defaultValues: { reason: '', isCashRefunded: null },
@@ -54,6 +65,9 @@ export const VoidSaleSheet = observer(function VoidSaleSheet({
         submitVariant="danger"
         onClose={onClose}
       >
+        {isEffectKnown && (
+          <AppText>{t(`sales.voidEffects.${sale.method}`, values)}</AppText>
+        )}
         <TextField
           form={form}
           name="reason"
@@ -64,7 +78,11 @@ export const VoidSaleSheet = observer(function VoidSaleSheet({
           <ChoiceField
             form={form}
             name="isCashRefunded"
-            label={t('sales.refundQuestion')}
+            label={
+              hasSession
+                ? t('sales.refundQuestion')
+                : t('sales.refundQuestionWithoutTill')
+            }
             options={[
               {
                 value: true,
@@ -74,7 +92,9 @@ export const VoidSaleSheet = observer(function VoidSaleSheet({
               {
                 value: false,
                 label: t('sales.refundNo'),
-                description: t('sales.refundNoHelp'),
+                description: hasSession
+                  ? t('sales.refundNoHelp')
+                  : t('sales.refundNoHelpWithoutTill'),
               },
             ]}
           />
