@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 
 import { openTill } from './support/api';
+import { enterMinceLabel, prepareScaleStore } from './support/counter';
 import { expect, test } from './support/fixtures';
 
 async function chargeMince(phone, grams = '750') {
@@ -116,6 +117,81 @@ test('an outdated price updates the cart and says why', async ({
     'The price of Mince is now 14.00',
   );
   await expect(phone.getByRole('group', 'Total to pay: €10.50')).toBeVisible();
+});
+
+test('archiving the only item of a cart leads back to the counter', async ({
+  phone,
+  shop,
+}) => {
+  await chargeMince(phone);
+  await shop.api.patch(`/items/${shop.mince.id}`, { active: false });
+
+  await phone.tapButton('Complete sale');
+
+  await expect(phone.getText('Mince is no longer sold.')).toBeVisible();
+  await phone.tapButton('Back to the counter');
+  await expect(phone.getButton(/Burger/)).toBeVisible();
+});
+
+test('a label in a store with scale tickets asks for the payment point and carries on', async ({
+  phone,
+  shop,
+}) => {
+  await prepareScaleStore(shop);
+  await phone.page.reload();
+  await phone.tapTab('Counter');
+  await enterMinceLabel(phone);
+  await phone.tapButton('Charge €9.03');
+  await phone.chooseOption('Card');
+  await phone.tapButton('Complete sale');
+
+  await phone.chooseOption(/^At the counter/);
+  await phone.tapButton('Save');
+
+  await expect(phone.getByRole('group', 'Total: €9.03')).toBeVisible();
+  expect((await shop.api.get('/sales?source=app')).results).toMatchObject([
+    { total: '9.03', method: 'card' },
+  ]);
+});
+
+test('a long cart keeps the payment method in view', async ({ phone }) => {
+  await phone.page.setViewportSize({ width: 360, height: 640 });
+  for (const grams of ['1', '2', '3', '4', '5']) {
+    await phone.tapButton(/Mince/);
+    await phone.tapKeys(grams);
+    await phone.tapButton('Add');
+  }
+
+  await phone.tapButton(/^Charge/);
+
+  await expect(phone.getByRole('radio', 'Card')).toBeInViewport({ ratio: 1 });
+});
+
+test('cash that no longer covers the total shows what is still to pay', async ({
+  phone,
+}) => {
+  await chargeMince(phone);
+  await phone.tapButton('€10');
+
+  await phone.tapButton(/^Mince/);
+  await phone.tapButton(/^1\skg$/);
+  await phone.tapButton('Update');
+
+  await expect(phone.getButton('Still to pay €2.00')).toBeDisabled();
+});
+
+test('a customer created in Payment is chosen for the sale', async ({
+  phone,
+}) => {
+  await chargeMince(phone);
+  await phone.chooseOption('Account');
+
+  await phone.tapButton('New customer');
+  await phone.fillFields({ Name: 'La Plaza', 'Credit limit': '100' });
+  await phone.tapButton('Save');
+  await phone.tapButton('Complete sale');
+
+  await expect(phone.getByRole('group', 'Customer: La Plaza')).toBeVisible();
 });
 
 test('each barcode from a keyboard scanner adds its item', async ({

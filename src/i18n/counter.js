@@ -21,9 +21,8 @@ export const counter = {
       'The cart has been updated. Check the total and complete the sale again.',
     clearCart: 'Clear cart',
     clearCartTitle: 'Clear this cart?',
-    clearCartMessage_one: 'Its line, for {{total}}, will be removed.',
-    clearCartMessage_other:
-      'Its {{count}} lines, for {{total}}, will be removed.',
+    clearCartMessage_one: '{{count}} line worth {{total}} will be removed.',
+    clearCartMessage_other: '{{count}} lines worth {{total}} will be removed.',
     ticket: 'Ticket',
     saleCompleted: 'Sale completed',
     received: 'received {{amount}}',
@@ -51,6 +50,8 @@ export const counter = {
     noParkedCartsHelp:
       'Park a cart to serve the next customer and come back to it later.',
     parkedCartLimit: 'You can park up to {{limit}} carts.',
+    nothingCharged: 'Nothing was charged',
+    backToCounter: 'Back to the counter',
   },
   es: {
     title: 'Mostrador',
@@ -74,9 +75,8 @@ export const counter = {
       'Hemos actualizado la cesta. Revisa el total y vuelve a completar la venta.',
     clearCart: 'Vaciar cesta',
     clearCartTitle: '¿Vaciar esta cesta?',
-    clearCartMessage_one: 'Se quitará su línea, de {{total}}.',
-    clearCartMessage_other:
-      'Se quitarán sus {{count}} líneas, de {{total}} en total.',
+    clearCartMessage_one: 'Se quitará {{count}} línea de {{total}}.',
+    clearCartMessage_other: 'Se quitarán {{count}} líneas que suman {{total}}.',
     ticket: 'Ticket',
     saleCompleted: 'Venta completada',
     received: 'recibido {{amount}}',
@@ -88,7 +88,7 @@ export const counter = {
     noCustomersHelp:
       'Para vender a cuenta, un propietario añade el cliente y su límite de crédito.',
     availableCredit: '{{amount}} de crédito disponible',
-    overLimitBadge: 'Sin crédito',
+    overLimitBadge: 'Insuficiente',
     overLimit: 'Esta venta supera el límite de crédito de {{name}}.',
     overLimitAskOwner:
       'Esta venta supera el límite de crédito de {{name}}. Solo un propietario puede autorizarla.',
@@ -104,5 +104,7 @@ export const counter = {
     noParkedCartsHelp:
       'Aparca una cesta para atender al siguiente cliente y retomarla después.',
     parkedCartLimit: 'Puedes aparcar hasta {{limit}} cestas.',
+    nothingCharged: 'No se ha cobrado nada',
+    backToCounter: 'Volver al mostrador',
   },
 };

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
@@ -9,17 +8,16 @@ import {
   EmptyState,
   SearchableOptions,
 } from '../../components';
-import { ROUTES } from '../../constants/routes';
 import { useAppStore } from '../../hooks';
 import { CustomerCreditRow } from './CustomerCreditRow';
 
 /** Chooses among the catalogue's customers, so it works offline. */
 export const CustomerSheet = observer(function CustomerSheet({
   onSelect,
+  onCreate,
   onClose,
 }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { catalog, profile } = useAppStore();
   const customers = catalog.data?.customers ?? [];
 
@@ -30,7 +28,7 @@ export const CustomerSheet = observer(function CustomerSheet({
 
   function openCustomerForm() {
     onClose();
-    navigation.navigate(ROUTES.CUSTOMER_FORM);
+    onCreate();
   }
 
   return (

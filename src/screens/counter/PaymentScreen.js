@@ -15,6 +15,7 @@ import {
   useAppStore,
   useDisclosure,
   useErrorMessage,
+  useFormatter,
 } from '../../hooks';
 import { getSign, subtractMoney } from '../../utils/money';
 import { OpenTillSheet } from '../cash/OpenTillSheet';
@@ -25,19 +26,26 @@ import { CashReceivedCard } from './CashReceivedCard';
 import { ClearCartButton } from './ClearCartButton';
 import { CreditOverrideSheet } from './CreditOverrideSheet';
 import { CustomerSheet } from './CustomerSheet';
+import { EmptiedCartView } from './EmptiedCartView';
 import { MethodSelector } from './MethodSelector';
 import { TotalCard } from './TotalCard';
+
+// More lines would push the payment method out of sight, so they are listed after it.
+const MAX_LEADING_LINE_COUNT = 3;
 
 export const PaymentScreen = observer(function PaymentScreen({ navigation }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const { formatMoney } = useFormatter();
   const { cart, catalog, checkout, profile } = useAppStore();
   const [method, setMethod] = useState('cash');
   // Null means the exact amount.
   const [typedCash, setTypedCash] = useState(null);
   const [customerId, setCustomerId] = useState(null);
   const [refusalMessage, setRefusalMessage] = useState(null);
+  const [isLongCart] = useState(cart.lines.length > MAX_LEADING_LINE_COUNT);
   const customerSheet = useDisclosure();
+  const newCustomerSheet = useDisclosure();
   const overrideSheet = useDisclosure();
   const openTillSheet = useDisclosure();
   const paymentPointSheet = useDisclosure();
@@ -48,10 +56,11 @@ export const PaymentScreen = observer(function PaymentScreen({ navigation }) {
       ? catalog.data?.customers.find(({ id }) => id === customerId)
       : undefined;
   const exceedsCredit = Boolean(customer) && checkout.exceedsCredit(customer);
+  const cashShortfall = subtractMoney(cart.total, cashReceived ?? cart.total);
+  const isCashShort = getSign(cashShortfall) > 0;
   const isIncomplete =
     cart.isEmpty ||
-    (cashReceived !== null &&
-      getSign(subtractMoney(cashReceived, cart.total)) < 0) ||
+    isCashShort ||
     (method === 'account' && !customer) ||
     (exceedsCredit && !profile.isOwner);
 
@@ -84,7 +93,7 @@ export const PaymentScreen = observer(function PaymentScreen({ navigation }) {
     } else {
       const message = getErrorMessage(error);
       setRefusalMessage(
-        error.hasUpdatedCart
+        error.hasUpdatedCart && !cart.isEmpty
           ? `${message} ${t('counter.cartUpdated')}`
           : message,
       );
@@ -99,6 +108,14 @@ export const PaymentScreen = observer(function PaymentScreen({ navigation }) {
     }
   }
 
+  function selectCustomer(chosenCustomerId) {
+    setCustomerId(chosenCustomerId);
+    setRefusalMessage(null);
+  }
+
+  if (cart.isEmpty && refusalMessage) {
+    return <EmptiedCartView message={refusalMessage} />;
+  }
   return (
     <ScreenContainer
       title={t('counter.payment')}
@@ -117,7 +134,11 @@ export const PaymentScreen = observer(function PaymentScreen({ navigation }) {
             />
           )}
           <Button
-            title={t('counter.completeSale')}
+            title={
+              isCashShort
+                ? `${t('counter.stillToPay')} ${formatMoney(cashShortfall)}`
+                : t('counter.completeSale')
+            }
             isBusy={completion.isRunning}
             isDisabled={isIncomplete}
             onPress={
@@ -131,7 +152,7 @@ export const PaymentScreen = observer(function PaymentScreen({ navigation }) {
     >
       <ScrollContent>
         <TotalCard total={cart.total} />
-        <CartLines onEmptied={navigation.goBack} />
+        {!isLongCart && <CartLines onEmptied={navigation.goBack} />}
         <MethodSelector value={method} onChange={selectMethod} />
         {method === 'cash' && (
           <CashReceivedCard
@@ -143,10 +164,21 @@ export const PaymentScreen = observer(function PaymentScreen({ navigation }) {
         {method === 'account' && (
           <AccountCard customer={customer} onPress={customerSheet.open} />
         )}
+        {isLongCart && <CartLines onEmptied={navigation.goBack} />}
       </ScrollContent>
 
       {customerSheet.isOpen && (
-        <CustomerSheet onSelect={setCustomerId} onClose={customerSheet.close} />
+        <CustomerSheet
+          onSelect={selectCustomer}
+          onCreate={newCustomerSheet.open}
+          onClose={customerSheet.close}
+        />
+      )}
+      {newCustomerSheet.isOpen && (
+        <NewCustomerSheet
+          onCreated={selectCustomer}
+          onClose={newCustomerSheet.close}
+        />
       )}
       {overrideSheet.isOpen && (
         <CreditOverrideSheet
