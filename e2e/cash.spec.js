@@ -49,3 +49,22 @@ test("expected cash follows another phone's sale", async ({ phone, shop }) => {
 
   await expect(expectedCash).toContainText('€59.00');
 });
+
+test('a correction after closing shows beside the difference', async ({
+  phone,
+  shop,
+}) => {
+  const sale = await createSale(shop, { method: 'cash' });
+  await phone.tapButton('Count and close');
+  await phone.fillFields({ 'Counted cash': '50' });
+  await phone.tapButton('Close the till');
+  const difference = phone.getByRole('group', 'Difference');
+  await expect(difference).toContainText('−€9.00');
+
+  await shop.api.post(`/sales/${sale.id}/void`, {
+    reason: 'Entered twice',
+    isCashRefunded: false,
+  });
+
+  await expect(difference).toContainText('Adjusted after closing: €0.00');
+});

@@ -90,6 +90,11 @@ export const cash = {
     scaleCardBase: 'Out of {{total}} with no payment method',
     scaleCardCorrectionHint:
       'Include late tickets. Only the adjusted difference changes.',
+    adjustedTo: 'Adjusted after closing: {{amount}}',
+    movementSheetTitles: {
+      in: 'Put cash in the till',
+      out: 'Take cash out of the till',
+    },
   },
   es: {
     title: 'Caja',
@@ -185,5 +190,10 @@ export const cash = {
     scaleCardBase: 'De {{total}} sin forma de pago',
     scaleCardCorrectionHint:
       'Incluye los tickets tardíos. Solo cambia la diferencia ajustada.',
+    adjustedTo: 'Ajustada tras el cierre: {{amount}}',
+    movementSheetTitles: {
+      in: 'Entrada de efectivo',
+      out: 'Salida de efectivo',
+    },
   },
 };

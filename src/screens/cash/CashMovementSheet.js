@@ -26,7 +26,7 @@ export function CashMovementSheet({ session, direction, onClose }) {
   return (
     <FormSheet
       form={form}
-      title={t(`cash.directions.${direction}`)}
+      title={t(`cash.movementSheetTitles.${direction}`)}
       onClose={onClose}
     >
       <MoneyField

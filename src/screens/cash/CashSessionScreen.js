@@ -84,6 +84,16 @@ function DifferenceCard({ session }) {
       <FigureText color={tone}>
         {formatSignedMoney(session.difference)}
       </FigureText>
+      {session.adjustedDifference !== session.difference && (
+        <AppText
+          variant="bodyStrong"
+          color={describeDifference(session.adjustedDifference).tone}
+        >
+          {t('cash.adjustedTo', {
+            amount: formatSignedMoney(session.adjustedDifference),
+          })}
+        </AppText>
+      )}
       <AppText variant="caption" color="muted">
         {t('cash.openedOn', {
           date: formatDateTime(session.openedAt),
