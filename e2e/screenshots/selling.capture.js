@@ -1,6 +1,7 @@
 import logins from '../../dev/logins.json';
-import { openTill, registerShop } from '../support/api';
+import { createSale, openTill, registerShop } from '../support/api';
 import { expect } from '../support/fixtures';
+import { createEmployee } from '../support/staff';
 import { defineCaptures, matchPrefix } from './defineCaptures';
 
 defineCaptures('dashboard and sales', async ({ phone, t, capture }) => {
@@ -19,6 +20,13 @@ defineCaptures('dashboard and sales', async ({ phone, t, capture }) => {
   await phone.tapButton(matchPrefix(`${t('common.date')}:`));
   await phone.chooseOption(t('common.periods.yesterday'));
   await capture('sales');
+  await phone.tapButton(matchPrefix(`${t('sales.employee')}:`));
+  await capture('sales-employee-filter');
+  await phone.tapButton(t('common.close'));
+  await phone.getByRole('searchbox').fill('999999');
+  await expect(phone.getText(t('common.noResults'))).toBeVisible();
+  await capture('sales-no-results');
+  await phone.tapButton(t('common.clearSearch'));
   await phone
     .getButton(new RegExp(`${t('sales.methods.cash')} · #`))
     .first()
@@ -30,63 +38,49 @@ defineCaptures('dashboard and sales', async ({ phone, t, capture }) => {
   await capture('sale-void-invalid');
 });
 
-defineCaptures('counter', async ({ phone, t, capture }) => {
-  await phone.signIn(logins.owner);
-  await phone.tapTab(t('counter.title'));
-  await phone.tapButton('Beef');
-  for (const [name, grams] of [
-    [/Mince/, '750'],
-    [/Ribeye/, '420'],
-  ]) {
-    await phone.tapButton(name);
-    await phone.tapKeys(grams);
-    await phone.tapButton(t('common.add'));
-  }
-  await phone.getButton(/Burger/).dblclick();
-  await capture('counter');
-  await phone.tapButton(/Sirloin/);
-  await phone.tapKeys('640');
-  await capture('counter-keypad');
-  await phone.tapButton(t('common.close'));
-  await phone.getByRole('searchbox').fill('salmon');
-  await capture('counter-no-results');
-
-  await phone.tapButton(matchPrefix(t('counter.charge')));
-  await phone.tapButton(/^€?30/);
-  await capture('payment');
-  await phone.tapButton(t('counter.completeSale'));
-  await expect(phone.getButton(t('counter.newSale'))).toBeVisible();
-  await capture('ticket');
-});
-
-defineCaptures('cash', async ({ phone, t, capture }) => {
-  await phone.signIn(logins.owner);
-  await phone.tapButton(matchPrefix(t('dashboard.cashInTill')));
-  await capture('cash');
-  await phone.tapButton(t('cash.directions.out'));
-  await capture('cash-out');
-  await phone.tapButton(t('common.close'));
-  await phone.tapButton(t('cash.pastSessions'));
-  await capture('cash-history');
-  await phone
-    .getButton(/\d\d:\d\d – /)
-    .first()
-    .click();
-  await capture('cash-session');
-});
-
-defineCaptures('closing the till', async ({ phone, t, capture }) => {
+defineCaptures('first sales and a void', async ({ phone, t, capture }) => {
   const shop = await registerShop();
-  await openTill(shop, '59.00');
   await phone.signIn(shop.login);
-  await phone.tapButton(matchPrefix(t('dashboard.cashInTill')));
-  await phone.tapButton(t('cash.countAndClose'));
-  await phone.fillFields({ [t('cash.countedCash')]: '58' });
-  await capture('cash-close');
-  await phone.tapButton(t('cash.closeTill'));
-  await expect(phone.getText(t('cash.outcomes.short'))).toBeVisible();
+  await expect(phone.getText(t('dashboard.live'))).toBeVisible();
+  await capture('dashboard-setup');
+  const customer = await shop.api.post('/customers', {
+    name: 'Mesón La Plaza',
+    creditLimit: '100.00',
+  });
+  await createSale(shop, { method: 'account', customerId: customer.id });
+  await expect(phone.getButton(/^Mince/)).toBeVisible();
+  await capture('dashboard-first-sale');
+
+  await phone.tapButton(/^Mince/);
+  await phone.tapButton(t('sales.voidSale'));
+  await phone.fillFields({ [t('common.reason')]: 'Wrong customer' });
+  await capture('sale-void-account');
+  await phone.tapButton(t('sales.voidSale'));
+  await expect(phone.getText(t('sales.voided'))).toBeVisible();
+  await capture('sale-voided');
   await phone.tapButton(t('common.back'));
-  await capture('cash-closed');
-  await phone.tapButton(t('cash.openTill'));
-  await capture('cash-open');
+  await expect(phone.getText(t('dashboard.noSales'))).toBeVisible();
+  await capture('dashboard-no-sales');
 });
+
+defineCaptures(
+  "an employee's sales and till",
+  async ({ phone, t, capture }) => {
+    const shop = await registerShop({
+      storeNames: ['Market Hall', 'High Street'],
+    });
+    const { api, login } = await createEmployee(shop);
+    await openTill(shop);
+    await createSale({ ...shop, api });
+    await phone.signIn(login);
+    await phone.tapTab(t('settings.more'));
+    await expect(phone.getText(t('cash.tillIsOpen'))).toBeVisible();
+    await capture('more-employee');
+    await phone.tapButton(matchPrefix(t('cash.countAndClose')));
+    await phone.tapButton(t('cash.closeTill'));
+    await capture('cash-close-blind-invalid');
+    await phone.tapButton(t('common.close'));
+    await phone.tapButton(t('sales.mySales'));
+    await capture('my-sales');
+  },
+);
