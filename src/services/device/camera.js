@@ -1,17 +1,8 @@
 import { StyleSheet, Vibration } from 'react-native';
 import { Camera, VisionCamera } from 'react-native-vision-camera';
-import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 
-// A constant, because the library recreates its native output when this array's identity changes.
-const BARCODE_FORMATS = [
-  'ean-13',
-  'ean-8',
-  'upc-a',
-  'upc-e',
-  'code-128',
-  'code-39',
-  'itf',
-];
+import { useCodeOutput } from './useCodeOutput';
+
 const VIBRATION_MS = 60;
 
 /**
@@ -41,17 +32,14 @@ export async function requestCamera() {
 
 /**
  * Fills its parent with the picture of a granted `camera`, and calls `onCodes` with the codes of
- * each frame. The library's `CodeScanner` is not used because it has no torch.
+ * each frame.
  *
  * @param {'on' | 'off'} [props.torchMode] Undefined leaves the torch untouched.
  */
 export function BarcodeCamera({ camera, torchMode, onCodes, onError }) {
-  const scannerOutput = useBarcodeScannerOutput({
-    barcodeFormats: BARCODE_FORMATS,
-    onBarcodeScanned: barcodes =>
-      onCodes(
-        barcodes.map(barcode => barcode.rawValue?.trim()).filter(Boolean),
-      ),
+  const scannerOutput = useCodeOutput({
+    onValues: values =>
+      onCodes(values.map(value => value?.trim()).filter(Boolean)),
     onError,
   });
   return (

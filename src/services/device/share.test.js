@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 
-import { shareCsv, shareImages } from './share';
+import { shareCsv, shareImages, shareText } from './share';
 
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
@@ -41,4 +41,22 @@ test('a file name has no path separator', async () => {
     urls: ['data:text/csv;base64,YQ=='],
     filenames: ['Bar 24-7.csv'],
   });
+});
+
+test('closing the share sheet is not an error', async () => {
+  // The library's `open` treats a dismissal in this way.
+  Share.open.mockImplementationOnce(async ({ failOnCancel = true }) => {
+    if (failOnCancel) {
+      throw new Error('User did not share');
+    }
+    return { success: false, dismissedAction: true };
+  });
+
+  await expect(shareText('Ticket 12')).resolves.toBeUndefined();
+});
+
+test('a share sheet that fails rejects', async () => {
+  Share.open.mockRejectedValueOnce(new Error('not_available'));
+
+  await expect(shareImages([FIRST])).rejects.toThrow('not_available');
 });

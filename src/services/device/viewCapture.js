@@ -16,6 +16,8 @@ export function captureView(viewRef, pixelSize) {
   return captureRef(viewRef, {
     format: 'png',
     result: 'data-uri',
+    // The default of iOS, drawViewHierarchyInRect, gives a blank image of a page or a long statement.
+    ...(Platform.OS === 'ios' && { useRenderInContext: true }),
     ...(pixelSize && buildSizeOptions(pixelSize)),
   });
 }
@@ -26,10 +28,5 @@ function buildSizeOptions({ width, height }) {
     return { width, height };
   }
   const scale = getCaptureScale();
-  // The default, drawViewHierarchyInRect, reports success with a blank image for large views.
-  return {
-    width: width / scale,
-    height: height / scale,
-    useRenderInContext: true,
-  };
+  return { width: width / scale, height: height / scale };
 }

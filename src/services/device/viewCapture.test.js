@@ -25,3 +25,25 @@ test.each([
     });
   },
 );
+
+test('iOS renders the layers of a view that has no pixel size', async () => {
+  await captureView('view');
+
+  expect(captureRef).toHaveBeenLastCalledWith('view', {
+    format: 'png',
+    result: 'data-uri',
+    useRenderInContext: true,
+  });
+});
+
+test('a capture resolves to its data URI', async () => {
+  captureRef.mockResolvedValueOnce('data:image/png;base64,AA==');
+
+  expect(await captureView('view')).toBe('data:image/png;base64,AA==');
+});
+
+test('a capture that fails rejects', async () => {
+  captureRef.mockRejectedValueOnce(new Error('Failed to snapshot view'));
+
+  await expect(captureView('view')).rejects.toThrow('Failed to snapshot view');
+});

@@ -1,11 +1,17 @@
 import { render } from '@testing-library/react-native';
-import { Camera, VisionCamera } from 'react-native-vision-camera';
+import { Platform } from 'react-native';
+import {
+  Camera,
+  useObjectOutput,
+  VisionCamera,
+} from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 
 import { BarcodeCamera, requestCamera } from './camera';
 
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),
+  useObjectOutput: jest.fn(() => 'scanner output'),
   VisionCamera: {},
 }));
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({
@@ -13,6 +19,18 @@ jest.mock('react-native-vision-camera-barcode-scanner', () => ({
 }));
 
 const BACK_CAMERA = { id: 'back', hasTorch: true };
+
+function emitScan(values) {
+  if (Platform.OS === 'ios') {
+    useObjectOutput.mock.lastCall[0].onObjectsScanned(
+      values.map(value => ({ value })),
+    );
+  } else {
+    useBarcodeScannerOutput.mock.lastCall[0].onBarcodeScanned(
+      values.map(rawValue => ({ rawValue })),
+    );
+  }
+}
 
 function mockCamera({
   status,
@@ -65,6 +83,15 @@ test('a device without a back camera is not asked for the permission', async () 
   expect(VisionCamera.requestCameraPermission).not.toHaveBeenCalled();
 });
 
+test('a permission request that fails rejects', async () => {
+  mockCamera({ status: 'not-determined' });
+  VisionCamera.requestCameraPermission.mockRejectedValue(
+    new Error('No Activity!'),
+  );
+
+  await expect(requestCamera()).rejects.toThrow('No Activity!');
+});
+
 test('the camera gets the scanner output and the torch mode', async () => {
   await render(<BarcodeCamera camera={BACK_CAMERA} torchMode="on" />);
 
@@ -79,17 +106,15 @@ test('barcodes without text are not reported', async () => {
   const onCodes = jest.fn();
   await render(<BarcodeCamera camera={BACK_CAMERA} onCodes={onCodes} />);
 
-  useBarcodeScannerOutput.mock.lastCall[0].onBarcodeScanned([
-    { rawValue: undefined },
-    { rawValue: '13404900' },
-  ]);
+  emitScan([undefined, '13404900']);
 
   expect(onCodes.mock.calls).toEqual([[['13404900']]]);
 });
 
 test.each([
   ['camera', Camera],
-  ['scanner', useBarcodeScannerOutput],
+  // The decoder of iOS has no errors of its own.
+  ...(Platform.OS === 'android' ? [['scanner', useBarcodeScannerOutput]] : []),
 ])('a failure of the %s is reported', async (_name, source) => {
   const onError = jest.fn();
   await render(<BarcodeCamera camera={BACK_CAMERA} onError={onError} />);
