@@ -9,10 +9,17 @@ const BROWSER_GLOBALS = [
   'crypto',
 ];
 const MISSING_IN_HERMES = [
-  { object: 'Intl', property: 'RelativeTimeFormat' },
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ].map(property => ({ object: 'Intl', property })),
   { property: 'formatToParts' },
   { property: 'toSorted' },
 ];
+const NUMBER_NAME = '/^(length|size|days|minutes)$|Count$/';
 
 /** Imports run one way: screens → models → services → utils. Nothing in `src/` imports `dev/`. */
 function restrictImports(directory, forbiddenPatterns) {
@@ -56,6 +63,26 @@ module.exports = [
         {
           selector: 'Property[key.name=/^(signDisplay|notation)$/]',
           message: 'Hermes on iOS lacks this Intl.NumberFormat option.',
+        },
+        {
+          selector: `JSXExpressionContainer LogicalExpression[operator="&&"] > .left:matches([name=${NUMBER_NAME}], [property.name=${NUMBER_NAME}])`,
+          message:
+            'A 0 outside <Text> is an error on a phone. Compare the number.',
+        },
+        {
+          selector: 'Property[key.name="fontWeight"]',
+          message:
+            'Android loses a custom font that has a fontWeight. Use a family of `fonts`.',
+        },
+        {
+          selector:
+            'Property[key.name=/^(elevation|shadow(Color|Offset|Opacity|Radius))$/]',
+          message: 'This shadow is drawn on one platform only. Use boxShadow.',
+        },
+        {
+          selector: 'JSXOpeningElement[name.name="Modal"]',
+          message:
+            'A native modal covers toasts and blocks a second modal on iOS. Use BottomSheet.',
         },
       ],
       'react-native/no-color-literals': 'error',

@@ -20,14 +20,17 @@ export function FigureText({ variant = 'display', children, ...props }) {
 
   return (
     <View
-      style={styles.container}
+      style={[
+        styles.container,
+        { minHeight: typography[variant].lineHeight * fontScale },
+      ]}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
       <AppText
         variant={variant}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={{ fontSize }}
+        style={[styles.text, { fontSize }]}
         {...props}
       >
         {children}
@@ -37,5 +40,7 @@ export function FigureText({ variant = 'display', children, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  container: { alignSelf: 'stretch' },
+  container: { alignSelf: 'stretch', justifyContent: 'center' },
+  // A fixed line height never fits a frame that was rounded down, and iOS then shrinks the text to 4 pt.
+  text: { lineHeight: undefined, includeFontPadding: false },
 });

@@ -2,7 +2,13 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AddIcon, MinusIcon, TrashIcon } from '../../assets/icons';
-import { fonts, radii, sizes, typography } from '../../constants/theme';
+import {
+  fonts,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { Surface } from '../base/Surface';
 import { AppTextInput } from './AppTextInput';
@@ -74,7 +80,7 @@ export function CountStepper({
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', borderRadius: radii.control },
   input: {
-    width: sizes.touchTarget,
+    width: sizes.touchTarget + spacing.xs,
     padding: 0,
     textAlign: 'center',
     fontFamily: fonts.semiBold,

@@ -30,6 +30,7 @@ export function DateTimeDialog({
   const [dialogHandlers] = useState(() => ({
     onValueChange: (_event, chosenDate) => confirmDate(chosenDate),
     onDismiss: onClose,
+    onError: onClose,
   }));
 
   if (Platform.OS === 'android') {

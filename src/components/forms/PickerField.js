@@ -13,12 +13,19 @@ import { FieldFrame } from './FieldFrame';
 
 /** The platform's picker for a short, fixed list of `options`. The field needs a default value. */
 export function PickerField({ form, name, label, hint, options, flex }) {
+  const { colors } = useTheme();
   const { field, errorMessage } = useField({ form, name });
   const PlatformPicker = Platform.OS === 'ios' ? WheelPicker : DropdownPicker;
   const buttonProps = {
     label,
     text: options.find(option => option.value === field.value).label,
     isInvalid: Boolean(errorMessage),
+  };
+  // Only Android's menu reads an item's style.
+  const itemStyle = {
+    color: colors.text,
+    backgroundColor: colors.card,
+    fontFamily: fonts.regular,
   };
 
   return (
@@ -39,6 +46,7 @@ export function PickerField({ form, name, label, hint, options, flex }) {
             key={option.value}
             label={option.label}
             value={option.value}
+            style={itemStyle}
           />
         ))}
       </PlatformPicker>

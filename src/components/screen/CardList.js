@@ -5,6 +5,7 @@ import { FREE_SCROLL_POSITION } from '../../constants/layout';
 import { radii, spacing } from '../../constants/theme';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { Divider } from '../base/Divider';
+import { KeyboardScrollView } from '../base/KeyboardScrollView';
 import { Surface } from '../base/Surface';
 import { SectionHeader } from '../content/SectionHeader';
 
@@ -62,9 +63,9 @@ export function CardList({
       ListFooterComponent={footer}
       contentContainerStyle={styles.content}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FREE_SCROLL_POSITION}
       refreshControl={refreshControl}
+      renderScrollComponent={KeyboardScrollView}
       onEndReached={onEndReached}
     />
   );

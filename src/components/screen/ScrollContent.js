@@ -1,19 +1,19 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { KeyboardScrollView } from '../base/KeyboardScrollView';
 
 /** A screen's scrolling content, with the page margin and the gap between cards. */
 export function ScrollContent({ onRefresh, children }) {
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <KeyboardScrollView
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
     >
       {children}
-    </ScrollView>
+    </KeyboardScrollView>
   );
 }
 

@@ -1,12 +1,6 @@
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Keyboard,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   FadeIn,
@@ -26,6 +20,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../base/AppText';
+import { KeyboardScrollView } from '../base/KeyboardScrollView';
 import { Column, Row } from '../base/Stack';
 import { Surface } from '../base/Surface';
 import { IconButton } from '../controls/IconButton';
@@ -139,13 +134,12 @@ function SheetView({
           {isTall ? (
             <View style={[layout.fill, styles.content]}>{children}</View>
           ) : (
-            <ScrollView
+            <KeyboardScrollView
               alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
               {children}
-            </ScrollView>
+            </KeyboardScrollView>
           )}
           {footer && (
             <View style={[styles.content, styles.footer]}>{footer}</View>
