@@ -4,6 +4,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const OUTPUT_DIRECTORY = path.join('artifacts', 'native');
+const MAX_BYTECODE_MEGABYTES = 8;
 const HERMES_BINARIES = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -47,6 +48,8 @@ function checkPlatform(platform) {
   execFileSync(compilerPath, [
     '-O',
     '-w',
+    // As in both release builds, debug information goes into a source map.
+    '-output-source-map',
     '-emit-binary',
     '-out',
     bytecodePath,
@@ -58,9 +61,14 @@ function checkPlatform(platform) {
     `--outputPath=${directory}`,
   );
 
-  const megabytes = (fs.statSync(bytecodePath).size / 1e6).toFixed(1);
+  const megabytes = fs.statSync(bytecodePath).size / 1e6;
+  if (megabytes > MAX_BYTECODE_MEGABYTES) {
+    throw new Error(
+      `${platform}: Hermes bytecode of ${megabytes} MB exceeds ${MAX_BYTECODE_MEGABYTES} MB`,
+    );
+  }
   console.log(
-    `${platform}: release bundle, codegen and Hermes bytecode (${megabytes} MB) built`,
+    `${platform}: release bundle, codegen and Hermes bytecode (${megabytes.toFixed(2)} MB) built`,
   );
 }
 

@@ -21,6 +21,7 @@ afterEach(() => {
 /**
  * Answers the requests of axios instances created afterwards. A handler, keyed by "METHOD /path",
  * takes `{ body, params, headers }` and returns the response body. `handlers` can be reassigned.
+ * The handler `*` answers every other route.
  */
 export function mockApi(overrides) {
   const handlers = { ...DEFAULT_HANDLERS, ...overrides };
@@ -40,6 +41,7 @@ export function mockApi(overrides) {
     try {
       const handler =
         handlers[route] ??
+        handlers['*'] ??
         refuseWith(404, { code: 'not_found', message: route });
       return { config, status: 200, headers: {}, data: await handler(request) };
     } catch ({ message, response }) {
