@@ -28,6 +28,7 @@ import { CreditOverrideSheet } from './CreditOverrideSheet';
 import { CustomerSheet } from './CustomerSheet';
 import { EmptiedCartView } from './EmptiedCartView';
 import { MethodSelector } from './MethodSelector';
+import { NewCustomerSheet } from './NewCustomerSheet';
 import { TotalCard } from './TotalCard';
 
 // More lines would push the payment method out of sight, so they are listed after it.
