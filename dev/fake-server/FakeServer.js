@@ -31,7 +31,8 @@ class FakeServer {
   /**
    * Makes the next request whose "METHOD /path" matches `pattern` fail.
    *
-   * @param {'dropRequest' | 'loseResponse' | 'loginPage' | number} fault A number is a status.
+   * @param {'dropRequest' | 'loseResponse' | 'loginPage' | 'emptyResponse' | number} fault
+   *   A number is a status.
    */
   injectFault(pattern, fault) {
     this.#faults.push({ pattern, fault });
@@ -57,6 +58,8 @@ class FakeServer {
           this.#handleRequest(operation, request, response),
       );
     }
+    // There is no event stream. A body in this refusal would break the preview's WebSocket proxy.
+    app.get('/events', (request, response) => response.status(404).end());
     this.#httpServer = app.listen(port, host);
     await once(this.#httpServer, 'listening');
     return `http://127.0.0.1:${this.#httpServer.address().port}`;
@@ -77,6 +80,9 @@ class FakeServer {
     }
     if (fault === 'loginPage') {
       return response.type('html').send('<h1>Sign in to the Wi-Fi</h1>');
+    }
+    if (fault === 'emptyResponse') {
+      return response.end();
     }
     if (this.mode === 'slow') {
       await waitForDelay(this.slowDelayMs, undefined, { ref: false });

@@ -79,6 +79,15 @@ test.each([429, 503])('a batch that meets a %i is retried', async status => {
   expect(server.records.listRecords('/sales')).toHaveLength(1);
 });
 
+test("a proxy's empty 200 is not taken for a recorded sale", async () => {
+  server.injectFault(/POST \/sales/, 'emptyResponse');
+
+  await sellMince(appStore);
+
+  await waitUntilSynced();
+  expect(server.records.listRecords('/sales')).toHaveLength(1);
+});
+
 test('a rejected entry stays marked after a restart', async () => {
   await sellOffline(1);
   server.mode = 'refusing';

@@ -1,4 +1,5 @@
 /** @import { PendingRejection, SyncEntry, SyncResponse } from './schema' */
+import { ApiError } from './ApiError';
 import { getBody } from './httpClient';
 import { fetchAllPages } from './paging';
 
@@ -9,8 +10,13 @@ const PATHS_BY_ENTRY_TYPE = {
 };
 
 /** Sends an entry that is happening now to its own route, and resolves to the new record. */
-export function sendLiveEntry(http, { type, payload }) {
-  return http.post(PATHS_BY_ENTRY_TYPE[type], payload).then(getBody);
+export async function sendLiveEntry(http, { type, payload }) {
+  const { config, data } = await http.post(PATHS_BY_ENTRY_TYPE[type], payload);
+  // The caller deletes the only copy of the entry, so a proxy's 200 must not pass for the API's.
+  if (!data?.id) {
+    throw new ApiError({ config, message: 'response has no record id' });
+  }
+  return data;
 }
 
 /**
