@@ -35,6 +35,10 @@ export const offline = {
       "{{count}} sale or clock entry hasn't been sent. It stays on this phone until you sign in again.",
     signOutWarning_other:
       "{{count}} sales or clock entries haven't been sent. They stay on this phone until you sign in again.",
+    unsentQueue_one:
+      '{{name}} has {{count}} unsent entry on this phone. Keep the app until {{name}} or an owner signs in to send it.',
+    unsentQueue_other:
+      '{{name}} has {{count}} unsent entries on this phone. Keep the app until {{name}} or an owner signs in to send them.',
   },
   es: {
     title: 'Pendientes de envío',
@@ -72,5 +76,9 @@ export const offline = {
       'Hay {{count}} venta o fichaje sin enviar. Se queda en este teléfono hasta que vuelvas a iniciar sesión.',
     signOutWarning_other:
       'Hay {{count}} ventas o fichajes sin enviar. Se quedan en este teléfono hasta que vuelvas a iniciar sesión.',
+    unsentQueue_one:
+      '{{name}} tiene {{count}} registro sin enviar. No borres la app hasta que {{name}} o un propietario inicie sesión para enviarlo.',
+    unsentQueue_other:
+      '{{name}} tiene {{count}} registros sin enviar. No borres la app hasta que {{name}} o un propietario inicie sesión para enviarlos.',
   },
 };

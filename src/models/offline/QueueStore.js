@@ -6,6 +6,14 @@ import {
   writeQueueEntry,
 } from '../../services/storage/queueStorage';
 
+function groupByAuthor(entries) {
+  const authors = new Map(entries.map(({ author }) => [author.id, author]));
+  return [...authors.values()].map(author => ({
+    author,
+    entries: entries.filter(entry => entry.author.id === author.id),
+  }));
+}
+
 /**
  * The sales and clock entries that the server has not acknowledged. Memory changes only after
  * storage has, so an entry that is visible here survives a crash.
@@ -35,11 +43,11 @@ export const QueueStore = types
           author.businessId === member.businessId &&
           author.id !== member.id,
       );
-      const authors = new Map(entries.map(({ author }) => [author.id, author]));
-      return [...authors.values()].map(author => ({
-        author,
-        entries: entries.filter(entry => entry.author.id === author.id),
-      }));
+      return groupByAuthor(entries);
+    },
+    /** Every member's entries that have not reached the server, by author. */
+    get unsentQueues() {
+      return groupByAuthor(self.entries.filter(entry => !entry.rejection));
     },
     findEntry(clientId) {
       return self.entries.find(entry => entry.clientId === clientId);

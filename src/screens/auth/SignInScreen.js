@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { ROUTES } from '../../constants/routes';
 import { useAppStore } from '../../hooks';
+import { UnsentQueueNotice } from '../queue/UnsentQueueNotice';
 import { BrandHeader } from './BrandHeader';
 import { InviteSignInForm } from './InviteSignInForm';
 import { LanguageLink } from './LanguageLink';
@@ -29,6 +30,7 @@ export const SignInScreen = observer(function SignInScreen({ navigation }) {
       <ScrollContent>
         <BrandHeader message={t('auth.tagline')} />
         <Column gap="lg">
+          <UnsentQueueNotice />
           <SegmentedControl
             options={[
               { value: 'email', label: t('auth.methods.email') },

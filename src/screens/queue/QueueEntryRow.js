@@ -7,10 +7,8 @@ import { joinDetails } from '../../utils/text';
 import { SALE_METHODS } from '../sales/saleMethods';
 import { summarizeLines } from '../sales/SaleRow';
 
-export function QueueEntryRow({
-  entry: { type, deviceTime, ticket, rejection },
-  onOpenTicket,
-}) {
+export function QueueEntryRow({ entry, onOpenTicket }) {
+  const { type, deviceTime, ticket, rejection } = entry;
   const { t } = useTranslation();
   const { formatMoney, formatRecentTime } = useFormatter();
   const details = joinDetails(
@@ -32,7 +30,7 @@ export function QueueEntryRow({
           <Badge title={t('offline.waiting')} tone="warning" />
         )
       }
-      onPress={ticket && (() => onOpenTicket(ticket))}
+      onPress={ticket && (() => onOpenTicket(entry))}
     />
   );
 }

@@ -83,7 +83,7 @@ export const QueueScreen = observer(function QueueScreen({ navigation }) {
       )}
       {ticketSheet.isOpen && (
         <QueuedTicketSheet
-          ticket={ticketSheet.value}
+          entry={ticketSheet.value}
           onClose={ticketSheet.close}
         />
       )}

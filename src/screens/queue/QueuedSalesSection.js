@@ -46,7 +46,7 @@ export const QueuedSalesSection = observer(function QueuedSalesSection({
       )}
       {ticketSheet.isOpen && (
         <QueuedTicketSheet
-          ticket={ticketSheet.value}
+          entry={ticketSheet.value}
           onClose={ticketSheet.close}
         />
       )}

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { ExportCurveIcon } from '../../assets/icons';
-import { BottomSheet, Button } from '../../components';
+import { BottomSheet, Button, Notice } from '../../components';
 import { useShareView } from '../../hooks';
 import { TicketCard } from '../sales/TicketCard';
 
-export function QueuedTicketSheet({ ticket, onClose }) {
+export function QueuedTicketSheet({ entry: { ticket, rejection }, onClose }) {
   const { t } = useTranslation();
   const { viewRef, share, isSharing } = useShareView(
     `ticket-${ticket.reference}`,
@@ -24,6 +24,12 @@ export function QueuedTicketSheet({ ticket, onClose }) {
       }
       onClose={onClose}
     >
+      {rejection && (
+        <Notice
+          tone="danger"
+          message={`${rejection.message} ${t('offline.ownerWillDecide')}`}
+        />
+      )}
       <TicketCard ref={viewRef} sale={ticket} />
     </BottomSheet>
   );
