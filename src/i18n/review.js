@@ -48,6 +48,13 @@ export const review = {
       heldTickets_one: '{{count}} scale ticket is on hold',
       heldTickets_other: '{{count}} scale tickets are on hold',
     },
+    openTimeLog: 'See their time log',
+    acceptSimilar: 'Accept all {{count}} sales like this one',
+    acceptSalesTitle: 'Accept {{count}} sales?',
+    acceptSalesMessage:
+      'They add up to {{total}}. Each is recorded at its own time, as sold by {{name}}.',
+    acceptAll: 'Accept all',
+    salesAccepted: 'Sales recorded',
   },
   es: {
     salesAndEntries: 'Ventas y registros sin conexión',
@@ -98,5 +105,12 @@ export const review = {
       heldTickets_one: '{{count}} ticket de balanza en espera',
       heldTickets_other: '{{count}} tickets de balanza en espera',
     },
+    openTimeLog: 'Ver sus fichajes',
+    acceptSimilar: 'Aceptar las {{count}} ventas como esta',
+    acceptSalesTitle: '¿Aceptar {{count}} ventas?',
+    acceptSalesMessage:
+      'Suman {{total}}. Cada una se registra con su hora y a nombre de {{name}}.',
+    acceptAll: 'Aceptar todas',
+    salesAccepted: 'Ventas registradas',
   },
 };

@@ -17,13 +17,19 @@ from kilotill.sales.schemas import SaleLineInput
 from kilotill.sync.entries import QueuedEntry, QueuedSale, deserialize_entry
 
 
-async def get_review_item(
-    db: AsyncSession, *, business_id: UUID, review_item_id: UUID
-) -> ReviewItem:
-    review_item = await db.scalar(_select_items(business_id).where(ReviewItem.id == review_item_id))
-    if review_item is None:
-        raise NotFoundError(table=ReviewItem.__tablename__, record_id=review_item_id)
-    return review_item
+async def get_review_items(
+    db: AsyncSession, *, business_id: UUID, review_item_ids: Sequence[UUID]
+) -> Sequence[ReviewItem]:
+    """Return the items, oldest first."""
+    result = await db.scalars(
+        _select_items(business_id)
+        .where(ReviewItem.id.in_(review_item_ids))
+        .order_by(ReviewItem.at, ReviewItem.id)
+    )
+    review_items = result.all()
+    if missing_ids := set(review_item_ids) - {item.id for item in review_items}:
+        raise NotFoundError(table=ReviewItem.__tablename__, record_id=missing_ids.pop())
+    return review_items
 
 
 async def list_pending_items(

@@ -10,7 +10,7 @@ from kilotill.core.pagination import Page, PageQuery
 from kilotill.core.translation import Language
 from kilotill.review import queries, service
 from kilotill.review.models import ReviewItem
-from kilotill.review.schemas import ReviewAcknowledgement, ReviewItemResponse
+from kilotill.review.schemas import ReviewAcknowledgement, ReviewItemResponse, SaleAcceptance
 
 router = APIRouter(prefix="/review-items", tags=["review"])
 
@@ -18,9 +18,10 @@ router = APIRouter(prefix="/review-items", tags=["review"])
 async def require_review_item(
     db: Database, owner: CurrentOwner, review_item_id: UUID
 ) -> ReviewItem:
-    return await queries.get_review_item(
-        db, business_id=owner.business_id, review_item_id=review_item_id
+    [review_item] = await queries.get_review_items(
+        db, business_id=owner.business_id, review_item_ids=[review_item_id]
     )
+    return review_item
 
 
 RequestedItem = Annotated[ReviewItem, Depends(require_review_item)]
@@ -46,6 +47,14 @@ async def acknowledge_review_items(
     db: Database, owner: CurrentOwner, body: ReviewAcknowledgement
 ) -> None:
     await service.acknowledge_review_items(db, owner=owner, review_item_ids=body.review_item_ids)
+
+
+@router.post("/accept-sales", status_code=204)
+async def accept_rejected_sales(db: Database, owner: CurrentOwner, body: SaleAcceptance) -> None:
+    review_items = await queries.get_review_items(
+        db, business_id=owner.business_id, review_item_ids=body.review_item_ids
+    )
+    await service.accept_rejected_sales(db, owner=owner, review_items=review_items)
 
 
 @router.get("/{review_item_id}")

@@ -8,6 +8,7 @@ from kilotill.core.schemas import Money, Quantity, Schema
 from kilotill.items.models import ItemUnit
 from kilotill.review.models import ReviewKind, ReviewStatus
 from kilotill.sales.models import SaleMethod
+from kilotill.sync.schemas import MAX_ENTRY_COUNT
 
 
 class RejectedLine(Schema):
@@ -39,3 +40,7 @@ class ReviewItemResponse(Schema):
 
 class ReviewAcknowledgement(Schema):
     review_item_ids: list[UUID] = Field(max_length=5000)
+
+
+class SaleAcceptance(Schema):
+    review_item_ids: list[UUID] = Field(max_length=MAX_ENTRY_COUNT)

@@ -138,6 +138,7 @@ OWNER_ROUTES = [
     "GET /reports/taxes",
     "GET /reports/waste",
     "GET /review-items",
+    "POST /review-items/accept-sales",
     "POST /review-items/acknowledge",
     "GET /review-items/{review_item_id}",
     "POST /review-items/{review_item_id}/accept",

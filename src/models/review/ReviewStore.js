@@ -24,6 +24,8 @@ export const ReviewStore = types
     return {
       acceptItem: reviewItemId =>
         reviewApi.acceptReviewItem(http, reviewItemId),
+      acceptSales: reviewItemIds =>
+        reviewApi.acceptRejectedSales(http, reviewItemIds),
       discardItem: reviewItemId =>
         reviewApi.discardReviewItem(http, reviewItemId),
       acknowledgeItems: reviewItemIds =>

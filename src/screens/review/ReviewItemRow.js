@@ -9,6 +9,7 @@ import {
 } from '../../assets/icons';
 import { ListRow } from '../../components';
 import { useFormatter } from '../../hooks';
+import { sumEntryTotals } from '../../models/review/rejectedSales';
 import { getFirstName, joinDetails } from '../../utils/text';
 
 const APPEARANCES = {
@@ -34,7 +35,7 @@ export function ReviewItemRow({ reviewItem, onPress }) {
 
 export function useReviewItemText({ kind, entry, memberName, at }) {
   const { t } = useTranslation();
-  const { formatRecentTime } = useFormatter();
+  const { formatMoney, formatRecentTime } = useFormatter();
   return {
     title: entry
       ? t(`review.entryTitles.${entry.type}`)
@@ -42,6 +43,7 @@ export function useReviewItemText({ kind, entry, memberName, at }) {
     details: joinDetails(
       formatRecentTime(at),
       memberName && getFirstName(memberName),
+      entry?.type === 'sale' && formatMoney(sumEntryTotals([entry])),
     ),
   };
 }

@@ -8,6 +8,7 @@ import {
   Column,
   ConfirmSheet,
   DividedList,
+  LinkButton,
   Notice,
   Row,
   showToast,
@@ -20,17 +21,20 @@ import {
   useDisclosure,
   useFormatter,
 } from '../../hooks';
-import { sumMoney } from '../../utils/money';
+import { sumEntryTotals } from '../../models/review/rejectedSales';
 import { SaleLineRow } from '../sales/SaleLineRow';
+import { AcceptSalesSheet } from './AcceptSalesSheet';
 import { useReviewItemText } from './ReviewItemRow';
 
-export function ReviewItemSheet({ reviewItem, onClose }) {
-  const { id, kind, message, entry, saleId, cashSessionId } = reviewItem;
+export function ReviewItemSheet({ reviewItem, similarSales, onClose }) {
+  const { id, kind, message, entry, memberId, saleId, cashSessionId } =
+    reviewItem;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { review } = useAppStore();
   const { title, details } = useReviewItemText(reviewItem);
   const discardSheet = useDisclosure();
+  const similarSheet = useDisclosure();
   const isRejection = kind === 'rejectedEntry';
 
   const acceptance = useAction(async () => {
@@ -104,7 +108,26 @@ export function ReviewItemSheet({ reviewItem, onClose }) {
             {t(`review.acceptanceEffects.${entry.type}`)}
           </AppText>
         )}
+        {entry && entry.type !== 'sale' && (
+          <LinkButton
+            title={t('review.openTimeLog')}
+            onPress={() => openRoute(ROUTES.EMPLOYEE_DETAIL, { memberId })}
+          />
+        )}
+        {similarSales.length > 1 && (
+          <LinkButton
+            title={t('review.acceptSimilar', { count: similarSales.length })}
+            onPress={() => similarSheet.openWith(similarSales)}
+          />
+        )}
       </BottomSheet>
+      {similarSheet.isOpen && (
+        <AcceptSalesSheet
+          reviewItems={similarSheet.value}
+          onAccepted={onClose}
+          onClose={similarSheet.close}
+        />
+      )}
       {discardSheet.isOpen && (
         <ConfirmSheet
           title={t('review.discardTitle')}
@@ -118,7 +141,8 @@ export function ReviewItemSheet({ reviewItem, onClose }) {
   );
 }
 
-function RejectedSaleLines({ entry: { lines, method } }) {
+function RejectedSaleLines({ entry }) {
+  const { lines, method } = entry;
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   return (
@@ -132,7 +156,7 @@ function RejectedSaleLines({ entry: { lines, method } }) {
         ))}
         <ValueRow
           label={`${t('common.total')} · ${t(`sales.methods.${method}`)}`}
-          value={formatMoney(sumMoney(lines.map(line => line.lineTotal)))}
+          value={formatMoney(sumEntryTotals([entry]))}
         />
       </DividedList>
     </Column>

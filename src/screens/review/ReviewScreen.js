@@ -9,7 +9,9 @@ import {
   PagedList,
   ScreenContainer,
 } from '../../components';
+import { MAX_PAGE_SIZE } from '../../constants/limits';
 import { useAppStore, useDisclosure, useQuery } from '../../hooks';
+import { findSimilarSales } from '../../models/review/rejectedSales';
 import { PendingLeaveSection } from '../leave/PendingLeaveSection';
 import { OverdueInvoicesSection } from '../purchasing/OverdueInvoicesSection';
 import { ScaleReviewSection } from '../scales/ScaleReviewSection';
@@ -20,11 +22,12 @@ import { ReviewItemSheet } from './ReviewItemSheet';
 export const ReviewScreen = observer(function ReviewScreen({ navigation }) {
   const { t } = useTranslation();
   const { review } = useAppStore();
-  const result = useQuery(review.list);
+  const result = useQuery(review.list, { limit: MAX_PAGE_SIZE });
   const overview = useQuery(review.overview);
   const itemSheet = useDisclosure();
   const acknowledgeSheet = useDisclosure();
-  const findingIds = (result.data?.results ?? [])
+  const reviewItems = result.data?.results ?? [];
+  const findingIds = reviewItems
     .filter(({ kind }) => kind !== 'rejectedEntry')
     .map(({ id }) => id);
 
@@ -79,6 +82,7 @@ export const ReviewScreen = observer(function ReviewScreen({ navigation }) {
       {itemSheet.isOpen && (
         <ReviewItemSheet
           reviewItem={itemSheet.value}
+          similarSales={findSimilarSales(itemSheet.value, reviewItems)}
           onClose={itemSheet.close}
         />
       )}

@@ -19,3 +19,7 @@ export function discardReviewItem(http, reviewItemId) {
 export function acknowledgeReviewItems(http, reviewItemIds) {
   return http.post('/review-items/acknowledge', { reviewItemIds });
 }
+
+export function acceptRejectedSales(http, reviewItemIds) {
+  return http.post('/review-items/accept-sales', { reviewItemIds });
+}

@@ -1,7 +1,8 @@
 from datetime import UTC, datetime
 
+from tests.support.http import get_results
 from tests.support.scales import build_ticket
-from tests.support.sync import build_entry, list_review_items
+from tests.support.sync import build_entry
 
 
 async def call_counter_routes(tour):
@@ -28,13 +29,18 @@ async def call_sync_routes(tour):
 
     await tour.call_route("POST /sync", entries=build_entries(lines=tour.build_lines(price="11")))
     await tour.call_route(
-        "POST /sync/handovers", memberId=tour.parameters["member_id"], entries=build_entries()
+        "POST /sync/handovers",
+        memberId=tour.parameters["member_id"],
+        entries=build_entries() + build_entries()[:2],
     )
 
-    review_items = await list_review_items(tour.client)
+    review_items = await get_results(tour.client, "/review-items", limit=200)
     rejections = [entry for entry in review_items if entry["kind"] == "rejectedEntry"]
     other_ids = [entry["id"] for entry in review_items if entry not in rejections]
     await tour.call_route("POST /review-items/{review_item_id}/accept", rejections[0])
     await tour.call_route("POST /review-items/{review_item_id}/discard", rejections[1])
+    await tour.call_route(
+        "POST /review-items/accept-sales", reviewItemIds=[entry["id"] for entry in rejections[2:]]
+    )
     await tour.call_route("POST /review-items/acknowledge", reviewItemIds=other_ids[1:])
     tour.parameters["review_item_id"] = other_ids[0]
