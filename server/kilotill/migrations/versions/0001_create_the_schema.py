@@ -22,6 +22,9 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("reset_code_hash", sa.Text(), nullable=True),
+        sa.Column("reset_code_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("recovery_code_hash", sa.Text(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_users")),
         sa.UniqueConstraint("email", name=op.f("uq_auth_users_email")),
     )
@@ -97,7 +100,13 @@ def upgrade() -> None:
         ),
         sa.Column("can_sell", sa.Boolean(), nullable=False),
         sa.Column("hourly_cost", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("invite_code", sa.Text(), nullable=True),
+        sa.Column("invite_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "invite_code IS NULL OR status = 'invited'",
+            name=op.f("ck_members_code_only_if_invited"),
+        ),
         sa.ForeignKeyConstraint(
             ["auth_user_id"], ["auth_users.id"], name=op.f("fk_members_auth_user_id")
         ),
@@ -108,6 +117,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("auth_user_id", name=op.f("uq_members_auth_user_id")),
     )
     op.create_index(op.f("ix_members_business_id"), "members", ["business_id"], unique=False)
+    op.create_index(
+        "uq_members_invite_code",
+        "members",
+        ["invite_code"],
+        unique=True,
+        postgresql_where=sa.text("invite_code IS NOT NULL"),
+    )
     op.create_table(
         "stores",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -222,6 +238,71 @@ def upgrade() -> None:
         postgresql_where=sa.text("closed_at IS NULL"),
     )
     op.create_table(
+        "import_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("items", "scaleTickets", name="importkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "processing",
+                "ready",
+                "applied",
+                "failed",
+                name="importstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("confirmed_by", sa.Uuid(), nullable=True),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("chosen_mapping", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("mapping", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("header_hash", sa.Text(), nullable=True),
+        sa.Column("columns", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("question_messages", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("failure_messages", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("row_counts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("applicable_count", sa.Integer(), nullable=False),
+        sa.Column("applied_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_import_jobs_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["confirmed_by"], ["members.id"], name=op.f("fk_import_jobs_confirmed_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["members.id"], name=op.f("fk_import_jobs_created_by")
+        ),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_import_jobs_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_jobs")),
+    )
+    op.create_index(
+        op.f("ix_import_jobs_business_id_created_at_id"),
+        "import_jobs",
+        ["business_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_import_jobs_status_updated_at"),
+        "import_jobs",
+        ["status", "updated_at"],
+        unique=False,
+    )
+    op.create_table(
         "items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -270,6 +351,122 @@ def upgrade() -> None:
         ["business_id", "plu"],
         unique=True,
         postgresql_where=sa.text("active"),
+    )
+    op.create_table(
+        "leave_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "vacation",
+                "sick",
+                "personal",
+                "other",
+                name="leavetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("from_date", sa.Date(), nullable=False),
+        sa.Column("to_date", sa.Date(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "cancelled",
+                name="leavestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=True),
+        sa.Column("reviewer_comment", sa.Text(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("member_id"), "="),
+            (sa.text("daterange(from_date, to_date, '[]')"), "&&"),
+            where=sa.text("status = 'approved'"),
+            using="gist",
+            name="ex_leave_requests_approved_overlap",
+        ),
+        sa.CheckConstraint("to_date >= from_date", name=op.f("ck_leave_requests_dates_in_order")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_leave_requests_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_leave_requests_member_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reviewer_id"], ["members.id"], name=op.f("fk_leave_requests_reviewer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_leave_requests")),
+        sa.UniqueConstraint(
+            "business_id", "client_id", name=op.f("uq_leave_requests_business_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_leave_requests_business_id_from_date_id"),
+        "leave_requests",
+        ["business_id", "from_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_leave_requests_member_id_from_date_id"),
+        "leave_requests",
+        ["member_id", "from_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_leave_requests_pending",
+        "leave_requests",
+        ["business_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
+        "price_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("item_count", sa.Integer(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("undone_by", sa.Uuid(), nullable=True),
+        sa.Column("undone_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(undone_at IS NULL) = (undone_by IS NULL)",
+            name=op.f("ck_price_changes_undo_has_author"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_price_changes_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["members.id"], name=op.f("fk_price_changes_created_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["undone_by"], ["members.id"], name=op.f("fk_price_changes_undone_by")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_price_changes")),
+        sa.UniqueConstraint(
+            "business_id", "client_id", name=op.f("uq_price_changes_business_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_price_changes_business_id_at_id"),
+        "price_changes",
+        ["business_id", "at", "id"],
+        unique=False,
     )
     op.create_table(
         "purchase_invoices",
@@ -375,6 +572,101 @@ def upgrade() -> None:
         op.f("ix_refresh_tokens_member_id"), "refresh_tokens", ["member_id"], unique=False
     )
     op.create_table(
+        "saved_import_mappings",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("items", "scaleTickets", name="importkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("header_hash", sa.Text(), nullable=False),
+        sa.Column("mapping", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_saved_import_mappings_store_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "store_id", "kind", "header_hash", name=op.f("pk_saved_import_mappings")
+        ),
+    )
+    op.create_table(
+        "scale_keys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("secret_hash", sa.Text(), nullable=False),
+        sa.Column("secret_suffix", sa.Text(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_scale_keys_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["members.id"], name=op.f("fk_scale_keys_created_by")
+        ),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_scale_keys_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scale_keys")),
+        sa.UniqueConstraint("secret_hash", name=op.f("uq_scale_keys_secret_hash")),
+    )
+    op.create_index(op.f("ix_scale_keys_store_id"), "scale_keys", ["store_id"], unique=False)
+    op.create_table(
+        "stock_counts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("category_id", sa.Uuid(), nullable=True),
+        sa.Column("category_name", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "confirmed",
+                "cancelled",
+                name="stockcountstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("started_by", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(closed_at IS NULL) = (status = 'open')",
+            name=op.f("ck_stock_counts_closed_unless_open"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_stock_counts_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["started_by"], ["members.id"], name=op.f("fk_stock_counts_started_by")
+        ),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_stock_counts_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_counts")),
+    )
+    op.create_index(
+        op.f("ix_stock_counts_business_id_started_at_id"),
+        "stock_counts",
+        ["business_id", "started_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_stock_counts_open_category",
+        "stock_counts",
+        ["store_id", "category_id"],
+        unique=True,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_index(
+        "uq_stock_counts_open_store",
+        "stock_counts",
+        ["store_id"],
+        unique=True,
+        postgresql_where=sa.text("closed_at IS NULL AND category_id IS NULL"),
+    )
+    op.create_table(
         "time_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -399,6 +691,8 @@ def upgrade() -> None:
         sa.Column("clock_out_client_id", sa.Uuid(), nullable=True),
         sa.Column("device_clock_in", sa.DateTime(timezone=True), nullable=True),
         sa.Column("device_clock_out", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("flag_notified_at", sa.DateTime(timezone=True), nullable=True),
         postgresql.ExcludeConstraint(
             (sa.column("member_id"), "="),
             (sa.text("tstzrange(clock_in, clock_out)"), "&&"),
@@ -432,10 +726,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_time_entries_long",
+        "time_entries",
+        ["business_id"],
+        unique=False,
+        postgresql_where=sa.text("minutes > 960"),
+    )
+    op.create_index(
         op.f("ix_time_entries_member_id_clock_in_id"),
         "time_entries",
         ["member_id", "clock_in", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_time_entries_open",
+        "time_entries",
+        ["business_id"],
+        unique=False,
+        postgresql_where=sa.text("clock_out IS NULL"),
     )
     op.create_table(
         "transfers",
@@ -488,6 +796,29 @@ def upgrade() -> None:
         "transfers",
         ["business_id", "at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "upload_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("items", "scaleTickets", name="importkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_upload_links_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["members.id"], name=op.f("fk_upload_links_created_by")
+        ),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_upload_links_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_upload_links")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_upload_links_token_hash")),
     )
     op.create_table(
         "cash_corrections",
@@ -575,6 +906,41 @@ def upgrade() -> None:
         ["cash_session_id"],
         unique=False,
     )
+    op.create_table(
+        "cuttings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("quantity", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("cost", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("confirmed", "cancelled", name="cuttingstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancel_reason", sa.Text(), nullable=True),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("quantity > 0", name=op.f("ck_cuttings_quantity_positive")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_cuttings_business_id")
+        ),
+        sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_cuttings_item_id")),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_cuttings_member_id")),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_cuttings_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cuttings")),
+        sa.UniqueConstraint(
+            "business_id", "client_id", name=op.f("uq_cuttings_business_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_cuttings_business_id_at_id"), "cuttings", ["business_id", "at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_cuttings_item_id_at"), "cuttings", ["item_id", "at"], unique=False)
     op.create_table(
         "delivery_notes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -667,6 +1033,40 @@ def upgrade() -> None:
         postgresql_where=sa.text("cancelled_at IS NULL"),
     )
     op.create_table(
+        "import_rows",
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("row_number", sa.Integer(), nullable=False),
+        sa.Column("apply_index", sa.Integer(), nullable=True),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "create",
+                "update",
+                "hold",
+                "skip",
+                "error",
+                name="rowaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("has_warning", sa.Boolean(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("messages", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("record", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["import_jobs.id"], name=op.f("fk_import_rows_job_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("job_id", "row_number", name=op.f("pk_import_rows")),
+    )
+    op.create_index(
+        op.f("ix_import_rows_job_id_apply_index"),
+        "import_rows",
+        ["job_id", "apply_index"],
+        unique=False,
+    )
+    op.create_table(
         "payments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -706,12 +1106,14 @@ def upgrade() -> None:
         sa.Column("reversed_by", sa.Uuid(), nullable=True),
         sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(
-            "(direction = 'collection') = (customer_id IS NOT NULL) AND (customer_id IS NULL) <> (supplier_id IS NULL)",
-            name=op.f("ck_payments_party_matches_direction"),
+            "(direction = 'collection') = (supplier_id IS NULL)", name=op.f("ck_payments_direction")
         ),
         sa.CheckConstraint(
             "cash_session_id IS NULL OR method = 'cash'",
             name=op.f("ck_payments_session_only_for_cash"),
+        ),
+        sa.CheckConstraint(
+            "(customer_id IS NULL) <> (supplier_id IS NULL)", name=op.f("ck_payments_one_party")
         ),
         sa.CheckConstraint(
             "amount > 0 AND unallocated BETWEEN 0 AND amount", name=op.f("ck_payments_amounts")
@@ -766,6 +1168,25 @@ def upgrade() -> None:
         "payments",
         ["supplier_id", "date", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "price_change_lines",
+        sa.Column("price_change_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("old_price", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("new_price", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.CheckConstraint(
+            "new_price <> old_price", name=op.f("ck_price_change_lines_price_differs")
+        ),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["items.id"], name=op.f("fk_price_change_lines_item_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["price_change_id"],
+            ["price_changes.id"],
+            name=op.f("fk_price_change_lines_price_change_id"),
+        ),
+        sa.PrimaryKeyConstraint("price_change_id", "item_id", name=op.f("pk_price_change_lines")),
     )
     op.create_table(
         "purchase_invoice_lines",
@@ -899,6 +1320,75 @@ def upgrade() -> None:
             "method",
         ],
     )
+    op.create_index(
+        op.f("ix_sales_store_id_method_at_id"),
+        "sales",
+        ["store_id", "method", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sales_store_id_source_at_id"),
+        "sales",
+        ["store_id", "source", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_sales_voided",
+        "sales",
+        ["store_id", "at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'voided'"),
+    )
+    op.create_table(
+        "stock_adjustments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("delta", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_stock_adjustments_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["items.id"], name=op.f("fk_stock_adjustments_item_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_stock_adjustments_member_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_stock_adjustments_store_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_adjustments")),
+        sa.UniqueConstraint(
+            "business_id", "client_id", name=op.f("uq_stock_adjustments_business_id_client_id")
+        ),
+    )
+    op.create_table(
+        "stock_count_lines",
+        sa.Column("stock_count_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("quantity", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("counted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("delta", sa.Numeric(precision=16, scale=3), nullable=True),
+        sa.Column("cost", sa.Numeric(precision=18, scale=2), nullable=True),
+        sa.CheckConstraint(
+            "quantity >= 0", name=op.f("ck_stock_count_lines_quantity_not_negative")
+        ),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["items.id"], name=op.f("fk_stock_count_lines_item_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["stock_count_id"],
+            ["stock_counts.id"],
+            name=op.f("fk_stock_count_lines_stock_count_id"),
+        ),
+        sa.PrimaryKeyConstraint("stock_count_id", "item_id", name=op.f("pk_stock_count_lines")),
+    )
     op.create_table(
         "stock_levels",
         sa.Column("store_id", sa.Uuid(), nullable=False),
@@ -968,6 +1458,7 @@ def upgrade() -> None:
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("time_entry_id", sa.Uuid(), nullable=False),
         sa.Column("editor_id", sa.Uuid(), nullable=False),
+        sa.Column("old_store_id", sa.Uuid(), nullable=True),
         sa.Column("old_clock_in", sa.DateTime(timezone=True), nullable=True),
         sa.Column("old_clock_out", sa.DateTime(timezone=True), nullable=True),
         sa.Column("reason", sa.Text(), nullable=False),
@@ -977,6 +1468,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(
             ["editor_id"], ["members.id"], name=op.f("fk_time_entry_edits_editor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["old_store_id"], ["stores.id"], name=op.f("fk_time_entry_edits_old_store_id")
         ),
         sa.ForeignKeyConstraint(
             ["time_entry_id"], ["time_entries.id"], name=op.f("fk_time_entry_edits_time_entry_id")
@@ -1006,6 +1500,9 @@ def upgrade() -> None:
             ["transfer_id"], ["transfers.id"], name=op.f("fk_transfer_lines_transfer_id")
         ),
         sa.PrimaryKeyConstraint("transfer_id", "position", name=op.f("pk_transfer_lines")),
+        sa.UniqueConstraint(
+            "item_id", "transfer_id", name=op.f("uq_transfer_lines_item_id_transfer_id")
+        ),
     )
     op.create_table(
         "waste_records",
@@ -1064,6 +1561,27 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_waste_records_transfer_id"), "waste_records", ["transfer_id"], unique=False
+    )
+    op.create_table(
+        "cutting_lines",
+        sa.Column("cutting_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("quantity", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("price", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("cost_share", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("cost", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("previous_cost", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("previous_cost_source_id", sa.Uuid(), nullable=True),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("quantity > 0", name=op.f("ck_cutting_lines_quantity_positive")),
+        sa.ForeignKeyConstraint(
+            ["cutting_id"], ["cuttings.id"], name=op.f("fk_cutting_lines_cutting_id")
+        ),
+        sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_cutting_lines_item_id")),
+        sa.PrimaryKeyConstraint("cutting_id", "position", name=op.f("pk_cutting_lines")),
+        sa.UniqueConstraint(
+            "item_id", "cutting_id", name=op.f("uq_cutting_lines_item_id_cutting_id")
+        ),
     )
     op.create_table(
         "delivery_note_lines",
@@ -1223,4 +1741,94 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_sale_lines_item_id")),
         sa.ForeignKeyConstraint(["sale_id"], ["sales.id"], name=op.f("fk_sale_lines_sale_id")),
         sa.PrimaryKeyConstraint("sale_id", "line_index", name=op.f("pk_sale_lines")),
+    )
+    op.create_table(
+        "scale_tickets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("fingerprint", sa.Uuid(), nullable=False),
+        sa.Column("occurrence_index", sa.Integer(), nullable=False),
+        sa.Column("terminal_ref", sa.Text(), nullable=False),
+        sa.Column("ticket_number", sa.Text(), nullable=True),
+        sa.Column("plu", sa.Integer(), nullable=False),
+        sa.Column("weight_kg", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("price", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("cash", "card", "account", name="salemethod", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "matched",
+                "unmatched",
+                "dismissed",
+                "held",
+                "kept",
+                name="scaleticketstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("item_id", sa.Uuid(), nullable=True),
+        sa.Column("sale_id", sa.Uuid(), nullable=True),
+        sa.Column("resolved_by", sa.Uuid(), nullable=True),
+        sa.Column("dismiss_reason", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'matched') = (sale_id IS NOT NULL)",
+            name=op.f("ck_scale_tickets_matched_has_sale"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_scale_tickets_business_id")
+        ),
+        sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_scale_tickets_item_id")),
+        sa.ForeignKeyConstraint(
+            ["resolved_by"], ["members.id"], name=op.f("fk_scale_tickets_resolved_by")
+        ),
+        sa.ForeignKeyConstraint(["sale_id"], ["sales.id"], name=op.f("fk_scale_tickets_sale_id")),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_scale_tickets_store_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scale_tickets")),
+        sa.UniqueConstraint(
+            "fingerprint",
+            "occurrence_index",
+            name=op.f("uq_scale_tickets_fingerprint_occurrence_index"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_scale_tickets_business_id_at_id"),
+        "scale_tickets",
+        ["business_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_scale_tickets_business_id_status_plu"),
+        "scale_tickets",
+        ["business_id", "status", "plu"],
+        unique=False,
+        postgresql_where=sa.text("sale_id IS NULL"),
+    )
+    op.create_table(
+        "latest_scale_tickets",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("terminal_key", sa.Text(), nullable=False),
+        sa.Column("plu", sa.Integer(), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_latest_scale_tickets_store_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"], ["scale_tickets.id"], name=op.f("fk_latest_scale_tickets_ticket_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "store_id", "terminal_key", "plu", name=op.f("pk_latest_scale_tickets")
+        ),
     )
