@@ -1,6 +1,7 @@
 """Each pytest process migrates a database of its own, and each test registers its own business."""
 
 import os
+from functools import partial
 from uuid import uuid4
 
 import pytest
@@ -12,7 +13,9 @@ from tests.support import accounts
 from tests.support.cash import open_cash_session
 from tests.support.http import create_client, get_results
 from tests.support.items import create_item
+from tests.support.purchasing import create_invoice, create_received_note, create_supplier
 from tests.support.servers import serve_app, wait_until
+from tests.support.treasury import create_account_sale, create_customer
 
 
 @pytest.fixture(scope="session")
@@ -79,3 +82,33 @@ async def item(owner_client):
 async def cash_session(owner_client, store):
     """An open session with a float of 50.00."""
     return await open_cash_session(owner_client, store=store)
+
+
+@pytest.fixture
+async def supplier(owner_client):
+    """Sierra Meats, with 30 days' terms and prices that include tax."""
+    return await create_supplier(owner_client)
+
+
+@pytest.fixture
+async def customer(owner_client):
+    """Casa Paco, with a credit limit of 100.00."""
+    return await create_customer(owner_client)
+
+
+@pytest.fixture
+async def invoice(owner_client, supplier):
+    """F-1 of 10 March 2026, for 70.00."""
+    return await create_invoice(owner_client, supplier=supplier, number="F-1", total="70.00")
+
+
+@pytest.fixture
+def receive_delivery(owner_client, supplier, store, item):
+    """Receives 10 kg of `item` at 7.00 by default."""
+    return partial(create_received_note, owner_client, supplier=supplier, store=store, item=item)
+
+
+@pytest.fixture
+def sell_on_account(owner_client, customer, store, item):
+    """Sells 9.00 of `item` to `customer` by default."""
+    return partial(create_account_sale, owner_client, customer=customer, store=store, item=item)

@@ -1,1 +1,0 @@
-from tests.support.party_fixtures import *  # noqa: F403
