@@ -1,10 +1,10 @@
 import { createSale, openTill } from './support/api';
 import { expect, test } from './support/fixtures';
 import {
+  createCollection,
   createCustomer,
   createInvoice,
   createSupplier,
-  getDay,
   openFromMore,
 } from './support/purchasing';
 
@@ -70,12 +70,7 @@ test("reversing a closed till's collection opens a till for the refund", async (
   shop,
 }) => {
   const session = await openTill(shop, '50.00');
-  await shop.api.post('/payments', {
-    direction: 'collection',
-    partyId: (await createCustomer(shop)).id,
-    amount: '20.00',
-    method: 'cash',
-    date: getDay(),
+  await createCollection(shop, await createCustomer(shop), {
     cashSessionId: session.id,
   });
   await shop.api.post(`/cash-sessions/${session.id}/close`, {

@@ -1,7 +1,14 @@
 import logins from '../../dev/logins.json';
 import { registerShop } from '../support/api';
 import { expect } from '../support/fixtures';
-import { openFromMore } from '../support/purchasing';
+import {
+  createCollection,
+  createCustomer,
+  createInvoice,
+  createSupplier,
+  openFromMore,
+  receiveDelivery,
+} from '../support/purchasing';
 import { defineCaptures, matchPrefix } from './defineCaptures';
 
 async function goBack({ phone, t }, screenCount = 1) {
@@ -145,4 +152,92 @@ defineCaptures('first customer', async ({ phone, t, capture }) => {
   await phone.tapButton(t('customers.saveCustomer'));
   await expect(phone.getButton(t('customers.editCustomer'))).toBeVisible();
   await capture('customer-empty');
+});
+
+const LIST_URL =
+  /\/api\/(suppliers|customers|delivery-notes|invoices|payments)\b/;
+const RECORD_URL = new RegExp(`${LIST_URL.source}/[0-9a-f-]{36}`);
+const SCREENS = [
+  { menuKey: 'suppliers', listName: 'suppliers', recordName: 'supplier' },
+  {
+    menuKey: 'purchases',
+    listName: 'delivery-notes',
+    recordName: 'delivery-note',
+  },
+  { menuKey: 'customers', listName: 'customers', recordName: 'customer' },
+  { menuKey: 'treasury', listName: 'treasury', recordName: 'collection' },
+];
+const ROUTE_HANDLERS = {
+  loading: () => {},
+  error: route => route.fulfill({ status: 500 }),
+};
+
+/** Signs in to a new shop that has one record in each of `SCREENS`. */
+async function signInWithRecords(phone) {
+  const shop = await registerShop();
+  const supplier = await createSupplier(shop);
+  await receiveDelivery(shop, supplier);
+  await createInvoice(shop, supplier);
+  await createCollection(shop, await createCustomer(shop));
+  await phone.signIn(shop.login);
+}
+
+for (const [state, handleRoute] of Object.entries(ROUTE_HANDLERS)) {
+  const options = { isLoading: state === 'loading' };
+
+  defineCaptures(
+    `purchasing lists: ${state}`,
+    async ({ phone, t, capture }) => {
+      await phone.page.route(LIST_URL, handleRoute);
+      await signInWithRecords(phone);
+      for (const { menuKey, listName } of SCREENS) {
+        await openFromMore(phone, matchPrefix(t(`settings.menu.${menuKey}`)));
+        await capture(`${listName}-${state}`, options);
+        await goBack({ phone, t });
+      }
+    },
+  );
+
+  defineCaptures(
+    `purchasing records: ${state}`,
+    async ({ phone, t, capture }) => {
+      await phone.page.route(RECORD_URL, handleRoute);
+      await signInWithRecords(phone);
+      for (const { menuKey, recordName } of SCREENS) {
+        await openFromMore(
+          phone,
+          matchPrefix(t(`settings.menu.${menuKey}`)),
+          /^(Sierra Meats|Casa Paco)/,
+        );
+        await capture(`${recordName}-${state}`, options);
+        await goBack({ phone, t }, 2);
+      }
+    },
+  );
+}
+
+defineCaptures('purchasing offline', async ({ phone, t, capture }) => {
+  await signInWithRecords(phone);
+  await openFromMore(
+    phone,
+    matchPrefix(t('settings.menu.suppliers')),
+    /^Sierra Meats/,
+    /^F-1/,
+    t('treasury.directions.supplierPayment.record'),
+    t('treasury.fullAmount'),
+  );
+  await phone.setOffline(true);
+  await phone.tapButton(t('treasury.directions.supplierPayment.save'));
+  await expect(phone.getText(t('common.unreachable'))).toBeVisible();
+  await capture('payment-form-offline');
+  await goBack({ phone, t });
+  await phone.tapButton(t('common.discard'));
+  await capture('invoice-offline');
+  await goBack({ phone, t });
+  await capture('supplier-offline');
+  await phone.tapTab(t('purchasing.tabs.payments'));
+  await capture('supplier-payments-offline');
+  await goBack({ phone, t }, 2);
+  await phone.tapButton(matchPrefix(t('settings.menu.treasury')));
+  await capture('treasury-offline');
 });

@@ -44,10 +44,35 @@ export function createCustomer({ api }) {
   return api.post('/customers', { name: 'Casa Paco', creditLimit: '2000.00' });
 }
 
+/** Collects 20.00 in cash. */
+export function createCollection({ api }, customer, fields) {
+  return api.post('/payments', {
+    direction: 'collection',
+    partyId: customer.id,
+    amount: '20.00',
+    method: 'cash',
+    date: getDay(),
+    ...fields,
+  });
+}
+
 /** Opens More, then taps each of `buttonNames` in turn. */
 export async function openFromMore(phone, ...buttonNames) {
   await phone.tapTab(/^(More|Más)$/);
   for (const name of buttonNames) {
     await phone.tapButton(name);
   }
+}
+
+/** Lets the server commit the next `method` request to `urlPattern`, and drops its response. */
+export async function dropNextResponse({ page }, method, urlPattern) {
+  let isDropped = false;
+  await page.route(urlPattern, async route => {
+    if (isDropped || route.request().method() !== method) {
+      return route.fallback();
+    }
+    isDropped = true;
+    await route.fetch();
+    await route.abort('connectionreset');
+  });
 }
