@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LockIcon } from '../../assets/icons';
@@ -31,6 +31,7 @@ import { InvoiceLinesEditor } from './InvoiceLinesEditor';
 import { LinkedNotesField } from './LinkedNotesField';
 import { NotesDifferenceNotice } from './NotesDifferenceNotice';
 import { SupplierSelectField } from './SupplierSelectField';
+import { useUninvoicedNotes } from './useUninvoicedNotes';
 
 export const InvoiceFormScreen = observer(function InvoiceFormScreen({
   route,
@@ -57,7 +58,7 @@ export const InvoiceFormScreen = observer(function InvoiceFormScreen({
   return (
     <InvoiceForm
       title={title}
-      invoice={invoice.data}
+      initialInvoice={invoice.data}
       suppliers={suppliers.data}
       initialSupplierId={supplierId}
     />
@@ -78,7 +79,7 @@ function useDefaultDueDate({ getValues, setValue }, defaultDueDate) {
 
 const InvoiceForm = observer(function InvoiceForm({
   title,
-  invoice,
+  initialInvoice,
   suppliers,
   initialSupplierId,
 }) {
@@ -86,6 +87,8 @@ const InvoiceForm = observer(function InvoiceForm({
   const { formatMoney } = useFormatter();
   const navigation = useNavigation();
   const { profile, purchasing } = useAppStore();
+  // `lineEdits` apply to these lines. A reloaded invoice may already contain the edits.
+  const [invoice] = useState(initialInvoice);
   const today = profile.getToday();
   const getDueDate = (date, party) =>
     invoice?.dueDate ?? addDaysToDay(date, party?.termsDays ?? 0);
@@ -112,10 +115,8 @@ const InvoiceForm = observer(function InvoiceForm({
     partyId: supplierId,
   });
   const canLinkNotes = !invoice && supplierId !== null;
-  const notesResult = useQuery(purchasing.uninvoicedNotes, supplierId, {
-    isEnabled: canLinkNotes,
-  });
-  const notes = canLinkNotes ? [...(notesResult.data ?? [])].reverse() : [];
+  const notesResult = useUninvoicedNotes(canLinkNotes ? supplierId : null);
+  const notes = [...(notesResult.data ?? [])].reverse();
   const draft = buildInvoiceDraft(values, { invoice, supplier, notes });
   useDefaultDueDate(form, getDueDate(values.date, supplier));
 

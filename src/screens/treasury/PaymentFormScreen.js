@@ -99,7 +99,8 @@ const PaymentForm = observer(function PaymentForm({
       partyId: initialPartyId,
       amount: '',
       method: direction === 'collection' ? 'cash' : 'transfer',
-      cashSessionId: currentSession?.id ?? NO_TILL,
+      // Cash stays outside a till only by the user's choice, also when the till closes meanwhile.
+      cashSessionId: currentSession?.id ?? null,
       date: profile.getToday(),
       note: '',
       isChosen: false,

@@ -8,7 +8,7 @@ export function listDeliveryNotes(http, params) {
 }
 
 /** @returns {Promise<DeliveryNoteResponse[]>} */
-export function listUninvoicedNotes(http, supplierId) {
+export function listUninvoicedNotes(http, { supplierId }) {
   return fetchAllPages(http, '/delivery-notes', {
     supplierId,
     status: 'received',
