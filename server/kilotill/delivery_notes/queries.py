@@ -14,6 +14,8 @@ from kilotill.stores.service import get_store
 from kilotill.suppliers.models import Supplier
 from kilotill.suppliers.queries import build_document_conditions
 
+LAST_COST_NOTE_COUNT = 200
+
 
 def select_notes(business_id: UUID) -> Select[DeliveryNote]:
     return (
@@ -75,11 +77,21 @@ async def list_notes(
 async def list_last_costs(
     db: AsyncSession, *, business_id: UUID, query: LastCostListQuery
 ) -> RecordPage[DeliveryNoteLine]:
-    """List what the supplier last charged for each item, with or without tax as they do now."""
+    """List each item's last cost in the supplier's latest `LAST_COST_NOTE_COUNT` notes.
+
+    Only notes with the supplier's current `prices_exclude_tax` count.
+    """
     supplier = await get_record(db, Supplier, business_id=business_id, record_id=query.supplier_id)
-    latest_lines = select_latest_lines(business_id).where(
-        DeliveryNote.supplier_id == supplier.id,
-        DeliveryNote.prices_exclude_tax == supplier.prices_exclude_tax,
+    note_ids = (
+        select(DeliveryNote.id)
+        .where(
+            DeliveryNote.supplier_id == supplier.id,
+            DeliveryNote.prices_exclude_tax == supplier.prices_exclude_tax,
+            IS_DELIVERED,
+        )
+        .order_by(DeliveryNote.date.desc(), DeliveryNote.created_at.desc())
+        .limit(LAST_COST_NOTE_COUNT)
     )
+    latest_lines = select_latest_lines(business_id).where(DeliveryNoteLine.note_id.in_(note_ids))
     line = aliased(DeliveryNoteLine, latest_lines.subquery())
     return await fetch_page(db, select(line), query=query, sort_columns=[line.item_id])

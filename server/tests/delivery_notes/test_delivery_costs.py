@@ -114,3 +114,16 @@ async def test_last_costs_are_the_suppliers_own(owner_client, supplier, item, re
     costs = await get_results(owner_client, "/delivery-notes/last-costs", supplierId=supplier["id"])
 
     assert costs == [{"itemId": item["id"], "unitCost": "8.00"}]
+
+
+async def test_last_costs_come_from_the_latest_notes(
+    owner_client, supplier, item, receive_delivery, monkeypatch
+):
+    monkeypatch.setattr("kilotill.delivery_notes.queries.LAST_COST_NOTE_COUNT", 1)
+    await receive_delivery(date="2026-03-11")
+    other_item = await create_item(owner_client, name="Oxtail")
+    await receive_delivery(item=other_item, date="2026-03-09")
+
+    costs = await get_results(owner_client, "/delivery-notes/last-costs", supplierId=supplier["id"])
+
+    assert costs == [{"itemId": item["id"], "unitCost": "7.00"}]
