@@ -206,3 +206,50 @@ test('a draft is edited and received in one step', async ({ phone, shop }) => {
   await expect(phone.getText('Received')).toBeVisible();
   expect((await getMince(shop)).stockQuantity).toBe('8.250');
 });
+
+test('a line of a long invoice is found by its item and note', async ({
+  phone,
+  shop,
+}) => {
+  const supplier = await createSupplier(shop);
+  const lines = [
+    ...Array(19).fill({
+      itemId: shop.mince.id,
+      quantity: '1',
+      unitCost: '7.00',
+    }),
+    { itemId: shop.burger.id, quantity: '2', unitCost: '1.00' },
+  ];
+  await receiveDelivery(shop, supplier, { lines });
+  await receiveDelivery(shop, supplier, { lines, number: 'A-2' });
+  await openFromMore(phone, /^Suppliers/, /^Sierra Meats/, /^Create invoice/);
+  await phone.fillFields({ Number: 'F-1' });
+
+  await phone.getByRole('searchbox', 'Search the lines').fill('burger a-2');
+  await phone.tapButton(/^Burger/);
+  await phone.fillFields({ Quantity: '5' });
+  await phone.tapButton('Done');
+  await phone.tapButton('Save invoice · €273.00');
+
+  await phone.tapButton('Show more (10)');
+  await expect(phone.getText(/× €1.00/)).toHaveText([/^2 /, /^5 /]);
+});
+
+test('a delivery note with a future date shows a warning', async ({
+  phone,
+  shop,
+}) => {
+  await receiveDelivery(shop, await createSupplier(shop), {
+    isReceived: false,
+    date: getDay(365),
+  });
+
+  await openFromMore(
+    phone,
+    /^Delivery notes and invoices/,
+    /^Sierra Meats/,
+    'Edit delivery note',
+  );
+
+  await expect(phone.getText(/^This date is in the future/)).toBeVisible();
+});

@@ -89,3 +89,19 @@ test("reversing a closed till's collection opens a till for the refund", async (
     (await shop.api.get('/cash-sessions?status=open')).results,
   ).toMatchObject([{ expected: '50.00' }]);
 });
+
+test('a cash payment above the expected cash shows a warning', async ({
+  phone,
+  shop,
+}) => {
+  await openTill(shop, '50.00');
+  await createInvoice(shop, await createSupplier(shop));
+  await openFromMore(phone, /^Suppliers/, /^Sierra Meats/, 'Record payment');
+
+  await phone.getByRole('combobox', 'Method').selectOption('Cash');
+  await phone.fillFields({ Amount: '50,01' });
+
+  await expect(
+    phone.getText(/^This till should hold only €50.00/),
+  ).toBeVisible();
+});

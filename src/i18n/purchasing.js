@@ -119,7 +119,6 @@ export const purchasing = {
       "This supplier has no delivery notes to invoice. Lines added here don't move stock.",
     selectAll: 'Select all',
     selectNone: 'Select none',
-    showAllLines: 'Show all {{count}} lines',
     shareLines: 'Share lines',
     addItem: 'Add item',
     addCharge: 'Add charge',
@@ -147,6 +146,9 @@ export const purchasing = {
       paid: 'Paid {{date}}',
       cancelled: 'Dated {{date}}',
     },
+    searchLines: 'Search the lines',
+    futureDate:
+      "This date is in the future. Deliveries dated before it won't update these items' costs.",
   },
   es: {
     suppliers: 'Proveedores',
@@ -268,7 +270,6 @@ export const purchasing = {
       'Este proveedor no tiene albaranes por facturar. Las líneas que añadas aquí no mueven stock.',
     selectAll: 'Marcar todos',
     selectNone: 'Desmarcar todos',
-    showAllLines: 'Ver las {{count}} líneas',
     shareLines: 'Compartir líneas',
     addItem: 'Añadir artículo',
     addCharge: 'Añadir cargo',
@@ -298,5 +299,8 @@ export const purchasing = {
       paid: 'Pagada el {{date}}',
       cancelled: 'Del {{date}}',
     },
+    searchLines: 'Buscar en las líneas',
+    futureDate:
+      'Es una fecha futura. Los albaranes con fecha anterior no actualizarán el coste de estos artículos.',
   },
 };

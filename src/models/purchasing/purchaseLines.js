@@ -8,6 +8,11 @@ import {
   sumMoney,
 } from '../../utils/money';
 import { BACKSPACE_KEY } from '../../utils/quantity';
+import {
+  createSearchMatcher,
+  joinDetails,
+  normalizeSearchText,
+} from '../../utils/text';
 
 // 9,999,999.99.
 const MAX_COST_DIGIT_COUNT = 9;
@@ -67,10 +72,24 @@ export function applyCostKey(cost, key) {
     : new Big(nextDigits || 0).div(100).toFixed(2);
 }
 
-/** Returns the lines of `documents`, each with a `key` that outlives a change of the list. */
+/**
+ * Returns the lines of `documents`, each with a `key` that is stable when the list changes. Lines
+ * of several documents also get their `documentNumber`.
+ */
 export function collectLines(documents) {
-  return documents.flatMap(({ id, lines }) =>
-    lines.map((line, index) => ({ ...line, key: `${id}/${index}` })),
+  return documents.flatMap(({ id, number, lines }) =>
+    lines.map((line, index) => ({
+      ...line,
+      key: `${id}/${index}`,
+      ...(documents.length > 1 && { documentNumber: number }),
+    })),
+  );
+}
+
+export function searchLines(lines, search) {
+  const matchesSearch = createSearchMatcher(search);
+  return lines.filter(({ name, documentNumber }) =>
+    matchesSearch(normalizeSearchText(joinDetails(name, documentNumber))),
   );
 }
 

@@ -96,9 +96,10 @@ const DeliveryNoteForm = observer(function DeliveryNoteForm({
       );
     },
   });
-  const [supplierId, storeId, isReceived] = form.watch([
+  const [supplierId, storeId, date, isReceived] = form.watch([
     'supplierId',
     'storeId',
+    'date',
     'isReceived',
   ]);
   const { party: supplier, options } = usePartyOptions({
@@ -151,6 +152,9 @@ const DeliveryNoteForm = observer(function DeliveryNoteForm({
             flex={5}
           />
         </Row>
+        {date > profile.getToday() && (
+          <Notice message={t('purchasing.futureDate')} />
+        )}
         {profile.stores.length > 1 && (
           <SelectField
             form={form}

@@ -3,10 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
-import { Button, LinkButton, ListCard, Row } from '../../components';
+import { Button, ListCard, ListRow, Row, SearchField } from '../../components';
 import { useAppStore, useDisclosure } from '../../hooks';
-import { buildItemLine } from '../../models/purchasing/purchaseLines';
+import {
+  buildItemLine,
+  searchLines,
+} from '../../models/purchasing/purchaseLines';
 import { ItemPickerSheet } from '../items/ItemPickerSheet';
+import { ShowMoreButton } from '../parties/ShowMoreButton';
+import { useRowLimit } from '../parties/useRowLimit';
 import { InvoiceLineSheet } from './InvoiceLineSheet';
 import { LinesHeader } from './LinesHeader';
 import { PurchaseLineRow } from './PurchaseLineRow';
@@ -23,14 +28,17 @@ export const InvoiceLinesEditor = observer(function InvoiceLinesEditor({
 }) {
   const { t } = useTranslation();
   const { profile } = useAppStore();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [search, setSearch] = useState('');
   const itemSheet = useDisclosure();
   const lineSheet = useDisclosure();
-  const shownLines = isExpanded
-    ? lines
-    : lines.filter(
-        (line, index) => index < COLLAPSED_LINE_COUNT || line.isAdded,
-      );
+  const rowLimit = useRowLimit(
+    searchLines(lines, search).filter(line => !line.isAdded),
+    COLLAPSED_LINE_COUNT,
+  );
+  const shownLines = [
+    ...rowLimit.shownRows,
+    ...lines.filter(line => line.isAdded),
+  ];
   const isNewLine = !lines.some(({ key }) => key === lineSheet.value?.key);
 
   function startLine(line) {
@@ -49,8 +57,16 @@ export const InvoiceLinesEditor = observer(function InvoiceLinesEditor({
         lineCount={lines.length}
         pricesExcludeTax={pricesExcludeTax}
       />
+      {(lines.length > COLLAPSED_LINE_COUNT || search !== '') && (
+        <SearchField
+          placeholder={t('purchasing.searchLines')}
+          value={search}
+          onChangeText={setSearch}
+        />
+      )}
       {lines.length > 0 && (
         <ListCard>
+          {shownLines.length === 0 && <ListRow title={t('common.noResults')} />}
           {shownLines.map(line => (
             <PurchaseLineRow
               key={line.key}
@@ -58,12 +74,7 @@ export const InvoiceLinesEditor = observer(function InvoiceLinesEditor({
               onPress={() => lineSheet.openWith(line)}
             />
           ))}
-          {shownLines.length < lines.length && (
-            <LinkButton
-              title={t('purchasing.showAllLines', { count: lines.length })}
-              onPress={() => setIsExpanded(true)}
-            />
-          )}
+          {rowLimit.hiddenCount > 0 && <ShowMoreButton rowLimit={rowLimit} />}
           <PurchaseTotalRows {...totals} />
         </ListCard>
       )}

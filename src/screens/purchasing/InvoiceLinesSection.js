@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListCard, SectionHeader } from '../../components';
+import { SectionHeader } from '../../components';
 import { useAction, useDevice, useFormatter, usePriceText } from '../../hooks';
 import { joinDetails } from '../../utils/text';
+import { ExpandableListCard } from '../parties/ExpandableListCard';
 import { PurchaseLineRow } from './PurchaseLineRow';
 
 /** The lines of an invoice that is too long for one image. They are shared as text. */
@@ -39,11 +40,10 @@ export function InvoiceLinesSection({ invoice }) {
         actionTitle={t('purchasing.shareLines')}
         onAction={sharing.run}
       />
-      <ListCard>
-        {invoice.lines.map((line, index) => (
-          <PurchaseLineRow key={index} line={line} />
-        ))}
-      </ListCard>
+      <ExpandableListCard
+        rows={invoice.lines}
+        renderRow={(line, index) => <PurchaseLineRow key={index} line={line} />}
+      />
     </>
   );
 }

@@ -13,6 +13,7 @@ export function PurchaseLineRow({ line, onPress }) {
       subtitle={joinDetails(
         formatLineCalculation({ ...line, price: line.unitCost }),
         formatPercent(line.taxRate),
+        line.documentNumber,
       )}
       value={formatMoney(calculateLineTotal(line.quantity, line.unitCost))}
       hasChevron={Boolean(onPress)}

@@ -4,7 +4,6 @@ import { InfoCircleIcon } from '../../assets/icons';
 import {
   Badge,
   Card,
-  ListCard,
   ListRow,
   MoneyField,
   Notice,
@@ -21,12 +20,16 @@ import {
 import { parseDecimal } from '../../utils/decimalInput';
 import { getSign, hasWholeCents, subtractMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
+import { ExpandableListCard } from '../parties/ExpandableListCard';
+import { ShowMoreButton } from '../parties/ShowMoreButton';
+import { useRowLimit } from '../parties/useRowLimit';
 
 /** Shows what a payment settles, and lets the user choose the amounts instead. */
 export function AllocationFields({ form, direction, documents }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const formatDay = useDayText();
+  const rowLimit = useRowLimit(documents);
   const { amount: amountText, isChosen, allocationTexts } = form.watch();
   const amount = parseDecimal(amountText) ?? '0';
   const preview = allocateOldestFirst(amount, documents);
@@ -67,7 +70,7 @@ export function AllocationFields({ form, direction, documents }) {
             hint={t('treasury.oldestFirst')}
           />
           {isChosen &&
-            documents.map(entry => (
+            rowLimit.shownRows.map(entry => (
               <MoneyField
                 key={entry.docId}
                 form={form}
@@ -80,13 +83,17 @@ export function AllocationFields({ form, direction, documents }) {
                 onSubmitEditing={undefined}
               />
             ))}
+          {isChosen && rowLimit.hiddenCount > 0 && (
+            <ShowMoreButton rowLimit={rowLimit} />
+          )}
         </Card>
       )}
       {!isChosen && preview.length > 0 && (
         <>
           <SectionHeader title={t('treasury.appliedTo')} />
-          <ListCard>
-            {preview.map(entry => (
+          <ExpandableListCard
+            rows={preview}
+            renderRow={entry => (
               <ListRow
                 key={entry.docId}
                 title={getTitle(entry)}
@@ -103,8 +110,8 @@ export function AllocationFields({ form, direction, documents }) {
                   />
                 }
               />
-            ))}
-          </ListCard>
+            )}
+          />
         </>
       )}
       {isChosen && getSign(unchosenAmount) > 0 && (

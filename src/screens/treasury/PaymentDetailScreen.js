@@ -28,6 +28,7 @@ import {
   useQuery,
 } from '../../hooks';
 import { getSign } from '../../utils/money';
+import { ExpandableListCard } from '../parties/ExpandableListCard';
 import { ReversePaymentSheet } from './ReversePaymentSheet';
 
 export const PaymentDetailScreen = observer(function PaymentDetailScreen({
@@ -135,8 +136,9 @@ const PaymentContent = observer(function PaymentContent({ payment }) {
       {payment.allocations.length > 0 && (
         <>
           <SectionHeader title={t('treasury.appliedTo')} />
-          <ListCard>
-            {payment.allocations.map(({ docId, number, amount }, index) => (
+          <ExpandableListCard
+            rows={payment.allocations}
+            renderRow={({ docId, number, amount }, index) => (
               <ListRow
                 key={index}
                 icon={isCollection ? Receipt21Icon : DocumentTextIcon}
@@ -148,8 +150,8 @@ const PaymentContent = observer(function PaymentContent({ payment }) {
                 hasChevron
                 onPress={() => openDocument(docId)}
               />
-            ))}
-          </ListCard>
+            )}
+          />
         </>
       )}
       {getSign(payment.unallocated) > 0 && (

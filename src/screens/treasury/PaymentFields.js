@@ -5,13 +5,15 @@ import {
   Chip,
   DateField,
   MoneyField,
+  Notice,
   PickerField,
   Row,
   SelectField,
   TextField,
 } from '../../components';
 import { useAppStore, useFormatter } from '../../hooks';
-import { getSign } from '../../utils/money';
+import { parseDecimal } from '../../utils/decimalInput';
+import { getSign, subtractMoney } from '../../utils/money';
 import { buildMethodOptions } from './paymentMethods';
 
 export const NO_TILL = 'none';
@@ -26,6 +28,13 @@ export const PaymentFields = observer(function PaymentFields({
   const { t } = useTranslation();
   const { formatDecimalInput, formatMoney } = useFormatter();
   const { profile } = useAppStore();
+  const { amount, method, cashSessionId } = form.watch();
+  const session = openSessions.find(({ id }) => id === cashSessionId);
+  const exceedsTill =
+    direction === 'supplierPayment' &&
+    method === 'cash' &&
+    session &&
+    getSign(subtractMoney(session.expected, parseDecimal(amount) ?? 0)) < 0;
   const isOwed = getSign(outstanding ?? 0) > 0;
   const outstandingText = isOwed
     ? t('treasury.outstanding', { amount: formatMoney(outstanding) })
@@ -46,9 +55,7 @@ export const PaymentFields = observer(function PaymentFields({
         <Row>
           <Chip
             title={t('treasury.fullAmount')}
-            isSelected={
-              form.watch('amount') === formatDecimalInput(outstanding)
-            }
+            isSelected={amount === formatDecimalInput(outstanding)}
             onPress={() =>
               form.setValue('amount', formatDecimalInput(outstanding), {
                 shouldDirty: true,
@@ -64,7 +71,7 @@ export const PaymentFields = observer(function PaymentFields({
         label={t('treasury.method')}
         options={buildMethodOptions(t)}
       />
-      {form.watch('method') === 'cash' && (
+      {method === 'cash' && (
         <SelectField
           form={form}
           name="cashSessionId"
@@ -83,6 +90,13 @@ export const PaymentFields = observer(function PaymentFields({
               label: t(`treasury.directions.${direction}.noTill`),
             },
           ]}
+        />
+      )}
+      {exceedsTill && (
+        <Notice
+          message={t('treasury.exceedsTill', {
+            amount: formatMoney(session.expected),
+          })}
         />
       )}
       <DateField form={form} name="date" label={t('common.date')} />

@@ -10,6 +10,7 @@ import {
   DateFilterChip,
   EmptyState,
   FilterChip,
+  ListSkeleton,
   NoResults,
   PagedList,
   ScreenContainer,
@@ -100,6 +101,7 @@ export const TreasuryScreen = observer(function TreasuryScreen() {
             </Card>
           )
         }
+        skeleton={<ListSkeleton headerHeight={summary.data ? undefined : 82} />}
         renderRow={payment => (
           <PaymentRow
             payment={payment}
