@@ -10,9 +10,9 @@ import {
   receiveDelivery,
 } from './support/purchasing';
 
-/** The invoice form shows the supplier's terms, so a change of them marks a completed reload. */
+/** Changes and restores the supplier's terms, which the invoice form shows after each reload. */
 async function waitUntilReloaded(phone, shop, supplier) {
-  for (const termsDays of [44, 45]) {
+  for (const termsDays of [31, 30]) {
     await shop.api.patch(`/suppliers/${supplier.id}`, { termsDays });
     await expect(
       phone.getText(`Payment terms: ${termsDays} days`),

@@ -105,3 +105,36 @@ test('a cash payment above the expected cash shows a warning', async ({
     phone.getText(/^This till should hold only €50.00/),
   ).toBeVisible();
 });
+
+test('an amount with a thousands separator is refused', async ({
+  phone,
+  shop,
+}) => {
+  await createInvoice(shop, await createSupplier(shop), { total: '1500.00' });
+  await openFromMore(phone, /^Suppliers/, /^Sierra Meats/, 'Record payment');
+
+  await phone.fillFields({ Amount: '1,500' });
+  await phone.tapButton('Save payment');
+
+  await expect(phone.getText(/no thousands separator/)).toBeVisible();
+  expect((await shop.api.get('/payments')).results).toEqual([]);
+});
+
+test("a new customer cannot take another customer's name", async ({
+  phone,
+  page,
+  shop,
+}) => {
+  await createCustomer(shop);
+  const listResponse = page.waitForResponse('**/api/customers?limit=*');
+  await openFromMore(phone, /^Customers/, 'New customer');
+  await listResponse;
+
+  await phone.fillFields({ Name: 'casa paco ', 'Credit limit': '100' });
+  await phone.tapButton('Save customer');
+
+  await expect(
+    phone.getText('Casa Paco is already on your list.'),
+  ).toBeVisible();
+  expect((await shop.api.get('/customers')).results).toHaveLength(1);
+});

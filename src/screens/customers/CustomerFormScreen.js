@@ -6,7 +6,6 @@ import {
   ArchiveButton,
   Card,
   FormScreen,
-  MoneyField,
   PendingFormScreen,
   showToast,
   TextField,
@@ -15,6 +14,8 @@ import { ROUTES } from '../../constants/routes';
 import { useAppForm, useAppStore, useFormatter, useQuery } from '../../hooks';
 import { pickChanges } from '../../utils/changes';
 import { parseDecimal, parseOptionalText } from '../../utils/decimalInput';
+import { AmountField } from '../parties/AmountField';
+import { PartyNameField } from '../parties/PartyNameField';
 
 export const CustomerFormScreen = observer(function CustomerFormScreen({
   route,
@@ -81,13 +82,7 @@ function CustomerForm({ customer }) {
       submitTitle={t('customers.saveCustomer')}
     >
       <Card gap="lg">
-        <TextField
-          form={form}
-          name="name"
-          label={t('common.name')}
-          autoCapitalize="words"
-          nextName="taxId"
-        />
+        <PartyNameField form={form} activeQuery={customers.activeCustomers} />
         <TextField
           form={form}
           name="taxId"
@@ -105,7 +100,7 @@ function CustomerForm({ customer }) {
           isOptional
           nextName="creditLimit"
         />
-        <MoneyField
+        <AmountField
           form={form}
           name="creditLimit"
           label={t('customers.creditLimit')}

@@ -5,7 +5,6 @@ import {
   Button,
   DecimalField,
   FormSheet,
-  MoneyField,
   Row,
   SwitchField,
   TextField,
@@ -13,12 +12,8 @@ import {
 import { MAX_UNIT_COUNT } from '../../constants/limits';
 import { useAppForm, useFormatter } from '../../hooks';
 import { parseDecimal } from '../../utils/decimalInput';
-import {
-  getSign,
-  hasWholeCents,
-  roundMoney,
-  subtractMoney,
-} from '../../utils/money';
+import { getSign, roundMoney, subtractMoney } from '../../utils/money';
+import { AmountField } from '../parties/AmountField';
 
 const MAX_TAX_RATE = 100;
 
@@ -79,10 +74,6 @@ export function InvoiceLineSheet({
     line.unit === 'unit' && !new Big(value).mod(1).eq(0)
       ? t('common.invalidInteger')
       : validateRange(value, '0.001', MAX_UNIT_COUNT);
-  const validateCost = value =>
-    getSign(value) < 0
-      ? t('common.notPositive')
-      : hasWholeCents(value) || t('common.tooManyDecimals');
 
   return (
     <FormSheet
@@ -127,7 +118,7 @@ export function InvoiceLineSheet({
         />
       )}
       <Row align="flex-start">
-        <MoneyField
+        <AmountField
           form={form}
           name="unitCost"
           label={
@@ -136,7 +127,6 @@ export function InvoiceLineSheet({
               : t(`purchasing.unitCosts.${line.unit}`)
           }
           flex={1}
-          validate={validateCost}
           selectTextOnFocus
           nextName="taxRate"
         />

@@ -1,19 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { SwitchField, TextField } from '../../components';
+import { useAppStore } from '../../hooks';
+import { PartyNameField } from '../parties/PartyNameField';
 
 export function SupplierFields({ form }) {
   const { t } = useTranslation();
+  const { purchasing } = useAppStore();
 
   return (
     <>
-      <TextField
-        form={form}
-        name="name"
-        label={t('common.name')}
-        autoCapitalize="words"
-        nextName="taxId"
-      />
+      <PartyNameField form={form} activeQuery={purchasing.activeSuppliers} />
       <TextField
         form={form}
         name="taxId"

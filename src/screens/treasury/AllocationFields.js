@@ -5,7 +5,6 @@ import {
   Badge,
   Card,
   ListRow,
-  MoneyField,
   Notice,
   SectionHeader,
   SwitchField,
@@ -18,8 +17,9 @@ import {
   parseAllocations,
 } from '../../models/treasury/allocations';
 import { parseDecimal } from '../../utils/decimalInput';
-import { getSign, hasWholeCents, subtractMoney } from '../../utils/money';
+import { getSign, subtractMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
+import { AmountField } from '../parties/AmountField';
 import { ExpandableListCard } from '../parties/ExpandableListCard';
 import { ShowMoreButton } from '../parties/ShowMoreButton';
 import { useRowLimit } from '../parties/useRowLimit';
@@ -47,12 +47,6 @@ export function AllocationFields({ form, direction, documents }) {
     );
 
   function validateAllocation(value, { outstanding }) {
-    if (getSign(value) < 0) {
-      return t('common.notPositive');
-    }
-    if (!hasWholeCents(value)) {
-      return t('common.tooManyDecimals');
-    }
     return (
       getSign(subtractMoney(outstanding, value)) >= 0 ||
       t('treasury.allocationTooLarge', { amount: formatMoney(outstanding) })
@@ -71,7 +65,7 @@ export function AllocationFields({ form, direction, documents }) {
           />
           {isChosen &&
             rowLimit.shownRows.map(entry => (
-              <MoneyField
+              <AmountField
                 key={entry.docId}
                 form={form}
                 name={`allocationTexts.${entry.docId}`}

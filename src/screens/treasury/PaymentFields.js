@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Chip,
   DateField,
-  MoneyField,
   Notice,
   PickerField,
   Row,
@@ -14,6 +13,7 @@ import {
 import { useAppStore, useFormatter } from '../../hooks';
 import { parseDecimal } from '../../utils/decimalInput';
 import { getSign, subtractMoney } from '../../utils/money';
+import { AmountField } from '../parties/AmountField';
 import { buildMethodOptions } from './paymentMethods';
 
 export const NO_TILL = 'none';
@@ -42,7 +42,7 @@ export const PaymentFields = observer(function PaymentFields({
 
   return (
     <>
-      <MoneyField
+      <AmountField
         form={form}
         name="amount"
         label={t('common.amount')}

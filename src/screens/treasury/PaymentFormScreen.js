@@ -151,7 +151,7 @@ const PaymentForm = observer(function PaymentForm({
     <FormScreen
       form={form}
       title={title}
-      subtitle={docId && joinDetails(party?.name, target?.number)}
+      subtitle={docId && joinDetails(target?.number, party?.name)}
       submitTitle={t(`treasury.directions.${direction}.save`)}
     >
       <Card gap="lg">

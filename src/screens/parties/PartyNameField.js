@@ -1,0 +1,40 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+
+import { TextField } from '../../components';
+import { useQuery } from '../../hooks';
+import { normalizeSearchText } from '../../utils/text';
+
+/**
+ * A customer's or supplier's `name`. A new or changed name must differ from those in
+ * `activeQuery`, because pickers show only names.
+ */
+export const PartyNameField = observer(function PartyNameField({
+  form,
+  activeQuery,
+}) {
+  const { t } = useTranslation();
+  const parties = useQuery(activeQuery).data ?? [];
+
+  function validateName(text) {
+    const matchesText = name =>
+      normalizeSearchText(name) === normalizeSearchText(text.trim());
+    const duplicate = parties.find(({ name }) => matchesText(name));
+    return (
+      !duplicate ||
+      matchesText(form.formState.defaultValues.name) ||
+      t('treasury.duplicateName', { name: duplicate.name })
+    );
+  }
+
+  return (
+    <TextField
+      form={form}
+      name="name"
+      label={t('common.name')}
+      autoCapitalize="words"
+      validate={validateName}
+      nextName="taxId"
+    />
+  );
+});
