@@ -28,7 +28,7 @@ class TransferLine(ItemReference, Base):
     )
 
     transfer_id: Mapped[UUID] = mapped_column(ForeignKey("transfers.id"), primary_key=True)
-    position: Mapped[int] = mapped_column(primary_key=True)
+    line_index: Mapped[int] = mapped_column(primary_key=True)
     quantity: Mapped[QuantityColumn]
     received_quantity: Mapped[QuantityColumn | None]
 
@@ -60,7 +60,7 @@ class Transfer(IdempotentRecord):
 
     creator: Mapped[Member] = relationship(lazy="raise")
     lines: Mapped[list[TransferLine]] = relationship(
-        lazy="raise", order_by=TransferLine.position, cascade="all, delete-orphan"
+        lazy="raise", order_by=TransferLine.line_index, cascade="all, delete-orphan"
     )
 
     @property

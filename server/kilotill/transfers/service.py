@@ -68,7 +68,7 @@ async def update_transfer(
     transfer.to_store_id = body.to_store_id or transfer.to_store_id
     await _check_stores(db, transfer=transfer)
     if body.lines:
-        # The old lines are deleted first, because the new ones reuse their positions.
+        # The old lines are deleted first, because the new ones reuse their indexes.
         transfer.lines = []
         await db.flush()
         transfer.lines = await _build_lines(db, business_id=member.business_id, lines=body.lines)
@@ -180,7 +180,7 @@ async def _build_lines(
     )
     check_lines(lines, items=items)
     return [
-        TransferLine(position=index, item=items[line.item_id], quantity=line.quantity)
+        TransferLine(line_index=index, item=items[line.item_id], quantity=line.quantity)
         for index, line in enumerate(lines)
     ]
 
