@@ -83,6 +83,8 @@ export const labels = {
         "The counter will stop reading these labels. Past sales don't change.",
       deleted: 'Layout deleted',
     },
+    reloadFailed:
+      "The current prices couldn't be loaded, so nothing was printed. Try again.",
   },
   es: {
     title: 'Etiquetas',
@@ -170,5 +172,7 @@ export const labels = {
         'El mostrador dejará de leer estas etiquetas. Las ventas anteriores no cambian.',
       deleted: 'Formato eliminado',
     },
+    reloadFailed:
+      'No se han podido cargar los precios actuales y no se ha impreso nada. Inténtalo de nuevo.',
   },
 };

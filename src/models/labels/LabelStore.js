@@ -56,8 +56,16 @@ export const LabelStore = types
       setFormat(formatId) {
         self.formatId = formatId;
       },
+      /** Resolves to false if `activeItems` could not be reloaded. */
+      async reloadActiveItems() {
+        const result = self.activeItems.getResult();
+        const cachedItems = result.data;
+        await result.load();
+        // `error` stays null when a later load superseded the failed one.
+        return result.data !== cachedItems;
+      },
 
-      /** Adds `layout`, or puts it in the position of the layout with `replacedPrefix`. */
+      /** Adds `layout` and removes the layout with `replacedPrefix`, if any. */
       saveLayout: (layout, replacedPrefix) =>
         replaceLayouts([...listLayoutsExcept(replacedPrefix), layout]),
       deleteLayout: prefix => replaceLayouts(listLayoutsExcept(prefix)),

@@ -69,7 +69,6 @@ const LabelPreview = observer(function LabelPreview({ entries }) {
   const { format } = labels;
   const [startPosition, setStartPosition] = useState(1);
   const [chosenPageIndex, setChosenPageIndex] = useState(0);
-  // Its value is the batch's pages, so that a price edited meanwhile cannot change the capture.
   const capture = useDisclosure();
 
   const day = profile.getToday();
@@ -87,6 +86,15 @@ const LabelPreview = observer(function LabelPreview({ entries }) {
   const pageIndex = Math.min(chosenPageIndex, pages.length - 1);
   const batch = getBatchRange(pageIndex, { format, pageCount: pages.length });
   const hasSeveralBatches = pages.length > format.batchSize;
+
+  // The preview may come from a cached list that predates a price change.
+  const preparation = useAction(async () => {
+    if (await labels.reloadActiveItems()) {
+      capture.open();
+    } else {
+      showErrorToast(t('labels.reloadFailed'));
+    }
+  });
 
   const sharing = useAction(async dataUris => {
     capture.close();
@@ -130,8 +138,9 @@ const LabelPreview = observer(function LabelPreview({ entries }) {
               : t('labels.printCount', { count: pages.length })
           }
           icon={PrinterIcon}
-          isBusy={sharing.isRunning}
-          onPress={() => capture.openWith(pages.slice(batch.start, batch.end))}
+          isBusy={preparation.isRunning || sharing.isRunning}
+          requiresConnection
+          onPress={preparation.run}
         />
       }
     >
@@ -163,7 +172,7 @@ const LabelPreview = observer(function LabelPreview({ entries }) {
       </ScrollContent>
       {capture.isOpen && (
         <PageCapture
-          pages={capture.value}
+          pages={pages.slice(batch.start, batch.end)}
           day={day}
           format={format}
           onComplete={sharing.run}

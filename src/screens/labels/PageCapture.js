@@ -18,7 +18,7 @@ function waitForFrame() {
  * progress. `onComplete` gets the PNG data URIs. Unmounting cancels the work.
  */
 export function PageCapture({
-  pages,
+  pages: initialPages,
   day,
   format,
   onComplete,
@@ -28,6 +28,8 @@ export function PageCapture({
   const { t } = useTranslation();
   const device = useDevice();
   const pageRef = useRef(null);
+  // Kept from the first render, so that a price edited meanwhile cannot change the capture.
+  const [pages] = useState(initialPages);
   const [dataUris, setDataUris] = useState([]);
   const [laidOutIndex, setLaidOutIndex] = useState(null);
   const pageIndex = dataUris.length;

@@ -1,6 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 
-import { mockApi } from '../../../dev/testing/mockApi';
+import { dropRequest, mockApi } from '../../../dev/testing/mockApi';
 import { BURGER } from '../../../dev/testing/records';
 import {
   pressControl,
@@ -16,18 +22,23 @@ const PAGE_WIDTH = 342.5;
 
 afterEach(() => jest.restoreAllMocks());
 
-/** Reports the layout of the off-screen page, as the native renderer would. */
-async function layOutPage() {
+function getOffScreenPage() {
   const [page] = screen.container.queryAll(
     ({ props }) =>
       Boolean(props.onLayout) &&
       [props.style].flat().some(style => style?.width === PAGE_WIDTH),
   );
-  await fireEvent(page, 'layout');
+  return page;
 }
 
-async function openPreview({ captureView, copyCount }) {
-  mockApi({ 'GET /items': () => ({ results: [BURGER], nextCursor: null }) });
+/** Reports the layout of the off-screen page, as the native renderer would. */
+async function layOutPage() {
+  await screen.findByRole('progressbar');
+  await fireEvent(getOffScreenPage(), 'layout');
+}
+
+async function openPreview({ captureView, copyCount, getItem = () => BURGER }) {
+  mockApi({ 'GET /items': () => ({ results: [getItem()], nextCursor: null }) });
   const device = {
     captureView: jest.fn(captureView),
     getCaptureScale: () => 2,
@@ -107,4 +118,34 @@ test('a cancelled capture shares nothing', async () => {
   await act(async () => finishCapture(PAGE_IMAGE));
 
   expect(device.shareImages).not.toHaveBeenCalled();
+});
+
+test('a label is printed with the current price, not the cached one', async () => {
+  const getItem = jest.fn(() => BURGER);
+  await openPreview({ copyCount: 1, getItem });
+  getItem.mockReturnValue({ ...BURGER, price: '2.43' });
+
+  await pressControl('Print or share');
+
+  await screen.findByRole('progressbar');
+  expect(
+    within(getOffScreenPage()).getByText('€2.43', {
+      includeHiddenElements: true,
+    }),
+  ).toBeOnTheScreen();
+});
+
+test('nothing is printed when the prices cannot be reloaded', async () => {
+  const getItem = jest.fn(() => BURGER);
+  await openPreview({ copyCount: 1, getItem });
+  getItem.mockImplementation(dropRequest);
+
+  await pressControl('Print or share');
+
+  expect(
+    await screen.findByText(
+      "The current prices couldn't be loaded, so nothing was printed. Try again.",
+    ),
+  ).toBeOnTheScreen();
+  expect(getOffScreenPage()).toBeUndefined();
 });
