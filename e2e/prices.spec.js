@@ -68,7 +68,7 @@ test('a fixed cut of chosen items warns about the cost and can be undone', async
   expect(await getPrices(shop)).toEqual({ Mince: '12.00', Burger: '2.21' });
 });
 
-test('confirming again after a lost response does not raise prices twice', async ({
+test('confirming again after a lost response opens the change that was applied', async ({
   phone,
   page,
   shop,
@@ -87,6 +87,25 @@ test('confirming again after a lost response does not raise prices twice', async
 
   await phone.tapButton('Update 2 prices');
 
-  await expect(phone.getText(/^This was already saved/)).toBeVisible();
+  await expect(phone.getButton('Undo this change')).toBeVisible();
+  await expect(phone.getText('€12.00 → €13.20')).toBeVisible();
   expect(await getPrices(shop)).toEqual({ Mince: '13.20', Burger: '2.43' });
+});
+
+test('a price edited after the preview refuses the change and reloads the preview', async ({
+  phone,
+  page,
+  shop,
+}) => {
+  await previewBeef(phone);
+  await page.route('**/api/price-changes', async route => {
+    await shop.api.patch(`/items/${shop.mince.id}`, { price: '20.00' });
+    await route.continue();
+  });
+
+  await phone.tapButton('Update 2 prices');
+
+  await expect(phone.getText(/^Mince is now 20.00, not 12.00/)).toBeVisible();
+  await expect(phone.getText('€20.00 → €22.00')).toBeVisible();
+  expect(await getPrices(shop)).toEqual({ Mince: '20.00', Burger: '2.21' });
 });

@@ -1,38 +1,7 @@
-import { getEnv, getRoot, types } from 'mobx-state-tree';
+import { getEnv, types } from 'mobx-state-tree';
 
 import * as priceChangesApi from '../../services/api/priceChanges';
 import { definePagedQuery, defineQuery } from '../core/queries';
-import { QueryResult } from '../core/QueryResult';
-
-/**
- * A query that keeps only its latest result. The preview is a POST, and every POST raises the
- * global revision, so it follows item events alone: with `defineQuery` it would reload forever.
- */
-const PreviewQuery = types.model('PreviewQuery').views(self => {
-  let latest = null;
-
-  function createResult(body) {
-    return QueryResult.create(
-      {},
-      {
-        getRevision: () =>
-          getRoot(self).changes.topicRevisions.get('item') ?? 0,
-        fetchData: () =>
-          priceChangesApi.previewPriceChange(getEnv(self).http, body),
-      },
-    );
-  }
-
-  return {
-    getResult(body) {
-      const key = JSON.stringify(body);
-      if (!latest || latest.key !== key) {
-        latest = { key, result: createResult(body) };
-      }
-      return latest.result;
-    },
-  };
-});
 
 export const PriceStore = types
   .model('PriceStore', {
@@ -41,20 +10,41 @@ export const PriceStore = types
       'priceChange',
       'item',
     ]),
-    preview: types.optional(PreviewQuery, {}),
+    preview: defineQuery(priceChangesApi.previewPriceChange, ['item']),
   })
   .actions(self => {
     const { http } = getEnv(self);
+
+    async function findRecentChange(clientId) {
+      const { results } = await priceChangesApi.listPriceChanges(http);
+      return results.find(change => change.clientId === clientId);
+    }
+
     return {
-      confirmPreview: ({ clientId, lines }) =>
-        priceChangesApi.createPriceChange(http, {
-          clientId,
-          lines: lines.map(({ itemId, oldPrice, newPrice }) => ({
-            itemId,
-            oldPrice,
-            newPrice,
-          })),
-        }),
+      /**
+       * Resolves to the change of `clientId`. After a lost response, the preview reloads from the
+       * new prices, so a retry sends other `lines`; it resolves to the change already applied.
+       */
+      async confirmPreview({ clientId, lines }) {
+        try {
+          return await priceChangesApi.createPriceChange(http, {
+            clientId,
+            lines: lines.map(({ itemId, oldPrice, newPrice }) => ({
+              itemId,
+              oldPrice,
+              newPrice,
+            })),
+          });
+        } catch (error) {
+          const appliedChange =
+            error.code === 'client_id_reused' &&
+            (await findRecentChange(clientId));
+          if (appliedChange) {
+            return appliedChange;
+          }
+          throw error;
+        }
+      },
       undoChange: priceChangeId =>
         priceChangesApi.undoPriceChange(http, priceChangeId),
     };

@@ -40,10 +40,17 @@ export const BulkPricesScreen = observer(function BulkPricesScreen({
     changeValue: '0',
   });
 
+  const confirmation = useAction(async lines => {
+    const change = await prices.confirmPreview({ clientId, lines });
+    showToast(t('prices.updatedCount', { count: change.itemCount }));
+    navigation.replace(ROUTES.PRICE_CHANGE, { priceChangeId: change.id });
+  });
+
   const requestedAdjustment = useDebouncedValue(adjustment);
   const request = { ...selection, ...requestedAdjustment };
   const preview = useQuery(prices.preview, request, {
-    isEnabled: selection !== null,
+    // Only a failed confirmation needs a new preview.
+    isEnabled: selection !== null && !confirmation.isRunning,
     keepsPreviousResult: selection !== null,
   });
   const isCurrent =
@@ -53,22 +60,6 @@ export const BulkPricesScreen = observer(function BulkPricesScreen({
   const lines = (!isRefused && preview.data?.lines) || [];
   const changedLines = lines.filter(line => line.newPrice !== line.oldPrice);
   const belowCostCount = lines.filter(line => line.isBelowCost).length;
-
-  const confirmation = useAction(async () => {
-    try {
-      const change = await prices.confirmPreview({
-        clientId,
-        lines: changedLines,
-      });
-      showToast(t('prices.updatedCount', { count: change.itemCount }));
-      navigation.replace(ROUTES.PRICE_CHANGE, { priceChangeId: change.id });
-    } catch (error) {
-      if (error.status === 422) {
-        await preview.load();
-      }
-      throw error;
-    }
-  });
 
   return (
     <ScreenContainer
@@ -80,7 +71,7 @@ export const BulkPricesScreen = observer(function BulkPricesScreen({
           isBusy={confirmation.isRunning}
           isDisabled={!isCurrent || changedLines.length === 0}
           requiresConnection
-          onPress={confirmation.run}
+          onPress={() => confirmation.run(changedLines)}
         />
       }
     >

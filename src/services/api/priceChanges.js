@@ -16,7 +16,9 @@ export function getPriceChange(http, priceChangeId) {
  * @returns {Promise<PricePreview>}
  */
 export function previewPriceChange(http, body) {
-  return http.post('/price-changes/preview', body).then(getBody);
+  return http
+    .post('/price-changes/preview', body, { isReadOnly: true })
+    .then(getBody);
 }
 
 /**
