@@ -99,3 +99,20 @@ test('cancelling a transfer in transit returns its stock', async ({
     '0.000',
   ]);
 });
+
+test('a quantity above the stock is pointed out while typing', async ({
+  phone,
+  shop,
+}) => {
+  await shop.api.post('/stores', { name: 'High Street' });
+  await addStock(shop, '10');
+  await phone.tapButton('New transfer');
+  await phone.tapButton('Add item');
+  await phone.tapButton(/^Mince/);
+
+  await phone.fillFields({ Mince: '2500' });
+
+  await expect(
+    phone.getText(/^More than the 10.000\skg in stock$/),
+  ).toBeVisible();
+});

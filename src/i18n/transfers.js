@@ -50,6 +50,7 @@ export const transfers = {
     cancelDraftHelp: 'No stock has moved yet.',
     cancelSentHelp: 'The stock goes back to {{origin}}.',
     cancelled: 'Transfer cancelled',
+    exceedsStock: 'More than the {{quantity}} in stock',
   },
   es: {
     transfer: 'Traspaso',
@@ -103,5 +104,6 @@ export const transfers = {
     cancelDraftHelp: 'Aún no se ha movido género.',
     cancelSentHelp: 'El género vuelve a {{origin}}.',
     cancelled: 'Traspaso anulado',
+    exceedsStock: 'Más de lo que hay en stock: {{quantity}}',
   },
 };

@@ -29,6 +29,11 @@ export function calculateShortfall(sentQuantity, receivedText) {
   return shortfall.gt(0) ? shortfall.toFixed(3) : null;
 }
 
+export function exceedsStock(quantityText, stockQuantity) {
+  const quantity = parseDecimal(quantityText);
+  return quantity !== null && new Big(quantity).gt(stockQuantity);
+}
+
 /** Converts the lines of a form into those of a request. An unreadable quantity becomes null. */
 export function parseQuantityLines(lines) {
   return lines.map(({ itemId, quantity }) => ({

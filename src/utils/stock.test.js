@@ -1,5 +1,6 @@
 import {
   calculateShortfall,
+  exceedsStock,
   findNextUncountedLine,
   getStockFlags,
   parseAdjustmentDelta,
@@ -80,4 +81,12 @@ test.each([
   ];
 
   expect(findNextUncountedLine(lines, itemId)?.itemId).toBe(expected);
+});
+
+test.each([
+  ['10,001', true],
+  ['10', false],
+  ['', false],
+])('"%s" exceeds a stock of 10: %s', (text, expected) => {
+  expect(exceedsStock(text, '10.000')).toBe(expected);
 });

@@ -13,7 +13,7 @@ import {
 import { ROUTES } from '../../../constants/routes';
 import { useAppStore, useQuery } from '../../../hooks';
 import { buildOptions } from '../../../utils/options';
-import { parseQuantityLines } from '../../../utils/stock';
+import { exceedsStock, parseQuantityLines } from '../../../utils/stock';
 import { QuantityLines } from '../QuantityLines';
 import { useLineForm } from '../useLineForm';
 import { useStockText } from '../useStockText';
@@ -65,12 +65,27 @@ const TransferForm = observer(function TransferForm({ transfer }) {
       showToast(t('transfers.draftSaved'));
     },
   });
-  const [fromStoreId, toStoreId] = form.watch(['fromStoreId', 'toStoreId']);
+  const [fromStoreId, toStoreId, typedLines] = form.watch([
+    'fromStoreId',
+    'toStoreId',
+    'lines',
+  ]);
   const storeOptions = buildOptions(activeStores);
 
   function swapStores() {
     form.setValue('fromStoreId', toStoreId, { shouldDirty: true });
     form.setValue('toStoreId', fromStoreId, { shouldDirty: true });
+  }
+
+  function describeStock({ itemId, stock, unit }) {
+    if (stock?.storeId !== fromStoreId) {
+      return null;
+    }
+    const typedLine = typedLines.find(line => line.itemId === itemId);
+    const quantity = formatStock(stock.quantity, unit);
+    return exceedsStock(typedLine?.quantity ?? '', stock.quantity)
+      ? t('transfers.exceedsStock', { quantity })
+      : t('stock.currentQuantity', { quantity });
   }
 
   return (
@@ -106,12 +121,7 @@ const TransferForm = observer(function TransferForm({ transfer }) {
         storeId={fromStoreId}
         addTitle={t('items.addItem')}
         emptyMessage={t('transfers.noLines')}
-        getHint={({ stock, unit }) =>
-          stock?.storeId === fromStoreId &&
-          t('stock.currentQuantity', {
-            quantity: formatStock(stock.quantity, unit),
-          })
-        }
+        getHint={describeStock}
       />
     </FormScreen>
   );
