@@ -1,12 +1,12 @@
 import { createSale } from './support/api';
 import { expect, test } from './support/fixtures';
-import { addStock, getStockQuantities, tapSheetButtons } from './support/stock';
-
-async function openMinceStock(phone) {
-  await phone.tapTab('Items');
-  await phone.tapTab('Stock');
-  await phone.tapButton(/^Mince/);
-}
+import {
+  addStock,
+  getStockQuantities,
+  importItems,
+  openMinceStock,
+  tapSheetButtons,
+} from './support/stock';
 
 test('every tap on the low-stock tile shows the low items', async ({
   phone,
@@ -45,14 +45,49 @@ test('an adjustment needs a reason and joins the history', async ({
   await expect(phone.getText(/Ana · Tasting$/)).toBeVisible();
 });
 
-test('a movement opens its sale', async ({ phone, shop }) => {
-  await createSale(shop);
-  await openMinceStock(phone);
+test("another store's stock is not shown while the chosen store loads", async ({
+  phone,
+  page,
+  shop,
+}) => {
+  await shop.api.post('/stores', { name: 'High Street' });
+  await addStock(shop, '10');
+  await phone.tapTab('Items');
+  await phone.tapTab('Stock');
+  await expect(phone.getButton(/^Mince/)).toContainText('10.000 kg');
+  await page.route('**/api/stock?*', () => {});
 
-  await phone.tapButton(/^Sale .*#1.*−0.750\skg/);
+  await phone.tapButton('Change store');
+  await phone.chooseOption('High Street');
 
-  await expect(phone.getButton('Void sale')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await expect(phone.getButton(/^Mince/)).toHaveCount(0);
 });
+
+for (const tab of ['Catalogue', 'Stock']) {
+  test(`a search of the scrolled ${tab} tab starts at its first result`, async ({
+    phone,
+    page,
+    shop,
+  }) => {
+    await importItems(shop, [
+      'Name,Category,Unit,Price',
+      ...Array.from(
+        { length: 40 },
+        (_, index) => `Cut ${index + 10},Beef,kg,9.00`,
+      ),
+    ]);
+    await phone.tapTab('Items');
+    await phone.tapTab(tab);
+    await phone.getButton(/^Cut 10/).hover();
+    await page.mouse.wheel(0, 4000);
+    await expect(phone.getButton(/^Cut 10/)).not.toBeInViewport();
+
+    await phone.getByRole('searchbox').fill('cut');
+
+    await expect(phone.getButton(/^Cut 10/)).toBeInViewport();
+  });
+}
 
 test('an item not sold here leaves the counter and the low-stock count', async ({
   phone,

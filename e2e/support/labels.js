@@ -2,8 +2,7 @@ import fs from 'node:fs/promises';
 
 import { expect } from '@playwright/test';
 
-import { API_URL } from './addresses';
-import { createApi } from './api';
+import { fetchAsOwner } from './fetchAsOwner';
 
 export const PRICE_LAYOUT = {
   prefix: '22',
@@ -13,17 +12,8 @@ export const PRICE_LAYOUT = {
   decimals: 2,
 };
 
-export async function saveLabelLayouts({ login }, labelLayouts) {
-  const { accessToken } = await createApi().post('/auth/login', login);
-  const response = await fetch(`${API_URL}/business/label-layouts`, {
-    method: 'PUT',
-    headers: {
-      'Content-Type': 'application/json',
-      Authorization: `Bearer ${accessToken}`,
-    },
-    body: JSON.stringify({ labelLayouts }),
-  });
-  expect(response.status).toBe(200);
+export function saveLabelLayouts(shop, labelLayouts) {
+  return fetchAsOwner(shop, 'PUT', '/business/label-layouts', { labelLayouts });
 }
 
 /** Presents `code` to the open camera, which takes no tap. */

@@ -1,3 +1,26 @@
+import { expect } from '@playwright/test';
+
+import { fetchAsOwner } from './fetchAsOwner';
+
+export async function openMinceStock(phone) {
+  await phone.tapTab('Items');
+  await phone.tapTab('Stock');
+  await phone.tapButton(/^Mince/);
+}
+
+/** Uploads `lines` as the item file items.csv and confirms it. The worker then applies it. */
+export async function importItems(shop, lines) {
+  const body = new FormData();
+  body.set('kind', 'items');
+  body.set('storeId', shop.store.id);
+  body.set('file', new Blob([lines.join('\n')]), 'items.csv');
+  const { id } = await fetchAsOwner(shop, 'POST', '/imports', body);
+  await expect
+    .poll(() => shop.api.get(`/imports/${id}`))
+    .toMatchObject({ status: 'ready' });
+  await shop.api.post(`/imports/${id}/confirm`);
+}
+
 export function addStock({ api, store, mince }, delta, item = mince) {
   return api.post('/stock/adjustments', {
     storeId: store.id,

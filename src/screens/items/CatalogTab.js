@@ -44,14 +44,10 @@ export const CatalogTab = observer(function CatalogTab({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { items, profile } = useAppStore();
+  const { profile } = useAppStore();
   const [typedSearch, setTypedSearch] = useState('');
   const search = useDebouncedValue(typedSearch.trim());
-  const result = useQuery(
-    items.list,
-    { storeId: profile.currentStore.id, search, ...filter },
-    { keepsPreviousResult: true },
-  );
+  const params = { storeId: profile.currentStore.id, ...filter };
 
   function clearFilters() {
     setTypedSearch('');
@@ -99,12 +95,11 @@ export const CatalogTab = observer(function CatalogTab({
           </ChipRow>
         </Toolbar>
       )}
-      <PagedList
-        result={result}
-        getSectionTitle={item =>
-          categories.find(({ id }) => id === item.categoryId)?.name
-        }
-        renderRow={item => <ItemRow item={item} />}
+      <CatalogList
+        key={JSON.stringify(params)}
+        params={params}
+        search={search}
+        categories={categories}
         emptyState={
           search || filter !== ALL_ITEMS ? (
             <NoResults onClear={clearFilters} />
@@ -114,5 +109,32 @@ export const CatalogTab = observer(function CatalogTab({
         }
       />
     </>
+  );
+});
+
+/** Keeps its rows while `search` changes, so other `params` need another `key`. */
+const CatalogList = observer(function CatalogList({
+  params,
+  search,
+  categories,
+  emptyState,
+}) {
+  const { items } = useAppStore();
+  const result = useQuery(
+    items.list,
+    { ...params, search },
+    { keepsPreviousResult: true },
+  );
+
+  return (
+    <PagedList
+      key={search}
+      result={result}
+      getSectionTitle={item =>
+        categories.find(({ id }) => id === item.categoryId)?.name
+      }
+      renderRow={item => <ItemRow item={item} />}
+      emptyState={emptyState}
+    />
   );
 });

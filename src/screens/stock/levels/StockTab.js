@@ -39,19 +39,13 @@ const FILTERS = {
 
 export const StockTab = observer(function StockTab({ initialFilter = 'all' }) {
   const { t } = useTranslation();
-  const { formatMoney, formatNumber } = useFormatter();
+  const { formatNumber } = useFormatter();
   const { profile, stock } = useAppStore();
   const [filter, setFilter] = useState(initialFilter);
   const [typedSearch, setTypedSearch] = useState('');
   const search = useDebouncedValue(typedSearch.trim());
   const storeId = profile.currentStore.id;
   const summary = useQuery(stock.summary, storeId);
-  const list = useQuery(
-    stock.list,
-    { storeId, search, ...FILTERS[filter].params },
-    { keepsPreviousResult: true },
-  );
-  const showsValue = filter === 'all' && !search && summary.data?.itemCount > 0;
 
   function clearFilters() {
     setTypedSearch('');
@@ -83,29 +77,59 @@ export const StockTab = observer(function StockTab({ initialFilter = 'all' }) {
           </ChipRow>
         </Toolbar>
       )}
-      <PagedList
-        key={filter}
-        result={combineResults(list, summary)}
-        header={
-          showsValue && (
-            <StockFigureCard
-              label={t('stock.value')}
-              figure={formatMoney(summary.data.value)}
-              caption={t('common.itemCount', { count: summary.data.itemCount })}
-            />
-          )
-        }
-        getKey={row => row.itemId}
-        renderRow={row => <StockRow row={row} />}
-        emptyState={
-          search ? (
-            <NoResults onClear={clearFilters} />
-          ) : (
-            <EmptyStock filter={filter} onClear={clearFilters} />
-          )
-        }
+      <StockList
+        key={`${storeId} ${filter}`}
+        storeId={storeId}
+        filter={filter}
+        search={search}
+        summary={summary}
+        onClear={clearFilters}
       />
     </>
+  );
+});
+
+/** Keeps its rows while `search` changes, so another store or filter needs another `key`. */
+const StockList = observer(function StockList({
+  storeId,
+  filter,
+  search,
+  summary,
+  onClear,
+}) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const { stock } = useAppStore();
+  const list = useQuery(
+    stock.list,
+    { storeId, search, ...FILTERS[filter].params },
+    { keepsPreviousResult: true },
+  );
+  const showsValue = filter === 'all' && !search && summary.data?.itemCount > 0;
+
+  return (
+    <PagedList
+      key={search}
+      result={combineResults(list, summary)}
+      header={
+        showsValue && (
+          <StockFigureCard
+            label={t('stock.value')}
+            figure={formatMoney(summary.data.value)}
+            caption={t('common.itemCount', { count: summary.data.itemCount })}
+          />
+        )
+      }
+      getKey={row => row.itemId}
+      renderRow={row => <StockRow row={row} />}
+      emptyState={
+        search ? (
+          <NoResults onClear={onClear} />
+        ) : (
+          <EmptyStock filter={filter} onClear={onClear} />
+        )
+      }
+    />
   );
 });
 
