@@ -124,3 +124,29 @@ defineCaptures('labels of a new shop', async ({ phone, t, capture }) => {
   await phone.tapTab(t('labels.formats.single'));
   await capture('label-preview-too-long');
 });
+
+defineCaptures(
+  'prices and labels loading, failing and offline',
+  async ({ phone, t, capture }) => {
+    const previewUrl = '**/api/price-changes/preview';
+    await phone.signIn(logins.owner);
+    await phone.tapTab(MORE_TAB);
+    await phone.tapButton(matchPrefix(t('prices.title')));
+    await phone.page.route(previewUrl, () => {});
+    await phone.tapButton(matchPrefix(t('labels.chooseItems')));
+    await phone.chooseOption('Beef');
+    await capture('bulk-prices-loading', { isLoading: true });
+
+    await phone.page.route(previewUrl, route => route.fulfill({ status: 500 }));
+    await phone.tapButton(t('prices.increase'));
+    await capture('bulk-prices-error');
+
+    await phone.setOffline(true);
+    await phone.tapButton(t('prices.increase'));
+    await expect(phone.getText(t('common.noConnection'))).toBeVisible();
+    await capture('bulk-prices-offline');
+    await phone.tapButton(t('common.back'));
+    await phone.tapButton(matchPrefix(t('labels.title')));
+    await capture('labels-offline');
+  },
+);

@@ -163,3 +163,32 @@ defineCaptures('first waste and count', async context => {
   await phone.tapButton(t('counts.confirm'));
   await capture('count-confirmation');
 });
+
+defineCaptures('stock loading, failing and offline', async context => {
+  const { phone, t, capture } = context;
+  const stockUrl = /\/api\/(stock|transfers)/;
+  await phone.page.route(stockUrl, () => {});
+  await openItemsTab(context, logins.owner, 'stock');
+  await capture('stock-loading', { isLoading: true });
+
+  await phone.page.route(stockUrl, route => route.fulfill({ status: 500 }));
+  await phone.page.reload();
+  await phone.tapTab(t('items.title'));
+  await phone.tapTab(t('stock.tabs.transfers'));
+  await capture('transfers-error');
+  await phone.tapTab(t('stock.tabs.stock'));
+  await capture('stock-error');
+
+  await phone.page.unroute(stockUrl);
+  await phone.tapButton(t('common.retry'));
+  await phone.tapButton(/^Brisket/);
+  await expect(phone.getButton(/^High Street/)).toBeVisible();
+  await phone.setOffline(true);
+  await phone.tapButton(/^High Street/);
+  await capture('stock-item-offline');
+  await phone.tapButton(t('common.back'));
+  await capture('stock-offline');
+  await phone.tapTab(t('stock.tabs.transfers'));
+  await expect(phone.getText(t('common.noConnection'))).toBeVisible();
+  await capture('transfers-offline');
+});
