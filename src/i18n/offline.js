@@ -41,9 +41,9 @@ export const offline = {
       '{{name}} has {{count}} unsent entries on this phone. Keep the app until {{name}} or an owner signs in to send them.',
   },
   es: {
-    title: 'Pendientes de envío',
+    title: 'Cola de envío',
     offline: 'Sin conexión.',
-    savedOnPhone: 'Guardado en el teléfono.',
+    savedOnPhone: 'Guardado.',
     sending: 'Enviando… {{sentCount}} de {{totalCount}}',
     retrying: 'Aún sin enviar. Reintentando.',
     waitingCount_zero: 'Nada pendiente',

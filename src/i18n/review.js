@@ -24,9 +24,9 @@ export const review = {
     accepted: 'Accepted and recorded',
     acknowledge: 'Mark as checked',
     acknowledged: 'Marked as checked',
-    acknowledgeAll: 'Mark {{count}} as checked',
+    acknowledgeAll: 'Mark {{count}} warnings as checked',
     acknowledgeAllMessage:
-      "They are already recorded and will leave this list. Entries that weren't recorded stay, for you to decide one by one.",
+      'Warnings about prices, totals, late sales and clocks will leave this list. Everything else stays for you to decide.',
     discardTitle: 'Discard this entry?',
     discardMessage: '{{title}} ({{details}}). It will never be counted.',
     discarded: 'Entry discarded',
@@ -63,7 +63,7 @@ export const review = {
       priceDifference: 'Vendido a otro precio',
       totalMismatch: 'El total de la balanza no cuadra',
       lateSale: 'Ventas tardías',
-      clockOffset: 'Reloj desajustado en un teléfono',
+      clockOffset: 'Teléfono con la hora mal',
     },
     entryTitles: {
       sale: 'Venta sin registrar',
@@ -81,9 +81,9 @@ export const review = {
     accepted: 'Aceptado y registrado',
     acknowledge: 'Dar por revisado',
     acknowledged: 'Marcado como revisado',
-    acknowledgeAll: 'Dar {{count}} por revisados',
+    acknowledgeAll: 'Dar {{count}} avisos por revisados',
     acknowledgeAllMessage:
-      'Ya están registrados y saldrán de esta lista. Los que no se registraron se quedan para que los decidas uno a uno.',
+      'Los avisos de precios, totales, ventas tardías y relojes saldrán de esta lista. Lo demás se queda para que lo decidas.',
     discardTitle: '¿Descartar este registro?',
     discardMessage: '{{title}} ({{details}}). No se contará nunca.',
     discarded: 'Registro descartado',

@@ -21,8 +21,8 @@ from kilotill.sync.batch import MAX_CLOCK_OFFSET, ReceivedBatch, ReceivedEntry
 from kilotill.sync.entries import serialize_entry
 
 CLOCK_OFFSET = Translation(
-    en="Their phone's clock was {minutes} min out. The times of what it sent were corrected.",
-    es="El reloj de su teléfono tenía un desfase de {minutes} min. Se han corregido las horas.",
+    en="Their phone's clock was {minutes} min out. The times were corrected.",
+    es="Tenía un desfase de {minutes} min. Se han corregido las horas.",
 )
 CLOCK_CHANGE = Translation(
     en="Their phone's clock was changed. Entries with an impossible time count at this time.",

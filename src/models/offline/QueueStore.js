@@ -6,14 +6,6 @@ import {
   writeQueueEntry,
 } from '../../services/storage/queueStorage';
 
-function groupByAuthor(entries) {
-  const authors = new Map(entries.map(({ author }) => [author.id, author]));
-  return [...authors.values()].map(author => ({
-    author,
-    entries: entries.filter(entry => entry.author.id === author.id),
-  }));
-}
-
 /**
  * The sales and clock entries that the server has not acknowledged. Memory changes only after
  * storage has, so an entry that is visible here survives a crash.
@@ -34,20 +26,24 @@ export const QueueStore = types
     get rejectedEntries() {
       return self.ownEntries.filter(entry => entry.rejection);
     },
-    /** For an owner: what other members of the business left on this phone, by author. */
+    /** Every member's entries that have not reached the server, by author. */
+    get unsentQueues() {
+      const entries = self.entries.filter(entry => !entry.rejection);
+      const authors = new Map(entries.map(({ author }) => [author.id, author]));
+      return [...authors.values()].map(author => ({
+        author,
+        entries: entries.filter(entry => entry.author.id === author.id),
+      }));
+    },
+    /** For an owner: the `unsentQueues` of the business's other members. */
     get colleagueQueues() {
       const { member, isOwner } = getRoot(self).profile;
-      const entries = self.entries.filter(
+      return self.unsentQueues.filter(
         ({ author }) =>
           isOwner &&
           author.businessId === member.businessId &&
           author.id !== member.id,
       );
-      return groupByAuthor(entries);
-    },
-    /** Every member's entries that have not reached the server, by author. */
-    get unsentQueues() {
-      return groupByAuthor(self.entries.filter(entry => !entry.rejection));
     },
     findEntry(clientId) {
       return self.entries.find(entry => entry.clientId === clientId);

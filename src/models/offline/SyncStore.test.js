@@ -153,6 +153,16 @@ test("an owner sends a colleague's queue to Review under its author's name", asy
   expect(await readQueue(storage)).toEqual([]);
 });
 
+test("a colleague's entry that is already in Review needs no handover", async () => {
+  await sellOffline(1);
+  server.mode = 'refusing';
+  await waitUntilSynced();
+
+  await changeMember('owner');
+
+  expect(appStore.queue.colleagueQueues).toEqual([]);
+});
+
 test('the till is not closed while the queue cannot be sent', async () => {
   await sellOffline(1);
 

@@ -12,19 +12,20 @@ import { useFormatter } from '../../hooks';
 import { sumEntryTotals } from '../../models/review/rejectedSales';
 import { getFirstName, joinDetails } from '../../utils/text';
 
-const APPEARANCES = {
-  rejectedEntry: { icon: CloudCrossIcon, tone: 'danger' },
-  priceDifference: { icon: TagIcon, tone: 'warning' },
-  totalMismatch: { icon: WeightMeterIcon, tone: 'indigo' },
-  lateSale: { icon: Wallet3Icon, tone: 'success' },
-  clockOffset: { icon: ClockIcon, tone: 'blue' },
+const ICONS = {
+  rejectedEntry: CloudCrossIcon,
+  priceDifference: TagIcon,
+  totalMismatch: WeightMeterIcon,
+  lateSale: Wallet3Icon,
+  clockOffset: ClockIcon,
 };
 
 export function ReviewItemRow({ reviewItem, onPress }) {
   const { title, details } = useReviewItemText(reviewItem);
   return (
     <ListRow
-      {...APPEARANCES[reviewItem.kind]}
+      icon={ICONS[reviewItem.kind]}
+      tone={reviewItem.kind === 'rejectedEntry' ? 'danger' : 'warning'}
       title={title}
       subtitle={`${details}\n${reviewItem.message}`}
       hasChevron
