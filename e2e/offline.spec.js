@@ -1,5 +1,6 @@
 import { openTill } from './support/api';
 import { expect, test } from './support/fixtures';
+import { createEmployee } from './support/staff';
 
 async function sellBurger(phone) {
   await phone.tapButton(/Burger/);
@@ -120,4 +121,41 @@ test('500 queued sales survive a restart and sync while the counter sells on', a
     salesTotal: '1107.21',
     ticketCount: 501,
   });
+});
+
+test("a disabled employee's queued sales are recorded under their name", async ({
+  secondPhone: phone,
+  shop,
+}) => {
+  const { login, member } = await createEmployee(shop);
+  await phone.signIn(login);
+  await phone.tapTab('Counter');
+  await expect(phone.getButton(/Burger/)).toBeVisible();
+  await phone.setOffline(true);
+  for (let saleCount = 0; saleCount < 2; saleCount++) {
+    await sellBurger(phone);
+    await phone.tapButton('New sale');
+  }
+  await shop.api.patch(`/members/${member.id}`, { status: 'disabled' });
+  await phone.setOffline(false);
+  await expect(phone.getText(/^Lucía has 2 unsent entries/)).toBeVisible();
+
+  await phone.signIn(shop.login);
+  await phone.tapButton('Lucía Martín left 2 entries on this phone');
+  await phone.tapButton('Send to Review');
+  await phone.tapButton('Done');
+  await phone.tapButton('2 things need your decision');
+  await phone
+    .getButton(/^Sale not recorded/)
+    .first()
+    .click();
+  await phone.tapButton('Accept all 2 sales like this one');
+  await expect(phone.getText(/^They add up to €4.42/)).toBeVisible();
+  await phone.tapButton('Accept all');
+
+  await expect(phone.getText('Nothing to review')).toBeVisible();
+  expect((await shop.api.get('/sales')).results).toMatchObject([
+    { memberId: member.id },
+    { memberId: member.id },
+  ]);
 });
