@@ -77,7 +77,7 @@ def _build_line(item: Item, *, index: int, quantity: Decimal, share: Decimal) ->
     if cost > MAX_PRICE:
         raise errors.CutCostTooHighError(field=f"lines.{index}.quantity", name=item.name, cost=cost)
     return CuttingLine(
-        position=index,
+        line_index=index,
         item=item,
         item_id=item.id,
         quantity=quantity,

@@ -27,7 +27,7 @@ class CuttingLine(ItemReference, Base):
     )
 
     cutting_id: Mapped[UUID] = mapped_column(ForeignKey("cuttings.id"), primary_key=True)
-    position: Mapped[int] = mapped_column(primary_key=True)
+    line_index: Mapped[int] = mapped_column(primary_key=True)
     quantity: Mapped[QuantityColumn]
     price: Mapped[MoneyColumn]
     cost_share: Mapped[MoneyColumn]
@@ -61,7 +61,7 @@ class Cutting(ItemReference, IdempotentRecord):
     cancel_reason: Mapped[str | None]
 
     member: Mapped[Member] = relationship(lazy="raise")
-    lines: Mapped[list[CuttingLine]] = relationship(lazy="raise", order_by=CuttingLine.position)
+    lines: Mapped[list[CuttingLine]] = relationship(lazy="raise", order_by=CuttingLine.line_index)
 
     @property
     def member_name(self) -> str:
