@@ -1,4 +1,4 @@
-from sqlalchemy import Enum, case, func, select, tuple_, type_coerce
+from sqlalchemy import Enum, Numeric, Text, case, func, select, tuple_, type_coerce
 from sqlalchemy.orm import aliased
 
 from kilotill.core.models import list_enum_values
@@ -54,16 +54,19 @@ def build_hours_export(scope: ReportScope) -> ExportTable:
 
     columns: list[ExportColumn] = [
         (texts.EMPLOYEE, Member.name),
-        (Translation(en="Month", es="Mes"), func.to_char(months.c.from_date, "YYYY-MM")),
+        (
+            Translation(en="Month", es="Mes"),
+            func.to_char(months.c.from_date, "YYYY-MM", type_=Text),
+        ),
         (texts.STORE, Store.name),
         (Translation(en="Clock in", es="Entrada"), TimeEntry.clock_in),
         (Translation(en="Clock out", es="Salida"), TimeEntry.clock_out),
         (texts.STATUS, type_coerce(status, SHIFT_STATUS_TYPE)),
         (Translation(en="Minutes", es="Minutos"), minutes),
-        (Translation(en="Hours", es="Horas"), func.round(minutes / 60, 2)),
+        (Translation(en="Hours", es="Horas"), func.round(minutes / 60, 2, type_=Numeric)),
         (
             Translation(en="Hours in the month", es="Horas del mes"),
-            func.round(month_minutes / 60, 2),
+            func.round(month_minutes / 60, 2, type_=Numeric),
         ),
         (Translation(en="Edited", es="Corregido"), TimeEntryEdit.at),
         (Translation(en="Edited by", es="Corregido por"), editor.name),

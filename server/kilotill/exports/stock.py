@@ -1,4 +1,4 @@
-from sqlalchemy import func, select, true
+from sqlalchemy import Numeric, func, select, true
 
 from kilotill.categories.models import Category
 from kilotill.core.translation import Translation
@@ -32,11 +32,14 @@ def build_stock_value_export(scope: ReportScope) -> ExportTable:
         (Translation(en="Quantity", es="Cantidad"), quantity),
         (Translation(en="Unit", es="Unidad"), Item.unit),
         (Translation(en="Cost with tax", es="Coste con impuestos"), Item.cost),
-        (texts.TAX_RATE, func.trim_scale(Item.tax_rate)),
-        (Translation(en="Value with tax", es="Valor con impuestos"), func.round(value, 2)),
+        (texts.TAX_RATE, func.trim_scale(Item.tax_rate, type_=Numeric)),
+        (
+            Translation(en="Value with tax", es="Valor con impuestos"),
+            func.round(value, 2, type_=Numeric),
+        ),
         (
             Translation(en="Value without tax", es="Valor sin impuestos"),
-            func.round(value * 100 / (Item.tax_rate + 100), 2),
+            func.round(value * 100 / (Item.tax_rate + 100), 2, type_=Numeric),
         ),
     ]
     return ExportTable(

@@ -8,6 +8,7 @@ from sqlalchemy import Select, SQLColumnExpression, select
 
 from kilotill.core.translation import Translation
 
+# The expression's SQL type selects its format, so a function of unknown type needs `type_`.
 ExportColumn = tuple[Translation, SQLColumnExpression[Any]]
 
 

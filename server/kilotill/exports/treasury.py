@@ -1,6 +1,6 @@
 """Exports of invoices and payments, which belong to no store, and of cash closings."""
 
-from sqlalchemy import ScalarSelect, case, func, select
+from sqlalchemy import Numeric, ScalarSelect, case, func, select
 from sqlalchemy.orm import aliased
 
 from kilotill.cash.models import CashSession
@@ -24,7 +24,7 @@ def build_purchase_export(scope: ReportScope) -> ExportTable:
         (Translation(en="Invoice", es="Factura"), PurchaseInvoice.number),
         (Translation(en="Supplier", es="Proveedor"), Supplier.name),
         (texts.TAX_ID, Supplier.tax_id),
-        (texts.TAX_RATE, func.trim_scale(PurchaseInvoiceTax.rate)),
+        (texts.TAX_RATE, func.trim_scale(PurchaseInvoiceTax.rate, type_=Numeric)),
         (texts.BASE, PurchaseInvoiceTax.base),
         (texts.TAX, PurchaseInvoiceTax.tax),
         (texts.TOTAL, PurchaseInvoiceTax.total),

@@ -85,3 +85,16 @@ async def test_export_of_several_chunks_has_every_row_in_order(
     rows = await get_export_rows(owner_client, "tickets")
 
     assert [row["Ticket"] for row in rows] == ["1", "2", "3", "4", "5"]
+
+
+async def test_spanish_ticket_row_localizes_numbers_but_not_text(owner_client, store):
+    item = await create_item(owner_client, price="1.25", taxRate="5.5")
+    sale = await create_sale_at(owner_client, INSTANT, store=store, lines=[build_line(item, "1")])
+    await owner_client.post(f"/sales/{sale['id']}/void", json={"reason": "-0.5 kg; mal"})
+
+    text = await get_export_text(owner_client, "tickets", language="es")
+
+    assert text.splitlines()[1] == (
+        "2026-03-02 10:15;Market Hall;1;Anulado;Mostrador;Ana;;;Tarjeta;"
+        '5,5;;;;1,25;"\'-0.5 kg; mal"'
+    )
