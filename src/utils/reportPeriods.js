@@ -1,5 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 
 import { addDaysToDay, getPeriodRange, parseDay, serializeDay } from './dates';
@@ -13,8 +14,25 @@ function countRangeDays({ from, to }) {
   return differenceInCalendarDays(parseDay(to), parseDay(from)) + 1;
 }
 
-/** Moves `range` by `offset` times its own length. */
+function getMonthEnd(day) {
+  return serializeDay(endOfMonth(parseDay(day)));
+}
+
+/** Returns the number of months in `range`, or 0 unless all of them are whole. */
+function countWholeMonths({ from, to }) {
+  return from.endsWith('-01') && to === getMonthEnd(to)
+    ? differenceInCalendarMonths(parseDay(to), parseDay(from)) + 1
+    : 0;
+}
+
+/** Moves `range` by `offset` times its own length, which is in months if they are whole. */
 export function shiftRange(range, offset) {
+  const monthCount = countWholeMonths(range);
+  if (monthCount > 0) {
+    const shiftDay = day =>
+      serializeDay(addMonths(parseDay(day), monthCount * offset));
+    return { from: shiftDay(range.from), to: getMonthEnd(shiftDay(range.to)) };
+  }
   const dayCount = countRangeDays(range) * offset;
   return {
     from: addDaysToDay(range.from, dayCount),
@@ -25,14 +43,11 @@ export function shiftRange(range, offset) {
 /** Returns the whole day (`today`), `week` or `month` that is `offset` periods from `today`. */
 export function getCalendarRange(period, today, offset) {
   const { from } = getPeriodRange(period, today);
-  if (period === 'month') {
-    const firstDate = addMonths(parseDay(from), offset);
-    return {
-      from: serializeDay(firstDate),
-      to: serializeDay(endOfMonth(firstDate)),
-    };
-  }
-  const to = period === 'week' ? addDaysToDay(from, 6) : from;
+  const to = {
+    today: from,
+    week: addDaysToDay(from, 6),
+    month: getMonthEnd(from),
+  }[period];
   return shiftRange({ from, to }, offset);
 }
 
@@ -47,9 +62,7 @@ export function chooseGrouping(range) {
 
 /** Formats `range` without repeating its month or year, and without the year of `today`. */
 export function formatRange({ from, to }, { today, formatPattern }) {
-  const isWholeMonth =
-    from.endsWith('-01') && to === serializeDay(endOfMonth(parseDay(from)));
-  if (isWholeMonth) {
+  if (countWholeMonths({ from, to }) === 1) {
     return formatPattern(from, 'MMM yyyy');
   }
   const isSame = (pattern, day) =>

@@ -27,6 +27,20 @@ test('moves a range by its own length', () => {
 });
 
 test.each([
+  ['2027-01-01', '2027-03-31', -1, '2026-10-01', '2026-12-31'],
+  ['2026-07-01', '2026-09-30', 1, '2026-10-01', '2026-12-31'],
+  ['2029-01-01', '2029-12-31', -1, '2028-01-01', '2028-12-31'],
+])(
+  'the whole months from %s to %s stay whole at offset %i',
+  (from, to, offset, expectedFrom, expectedTo) => {
+    expect(shiftRange({ from, to }, offset)).toEqual({
+      from: expectedFrom,
+      to: expectedTo,
+    });
+  },
+);
+
+test.each([
   ['2027-01-31', 'day'],
   ['2027-02-01', 'week'],
   ['2027-07-01', 'week'],

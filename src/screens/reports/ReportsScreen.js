@@ -28,7 +28,7 @@ export const ReportsScreen = observer(function ReportsScreen({ navigation }) {
   const { reports } = useAppStore();
   const params = reports.filter.getParams();
   const grouping = reports.filter.getGrouping();
-  const result = combineResults([
+  const result = collectResults([
     useQuery(reports.dailySales, {
       ...params,
       groupBy: grouping,
@@ -90,7 +90,7 @@ export const ReportsScreen = observer(function ReportsScreen({ navigation }) {
 });
 
 /** Returns one result whose `data` lists that of `results`, once all of them have some. */
-function combineResults(results) {
+function collectResults(results) {
   const data = results.map(result => result.data);
   return {
     data: data.includes(undefined) ? undefined : data,
