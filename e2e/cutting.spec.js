@@ -45,7 +45,7 @@ test('a cutting shows its yield, moves the stock and sets the costs', async ({
   await expect(phone.getByRole('group', /^Loss: 30.000\skg/)).toBeVisible();
   await expect(phone.getText('Cost €15.00 / kg · was €19.00')).toBeVisible();
 
-  await phone.tapButton('Confirm cutting');
+  await phone.tapButton('Confirm · yield 70%');
 
   await expect(phone.getButton('Cut another')).toBeVisible();
   expect(await getQuantitiesAndCosts(shop)).toMatchObject({
@@ -68,7 +68,7 @@ test('the next cutting starts from the last one and skips a blank cut', async ({
   ).toBeVisible();
 
   await phone.fillFields({ 'Weight of Side of beef': '10', Mince: '7,5' });
-  await phone.tapButton('Confirm cutting');
+  await phone.tapButton('Confirm · yield 75%');
 
   await expect(phone.getButton('Cut another')).toBeVisible();
   expect(await getQuantitiesAndCosts(shop)).toMatchObject({
@@ -92,4 +92,22 @@ test('cancelling a cutting restores stock and costs', async ({
     'Side of beef': ['100.000', '6.00'],
     Ribeye: ['0.000', '19.00'],
   });
+});
+
+test('a preview that failed can be requested again', async ({
+  phone,
+  shop,
+}) => {
+  await openSavedCutting(phone, shop);
+  await phone.tapButton('Cut another');
+  await phone.page.route(
+    '**/api/cuttings/preview',
+    route => route.fulfill({ status: 500 }),
+    { times: 1 },
+  );
+  await phone.fillFields({ 'Weight of Side of beef': '10', Mince: '8' });
+
+  await phone.tapButton(/Tap to try again/);
+
+  await expect(phone.getByRole('group', 'Yield')).toContainText('80%');
 });

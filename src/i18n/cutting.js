@@ -38,6 +38,10 @@ export const cutting = {
     cancelled: 'Cutting cancelled',
     cancelledBadge: 'Cancelled',
     cancelledOn: 'Cancelled on {{date}}: {{reason}}',
+    previewFailed: "Couldn't work out the yield and costs. Tap to try again.",
+    previewOffline:
+      "Keep weighing. The yield and costs appear when you're back online.",
+    confirmYield: 'Confirm · yield {{percent}}',
   },
   es: {
     title: 'Despiece',
@@ -78,5 +82,10 @@ export const cutting = {
     cancelled: 'Despiece anulado',
     cancelledBadge: 'Anulado',
     cancelledOn: 'Anulado el {{date}}: {{reason}}',
+    previewFailed:
+      'No se han podido calcular el rendimiento y los costes. Toca para reintentar.',
+    previewOffline:
+      'Sigue pesando. El rendimiento y los costes aparecerán al volver la conexión.',
+    confirmYield: 'Confirmar · rinde {{percent}}',
   },
 };

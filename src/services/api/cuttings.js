@@ -21,7 +21,9 @@ export function getCuttingTemplate(http, itemId) {
  * @returns {Promise<CuttingPreview>}
  */
 export function previewCutting(http, body) {
-  return http.post('/cuttings/preview', body).then(getBody);
+  return http
+    .post('/cuttings/preview', body, { isReadOnly: true })
+    .then(getBody);
 }
 
 /**

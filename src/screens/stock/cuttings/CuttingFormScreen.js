@@ -45,7 +45,7 @@ export const CuttingFormScreen = observer(function CuttingFormScreen({
 const CuttingForm = observer(function CuttingForm({ template }) {
   const { itemId, name } = template;
   const { t } = useTranslation();
-  const { formatMoney, formatQuantity } = useFormatter();
+  const { formatMoney, formatPercent, formatQuantity } = useFormatter();
   const { formatUnitPrice } = usePriceText();
   const navigation = useNavigation();
   const { cuttings, profile } = useAppStore();
@@ -83,6 +83,12 @@ const CuttingForm = observer(function CuttingForm({ template }) {
     template,
     parseCuttingWeights(form.watch()),
   );
+  // A long list of cuts pushes the preview off screen, so the button repeats its yield.
+  const submitTitle = preview.data
+    ? t('cutting.confirmYield', {
+        percent: formatPercent(preview.data.yieldPercent),
+      })
+    : t('cutting.confirm');
   const describeCost = cost =>
     t('stock.cost', { cost: formatUnitPrice({ price: cost, unit: 'kg' }) });
   const describeLastWeight = quantity =>
@@ -112,7 +118,7 @@ const CuttingForm = observer(function CuttingForm({ template }) {
       form={form}
       title={t('cutting.newCutting')}
       subtitle={store.name}
-      submitTitle={t('cutting.confirm')}
+      submitTitle={submitTitle}
     >
       {getSign(template.cost) === 0 && (
         <Notice
@@ -148,10 +154,16 @@ const CuttingForm = observer(function CuttingForm({ template }) {
   );
 });
 
-function CuttingPreview({ preview: { data, error } }) {
+function CuttingPreview({ preview }) {
+  const { data, error, isOffline, retryRequest } = preview;
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
 
+  if (error?.isTransient) {
+    return (
+      <Notice message={t('cutting.previewFailed')} onPress={retryRequest} />
+    );
+  }
   if (error) {
     return (
       <Notice
@@ -163,7 +175,7 @@ function CuttingPreview({ preview: { data, error } }) {
     <CuttingFigures cutting={data} />
   ) : (
     <AppText variant="caption" color="muted">
-      {t('cutting.previewHelp')}
+      {isOffline ? t('cutting.previewOffline') : t('cutting.previewHelp')}
     </AppText>
   );
 }

@@ -9,6 +9,7 @@ export function useCuttingPreview(template, weights) {
   const { cuttings } = useAppStore();
   const isOffline = useIsOffline();
   const [preview, setPreview] = useState(NO_PREVIEW);
+  const [retryCount, setRetryCount] = useState(0);
   const isComplete = weights.quantity !== null && weights.lines.length > 0;
   const json = useDebouncedValue(
     isComplete ? JSON.stringify({ itemId: template.itemId, ...weights }) : null,
@@ -26,7 +27,11 @@ export function useCuttingPreview(template, weights) {
     return () => {
       isCurrent = false;
     };
-  }, [cuttings, json, isOffline, template.cost]);
+  }, [cuttings, json, isOffline, retryCount, template.cost]);
 
-  return json === null || isOffline ? NO_PREVIEW : preview;
+  return {
+    ...(json === null || isOffline ? NO_PREVIEW : preview),
+    isOffline,
+    retryRequest: () => setRetryCount(retryCount + 1),
+  };
 }
