@@ -62,6 +62,7 @@ export const StockCountReviewScreen = observer(function StockCountReviewScreen({
         count?.status === 'open' && (
           <Button
             title={t('counts.confirm')}
+            isDisabled={!lines.data?.results.length}
             requiresConnection
             onPress={confirmSheet.open}
           />

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -61,12 +61,20 @@ export const StockCountScreen = observer(function StockCountScreen({
   const count = detail.data;
   const isOpen = count?.status === 'open';
   const name = count && (count.categoryName ?? t('counts.allItems'));
+  const nextLine =
+    lineSheet.isOpen &&
+    findNextUncountedLine(lines.data?.results ?? [], lineSheet.value.itemId);
+  const needsNextPage = lineSheet.isOpen && !nextLine;
+  const { data: linePages, loadMore } = lines;
+
+  // The list does not scroll while the sheet advances, so it would never load the next page.
+  useEffect(() => {
+    if (needsNextPage) {
+      loadMore();
+    }
+  }, [linePages, loadMore, needsNextPage]);
 
   function openNextLine() {
-    const nextLine = findNextUncountedLine(
-      lines.data?.results ?? [],
-      lineSheet.value.itemId,
-    );
     if (nextLine) {
       lineSheet.openWith(nextLine);
     } else {
