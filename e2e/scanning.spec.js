@@ -1,6 +1,7 @@
 import { openTill, registerShop } from './support/api';
 import { expect, test } from './support/fixtures';
 import { presentCode, PRICE_LAYOUT, saveLabelLayouts } from './support/labels';
+import { createSupplier } from './support/purchasing';
 
 // Both are labels of Mince, PLU 101.
 const LABEL_OF_750_GRAMS = '2100101007507';
@@ -113,8 +114,11 @@ test('a scanned code starts a line of a delivery note', async ({
   phone,
   shop,
 }) => {
+  await createSupplier(shop);
   await phone.tapTab('More');
   await phone.tapButton('Delivery');
+  await phone.tapButton(/^Supplier:/);
+  await phone.getText('Sierra Meats').click();
   await phone.tapButton('Add items');
 
   await phone.tapButton('Scan a barcode');
