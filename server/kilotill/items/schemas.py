@@ -40,6 +40,9 @@ PluInput = Annotated[int, Field(ge=1, le=MAX_PLU)]
 
 
 class ItemCreate(Schema):
+    client_id: UUID | None = Field(
+        None, description="A repeat of this id overwrites the item that it created."
+    )
     name: NameInput
     category_id: UUID
     unit: ItemUnit

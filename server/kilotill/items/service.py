@@ -1,6 +1,6 @@
 from collections.abc import Collection
 from decimal import Decimal
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from sqlalchemy import ColumnElement, and_, bindparam, exists, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -106,7 +106,8 @@ def build_search_condition(search: str) -> ColumnElement[bool]:
 
 async def create_item(db: AsyncSession, *, business: Business, body: ItemCreate) -> Item:
     await get_category(db, business_id=business.id, category_id=body.category_id)
-    item = Item(business_id=business.id, **body.model_dump(by_alias=False))
+    item = await _get_or_build_item(db, business_id=business.id, body=body)
+    item.assign_values(body.model_dump(by_alias=False, exclude={"client_id"}))
     if body.tax_rate is None:
         item.tax_rate = business.default_tax_rate
     db.add(item)
@@ -142,6 +143,21 @@ def add_item_event(
     add_event(
         db, Event(type=event_type, business_id=business_id, ids=ids, audience=Audience.SELLERS)
     )
+
+
+async def _get_or_build_item(db: AsyncSession, *, business_id: UUID, body: ItemCreate) -> Item:
+    """Return the item that `body.client_id` already created, or a new one without values."""
+    if body.client_id is None:
+        return Item(business_id=business_id)
+    # The store locks make a retry wait until the first request has committed.
+    await lock_all_stores(db, business_id=business_id)
+    item_id = uuid5(business_id, str(body.client_id))
+    item = await db.get(Item, item_id)
+    if item is None:
+        return Item(id=item_id, business_id=business_id)
+    if item.unit is not body.unit:
+        await _check_unit_unlocked(db, item=item)
+    return item
 
 
 async def _check_unit_unlocked(db: AsyncSession, *, item: Item) -> None:

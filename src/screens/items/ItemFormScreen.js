@@ -46,7 +46,7 @@ const ItemForm = observer(function ItemForm({ item, initialValues, onDone }) {
   };
   const form = useAppForm({
     values: savedValues,
-    async onSubmit(values) {
+    async onSubmit(values, { clientId }) {
       const body = buildItemBody(values);
       // Only the edited fields are sent, so a cost that a delivery changed meanwhile is kept.
       const { name } = item
@@ -54,7 +54,7 @@ const ItemForm = observer(function ItemForm({ item, initialValues, onDone }) {
             item.id,
             pickChanges(body, buildItemBody(savedValues)),
           )
-        : await items.createItem(body);
+        : await items.createItem({ ...body, clientId });
       showToast(t('common.recordSaved', { name }));
       onDone();
     },
