@@ -30,6 +30,7 @@ import { EmptiedCartView } from './EmptiedCartView';
 import { MethodSelector } from './MethodSelector';
 import { NewCustomerSheet } from './NewCustomerSheet';
 import { TotalCard } from './TotalCard';
+import { useIsEntering } from './useIsEntering';
 
 // More lines would push the payment method out of sight, so they are listed after it.
 const MAX_LEADING_LINE_COUNT = 3;
@@ -45,6 +46,8 @@ export const PaymentScreen = observer(function PaymentScreen({ navigation }) {
   const [customerId, setCustomerId] = useState(null);
   const [refusalMessage, setRefusalMessage] = useState(null);
   const [isLongCart] = useState(cart.lines.length > MAX_LEADING_LINE_COUNT);
+  // Complete sale appears where Add and charge was, so a double tap would record a cash sale.
+  const isEntering = useIsEntering();
   const customerSheet = useDisclosure();
   const newCustomerSheet = useDisclosure();
   const overrideSheet = useDisclosure();
@@ -141,7 +144,7 @@ export const PaymentScreen = observer(function PaymentScreen({ navigation }) {
                 : t('counter.completeSale')
             }
             isBusy={completion.isRunning}
-            isDisabled={isIncomplete}
+            isDisabled={isEntering || isIncomplete}
             onPress={
               exceedsCredit
                 ? () => overrideSheet.openWith(customer)
