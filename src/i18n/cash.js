@@ -32,14 +32,14 @@ export const cash = {
     openedElsewhere:
       'Someone had already opened the till, so their float was kept.',
     countAndClose: 'Count and close',
-    closingWarning: "{{store}} · the count can't be changed afterwards",
+    closingWarning: '{{store}} · the count is final',
     countedCash: 'Counted cash',
     closeTill: 'Close the till',
     closingSaved: 'Till closed',
     lastClosing: 'Last closing',
     pastSessions: 'Past sessions',
     noPastSessions: 'No past sessions',
-    noPastSessionsHelp: 'Each time you close the till, its count is kept here.',
+    noPastSessionsHelp: 'Each closing of the till is kept here.',
     backToTill: 'Go back',
     session: 'Cash session',
     openedOn: 'Opened {{date}} by {{name}}',
@@ -72,9 +72,9 @@ export const cash = {
     tillIsOpen: 'The till is open',
     uncoveredSales: 'Sales with no till open',
     uncoveredNotice_one:
-      '{{count}} cash sale this day, for {{total}}, was made with no till open',
+      "{{count}} of the day's cash sales ({{total}}) was made with no till open",
     uncoveredNotice_other:
-      '{{count}} cash sales this day, for {{total}}, were made with no till open',
+      "{{count}} of the day's cash sales ({{total}}) were made with no till open",
     noUncoveredSales: 'None on these dates',
     noUncoveredSalesHelp: 'Every cash sale was made while a till was open.',
     queueSentFirst_one:
@@ -130,7 +130,7 @@ export const cash = {
     openedElsewhere:
       'Alguien ya había abierto la caja, así que se mantiene su fondo.',
     countAndClose: 'Contar y cerrar',
-    closingWarning: '{{store}} · el recuento no se podrá cambiar después',
+    closingWarning: '{{store}} · el recuento es definitivo',
     countedCash: 'Efectivo contado',
     closeTill: 'Cerrar la caja',
     closingSaved: 'Caja cerrada',
@@ -171,9 +171,9 @@ export const cash = {
     tillIsOpen: 'La caja está abierta',
     uncoveredSales: 'Ventas sin caja abierta',
     uncoveredNotice_one:
-      'Este día hubo {{count}} venta en efectivo, de {{total}}, sin caja abierta',
+      '{{count}} venta en efectivo del día ({{total}}) se hizo sin caja abierta',
     uncoveredNotice_other:
-      'Este día hubo {{count}} ventas en efectivo, por {{total}}, sin caja abierta',
+      '{{count}} ventas en efectivo del día ({{total}}) se hicieron sin caja abierta',
     noUncoveredSales: 'Ninguna en estas fechas',
     noUncoveredSalesHelp:
       'Todas las ventas en efectivo se hicieron con la caja abierta.',

@@ -13,7 +13,7 @@ export const dashboard = {
     salesByHour: 'Sales by hour',
     latestSales: 'Latest sales',
     noSales: 'No sales yet today',
-    noSalesHelp: "Each sale shows up here the moment it's made.",
+    noSalesHelp: 'Sales show up here as they happen.',
     setup: 'Get started',
     setupProgress: '{{completedCount}} of {{stepCount}}',
     setupSteps: {
@@ -45,7 +45,7 @@ export const dashboard = {
     salesByHour: 'Ventas por hora',
     latestSales: 'Últimas ventas',
     noSales: 'Aún no hay ventas hoy',
-    noSalesHelp: 'Cada venta aparece aquí en cuanto se hace.',
+    noSalesHelp: 'Las ventas aparecen aquí al instante.',
     setup: 'Primeros pasos',
     setupProgress: '{{completedCount}} de {{stepCount}}',
     setupSteps: {

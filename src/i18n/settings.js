@@ -30,8 +30,7 @@ export const settings = {
       'Applies to the item with this rate. Its price stays the same.',
     changeRateHelp_other:
       'Applies to all {{count}} items with this rate. Their prices stay the same.',
-    taxesHelp:
-      'Prices include tax. Past sales keep the rate they were sold at.',
+    taxesHelp: 'Prices include tax. Past sales keep their rate.',
     language: 'Language',
     yourName: 'Your name',
     yourNameHint: 'Tickets show your first name.',
