@@ -37,7 +37,9 @@ test("the server's refusal appears under its field and keeps the input", async (
 
   await phone.tapButton('Save');
 
-  await expect(phone.getByRole('alert')).toHaveText('Use at most 2 decimals.');
+  await expect(phone.getByRole('alert')).toHaveText(
+    'Use at most 2 decimals and no thousands separator.',
+  );
   await expect(phone.getField('Amount')).toHaveValue('1,234');
 });
 

@@ -82,7 +82,7 @@ export const common = {
     notPositive: 'Enter an amount above zero.',
     required: 'This is required.',
     reversedRange: "The last day can't be before the first.",
-    tooManyDecimals: 'Use at most 2 decimals.',
+    tooManyDecimals: 'Use at most 2 decimals and no thousands separator.',
   },
   es: {
     add: 'Añadir',
@@ -168,6 +168,6 @@ export const common = {
     notPositive: 'Introduce un importe mayor que cero.',
     required: 'Este dato es obligatorio.',
     reversedRange: 'El último día no puede ser anterior al primero.',
-    tooManyDecimals: 'Usa como máximo 2 decimales.',
+    tooManyDecimals: 'Usa como máximo 2 decimales, sin separador de miles.',
   },
 };

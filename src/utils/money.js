@@ -21,8 +21,9 @@ export function getSign(value) {
   return new Big(value).cmp(0);
 }
 
+/** Trailing zeros count: whoever types "1.500" means a thousands separator, not 1.50. */
 export function hasWholeCents(value) {
-  return new Big(value).eq(roundMoney(value));
+  return !/\.\d{3}/.test(value);
 }
 
 export function calculateLineTotal(quantity, price) {

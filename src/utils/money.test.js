@@ -3,6 +3,7 @@ import {
   calculateIncludedTaxes,
   calculateLineTotal,
   calculatePercentChange,
+  hasWholeCents,
   suggestCashAmounts,
   sumMoney,
 } from './money';
@@ -48,4 +49,12 @@ test.each([
   ['2598.00', ['3000.00', '5000.00']],
 ])('suggests round amounts above %s', (total, expected) => {
   expect(suggestCashAmounts(total)).toEqual(expected);
+});
+
+test.each([
+  ['1500', true],
+  ['1.50', true],
+  ['1.500', false],
+])('hasWholeCents(%s) is %s', (value, expected) => {
+  expect(hasWholeCents(value)).toBe(expected);
 });

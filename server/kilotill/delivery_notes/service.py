@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -115,7 +116,14 @@ async def cancel_note(
         await lock_note_items(db, note=note)
         await revert_note_costs(db, note=note)
         await db.flush()
-        await _move_stock(db, member=member, note=note, kind=StockMovementKind.RECEIPT_REVERSAL)
+        # Dated at the receipt, so that a later stock count stands.
+        await _move_stock(
+            db,
+            member=member,
+            note=note,
+            kind=StockMovementKind.RECEIPT_REVERSAL,
+            at=note.received_at,
+        )
     add_owner_event(db, "deliveryNote.cancelled", record=note)
     return note
 
@@ -186,13 +194,12 @@ async def _record_receipt(db: AsyncSession, *, member: Member, note: DeliveryNot
     note.received_at = received_at = get_now()
     await apply_note_costs(db, note=note, received_at=received_at)
     await db.flush()
-    await _move_stock(db, member=member, note=note, kind=StockMovementKind.RECEIPT)
+    await _move_stock(db, member=member, note=note, kind=StockMovementKind.RECEIPT, at=received_at)
 
 
 async def _move_stock(
-    db: AsyncSession, *, member: Member, note: DeliveryNote, kind: StockMovementKind
+    db: AsyncSession, *, member: Member, note: DeliveryNote, kind: StockMovementKind, at: datetime
 ) -> None:
-    now = get_now()
     changes = [
         StockChange(
             store_id=note.store_id,
@@ -202,7 +209,7 @@ async def _move_stock(
             ref_id=note.id,
             member_id=member.id,
             reason=note.cancel_reason,
-            at=now,
+            at=at,
         )
         for line in note.lines
     ]

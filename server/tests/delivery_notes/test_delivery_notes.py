@@ -15,6 +15,7 @@ from tests.support.purchasing import (
     post_note_cancellation,
     post_receipt,
 )
+from tests.support.stock import count_item
 
 
 @pytest.fixture
@@ -217,3 +218,12 @@ async def test_other_business_cannot_reach_note(other_business_client, draft, me
     )
 
     assert read_error(response) == (404, "not_found")
+
+
+async def test_cancelling_a_note_keeps_a_later_stock_count(owner_client, store, item, post_draft):
+    note = read_json(await post_draft(isReceived=True))
+    await count_item(owner_client, store=store, item=item, quantity="3")
+
+    await cancel_note(owner_client, note=note)
+
+    assert await get_stock_quantity(owner_client, store=store, item=item) == "3.000"
