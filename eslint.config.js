@@ -65,7 +65,7 @@ module.exports = [
           message: 'Hermes on iOS lacks this Intl.NumberFormat option.',
         },
         {
-          selector: `JSXExpressionContainer LogicalExpression[operator="&&"] > .left:matches([name=${NUMBER_NAME}], [property.name=${NUMBER_NAME}])`,
+          selector: `JSXExpressionContainer LogicalExpression[operator="&&"] > .left:matches([name=${NUMBER_NAME}], [property.name=${NUMBER_NAME}], LogicalExpression:matches([right.name=${NUMBER_NAME}], [right.property.name=${NUMBER_NAME}]))`,
           message:
             'A 0 outside <Text> is an error on a phone. Compare the number.',
         },
