@@ -6,9 +6,9 @@ import {
   createInvoice,
   createSupplier,
   dropNextResponse,
-  openFromMore,
   receiveDelivery,
 } from './support/purchasing';
+import { openFromMore } from './support/navigation';
 
 /** Changes and restores the supplier's terms, which the invoice form shows after each reload. */
 async function waitUntilReloaded(phone, shop, supplier) {

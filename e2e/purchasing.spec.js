@@ -3,9 +3,9 @@ import {
   createInvoice,
   createSupplier,
   getDay,
-  openFromMore,
   receiveDelivery,
 } from './support/purchasing';
+import { openFromMore } from './support/navigation';
 
 async function getMince({ api, store }) {
   const { results } = await api.get(`/items?storeId=${store.id}&search=mince`);

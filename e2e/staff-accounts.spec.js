@@ -2,12 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { generateLogin } from './support/api';
 import { expect, test } from './support/fixtures';
-import {
-  createEmployee,
-  openEmployee,
-  openMenuLink,
-  readCode,
-} from './support/staff';
+import { createEmployee, openEmployee, readCode } from './support/staff';
+import { openFromMore } from './support/navigation';
 
 async function resetPassword(phone, { email, code }) {
   await phone.page.goto('/');
@@ -25,7 +21,7 @@ test('an invited employee joins with the shared code and lands on My Time', asyn
   secondPhone,
   shop,
 }) => {
-  await openMenuLink(phone, /^Employees/);
+  await openFromMore(phone, /^Employees/);
   await phone.tapButton('Invite employee');
   await phone.fillFields({ Name: 'Lucía Martín', 'Hourly cost': '12,5' });
   await phone.getByRole('switch', 'Can sell').click();
@@ -110,7 +106,7 @@ test("an owner's recovery code signs them in and ends their other sign-in", asyn
   secondPhone,
   shop,
 }) => {
-  await openMenuLink(phone, 'Settings');
+  await openFromMore(phone, 'Settings');
   await phone.tapButton(/^Recovery code/);
   await phone.fillFields({ 'Current password': shop.login.password });
   await phone.tapButton('Create recovery code');

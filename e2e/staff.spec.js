@@ -2,10 +2,10 @@ import { expect, test } from './support/fixtures';
 import {
   createEmployee,
   openEmployee,
-  openMenuLink,
   requestLeave,
   tapNextMonthDays,
 } from './support/staff';
+import { openFromMore } from './support/navigation';
 
 const HOUR_MS = 3_600_000;
 
@@ -57,7 +57,7 @@ test('check 8: only Clock out is offered while clocked in', async ({
   await expect(
     employee.api.post('/time-entries/clock-in', { storeId: shop.store.id }),
   ).rejects.toThrow('already_clocked_in');
-  await openMenuLink(phone, /^Employees/);
+  await openFromMore(phone, /^Employees/);
   await expect(phone.getByRole('heading', 'Clocked in')).toBeVisible();
 
   await secondPhone.tapButton('Clock out');
@@ -76,7 +76,7 @@ test('check 9: approved vacation blocks an overlapping request', async ({
   await secondPhone.tapButton('Send request · 3 days');
   await secondPhone.tapTab('Leave');
 
-  await openMenuLink(phone, /^Leave requests/);
+  await openFromMore(phone, /^Leave requests/);
   await phone.tapButton(/^Lucía Martín.*3 days Pending$/);
   await phone.tapButton('Approve');
 
@@ -114,7 +114,7 @@ test('an owner sees who else is away, rejects with a comment and revokes', async
 }) => {
   const request = await requestLeave(await createEmployee(shop), 10, 12);
   await createEmployee(shop, { name: 'Marco Ruiz' });
-  await openMenuLink(phone, /^Leave requests/);
+  await openFromMore(phone, /^Leave requests/);
   await phone.tapButton('Record an absence');
   await phone.tapButton('Employee: Choose');
   await phone.chooseOption('Marco Ruiz');
@@ -200,7 +200,7 @@ test('Review resolves a long shift and a leave request', async ({
   await createFlaggedEntry(shop, employee);
   await employee.api.post('/time-entries/clock-out');
   await requestLeave(employee, 10, 12);
-  await openMenuLink(phone, /^Review/);
+  await openFromMore(phone, /^Review/);
 
   await phone.tapButton(/Pending$/);
   await phone.tapButton('Approve');

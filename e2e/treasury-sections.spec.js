@@ -1,11 +1,7 @@
 import { openTill } from './support/api';
 import { expect, test } from './support/fixtures';
-import {
-  createInvoice,
-  createSupplier,
-  getDay,
-  openFromMore,
-} from './support/purchasing';
+import { createInvoice, createSupplier, getDay } from './support/purchasing';
+import { openFromMore } from './support/navigation';
 
 test('an overdue invoice is paid from Review and shows in the cash session', async ({
   phone,

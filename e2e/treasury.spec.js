@@ -5,8 +5,8 @@ import {
   createCustomer,
   createInvoice,
   createSupplier,
-  openFromMore,
 } from './support/purchasing';
+import { openFromMore } from './support/navigation';
 
 test('a cash collection reduces the debt and goes into the till', async ({
   phone,

@@ -30,3 +30,10 @@ body {
   margin: 0 auto;
   overflow: clip;
 }
+
+/* The web stack hides a covered screen with `display: none`. FlashList then measures every row as
+   empty and mounts them all, so the screen keeps its layout here, as it does on a phone. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,7 +1,8 @@
 import { registerBusiness, registerShop } from '../support/api';
 import { expect } from '../support/fixtures';
 import { populateReview } from '../support/review';
-import { createEmployee, openMenuLink } from '../support/staff';
+import { createEmployee } from '../support/staff';
+import { openFromMore } from '../support/navigation';
 import { defineCaptures, matchPrefix } from './defineCaptures';
 
 async function sellBurger(phone, t) {
@@ -78,7 +79,7 @@ defineCaptures('offline queue', async ({ phone, t, capture }) => {
 
 defineCaptures('empty review', async ({ phone, t, capture }) => {
   await phone.signIn((await registerBusiness()).login);
-  await openMenuLink(phone, matchPrefix(t('settings.menu.review')));
+  await openFromMore(phone, matchPrefix(t('settings.menu.review')));
   await expect(phone.getText(t('review.nothingToReviewHelp'))).toBeVisible();
   await capture('review-empty');
 });

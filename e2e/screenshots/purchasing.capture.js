@@ -6,9 +6,9 @@ import {
   createCustomer,
   createInvoice,
   createSupplier,
-  openFromMore,
   receiveDelivery,
 } from '../support/purchasing';
+import { openFromMore } from '../support/navigation';
 import { defineCaptures, matchPrefix } from './defineCaptures';
 
 async function goBack({ phone, t }, screenCount = 1) {

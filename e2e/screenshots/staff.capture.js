@@ -4,10 +4,10 @@ import { expect } from '../support/fixtures';
 import {
   createEmployee,
   inviteMember,
-  openMenuLink,
   readCode,
   tapNextMonthDays,
 } from '../support/staff';
+import { openFromMore } from '../support/navigation';
 import { defineCaptures, matchPrefix } from './defineCaptures';
 
 async function goBack(phone, t, screenCount = 1) {
@@ -18,7 +18,7 @@ async function goBack(phone, t, screenCount = 1) {
 
 defineCaptures('staff as an owner', async ({ phone, t, capture }) => {
   await phone.signIn(logins.owner);
-  await openMenuLink(phone, matchPrefix(t('employees.title')));
+  await openFromMore(phone, matchPrefix(t('employees.title')));
   await capture('employees');
   await phone.tapButton(/^Pablo Gil/);
   await capture('employee');
@@ -66,7 +66,7 @@ defineCaptures('staff as an employee', async ({ phone, t, capture }) => {
 defineCaptures('staff codes', async ({ phone, t, capture }) => {
   const business = await registerBusiness();
   await phone.signIn(business.login);
-  await openMenuLink(phone, t('settings.title'));
+  await openFromMore(phone, t('settings.title'));
   await phone.tapButton(matchPrefix(t('settings.recoveryCode')));
   await phone.fillFields({
     [t('settings.currentPassword')]: business.login.password,

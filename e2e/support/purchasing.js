@@ -57,12 +57,6 @@ export function createCollection({ api }, customer, fields) {
 }
 
 /** Opens More, then taps each of `buttonNames` in turn. */
-export async function openFromMore(phone, ...buttonNames) {
-  await phone.tapTab(/^(More|Más)$/);
-  for (const name of buttonNames) {
-    await phone.tapButton(name);
-  }
-}
 
 /** Lets the server commit the next `method` request to `urlPattern`, and drops its response. */
 export async function dropNextResponse({ page }, method, urlPattern) {

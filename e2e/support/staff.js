@@ -1,3 +1,4 @@
+import { openFromMore } from './navigation';
 import { addDaysToDay, getLocalDay } from '../../src/utils/dates';
 import { getMonthRange } from '../../src/utils/dayRanges';
 import { createApi, generateLogin } from './api';
@@ -44,13 +45,8 @@ export async function tapNextMonthDays(phone, days) {
   }
 }
 
-export async function openMenuLink(phone, name) {
-  await phone.tapTab(/^(More|Más)$/);
-  await phone.tapButton(name);
-}
-
 export async function openEmployee(phone, name = /^Lucía Martín/) {
-  await openMenuLink(phone, /^(Employees|Empleados)/);
+  await openFromMore(phone, /^(Employees|Empleados)/);
   await phone.tapButton(name);
 }
 

@@ -34,13 +34,13 @@ export const ROUTES = {
   MY_SALES: 'MySales',
   UNCOVERED_SALES: 'UncoveredSales', // storeId, day
 
-  FORGOT_PASSWORD: 'ForgotPassword',
+  FORGOT_PASSWORD: 'ForgotPassword', // email?
   RECOVERY_CODE: 'RecoveryCode',
   EMPLOYEES: 'Employees',
   EMPLOYEE_DETAIL: 'EmployeeDetail', // memberId
   EMPLOYEE_FORM: 'EmployeeForm', // memberId?
   MY_TIME: 'MyTime',
-  TIME_HISTORY: 'TimeHistory', // memberId?
+  TIME_HISTORY: 'TimeHistory', // memberId?, range?
   TIME_ENTRY: 'TimeEntry', // timeEntryId
   TIME_ENTRY_FORM: 'TimeEntryForm', // memberId or timeEntryId
   MY_LEAVE: 'MyLeave',
@@ -55,7 +55,7 @@ export const ROUTES = {
   DELIVERY_NOTE: 'DeliveryNote', // deliveryNoteId
   DELIVERY_NOTE_FORM: 'DeliveryNoteForm', // deliveryNoteId?, supplierId?
   INVOICE: 'Invoice', // invoiceId
-  INVOICE_FORM: 'InvoiceForm', // invoiceId?, supplierId?, noteIds?
+  INVOICE_FORM: 'InvoiceForm', // invoiceId?, supplierId?
   CUSTOMERS: 'Customers',
   CUSTOMER_DETAIL: 'CustomerDetail', // customerId
   CUSTOMER_FORM: 'CustomerForm', // customerId?
@@ -70,7 +70,7 @@ export const ROUTES = {
   TRANSFER_RECEIPT: 'TransferReceipt', // transferId
   CUTTINGS: 'Cuttings',
   CUTTING: 'Cutting', // cuttingId
-  CUTTING_FORM: 'CuttingForm', // itemId?
+  CUTTING_FORM: 'CuttingForm', // itemId
   WASTE: 'Waste',
   STOCK_COUNTS: 'StockCounts',
   STOCK_COUNT: 'StockCount', // stockCountId

@@ -2,8 +2,10 @@ import Big from 'big.js';
 
 const GRAMS_PER_KG = 1000;
 // 999.999 kg and 99,999 units.
-const MAX_DIGIT_COUNTS = { kg: 6, unit: 5 };
+const SALE_DIGIT_LIMITS = { kg: 6, unit: 5 };
 
+// A delivery or a stock count can exceed a tonne.
+export const STOCK_DIGIT_LIMITS = { kg: 7, unit: 5 };
 export const BACKSPACE_KEY = 'backspace';
 
 export function sumQuantities(quantities) {
@@ -18,12 +20,17 @@ export function calculateQuantityFromTotal(total, price) {
 }
 
 /** Applies a keypad key to `digits`, which fill from the right as on a scale. */
-export function applyKeypadKey(digits, key, unit) {
+export function applyKeypadKey(
+  digits,
+  key,
+  unit,
+  digitLimits = SALE_DIGIT_LIMITS,
+) {
   if (key === BACKSPACE_KEY) {
     return digits.slice(0, -1);
   }
   const nextDigits = `${digits}${key}`.replace(/^0+/, '');
-  return nextDigits.length > MAX_DIGIT_COUNTS[unit] ? digits : nextDigits;
+  return nextDigits.length > digitLimits[unit] ? digits : nextDigits;
 }
 
 /** Reads keypad digits as grams for a weighed item, and as a count otherwise. */

@@ -2,6 +2,7 @@ import {
   applyKeypadKey,
   BACKSPACE_KEY,
   convertDigitsToQuantity,
+  STOCK_DIGIT_LIMITS,
 } from './quantity';
 
 function typeKeys(keys, unit) {
@@ -28,4 +29,10 @@ test('a weight stops at 999.999 kg', () => {
 
 test('digits of a unit item are a count', () => {
   expect(typeKeys(['1', '2'], 'unit')).toBe('12.000');
+});
+
+test('a stock quantity can exceed a tonne', () => {
+  expect(applyKeypadKey('120000', '0', 'kg', STOCK_DIGIT_LIMITS)).toBe(
+    '1200000',
+  );
 });

@@ -1,18 +1,14 @@
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 
 import { addDaysToDay, getPeriodRange, parseDay, serializeDay } from './dates';
+import { countDays } from './dayRanges';
 
 // A "range" is `{ from, to }` in inclusive days.
 
 const MAX_DAILY_DAY_COUNT = 31;
 const MAX_WEEKLY_DAY_COUNT = 26 * 7;
-
-function countRangeDays({ from, to }) {
-  return differenceInCalendarDays(parseDay(to), parseDay(from)) + 1;
-}
 
 function getMonthEnd(day) {
   return serializeDay(endOfMonth(parseDay(day)));
@@ -33,7 +29,7 @@ export function shiftRange(range, offset) {
       serializeDay(addMonths(parseDay(day), monthCount * offset));
     return { from: shiftDay(range.from), to: getMonthEnd(shiftDay(range.to)) };
   }
-  const dayCount = countRangeDays(range) * offset;
+  const dayCount = countDays(range) * offset;
   return {
     from: addDaysToDay(range.from, dayCount),
     to: addDaysToDay(range.to, dayCount),
@@ -53,7 +49,7 @@ export function getCalendarRange(period, today, offset) {
 
 /** Returns the grouping that keeps a chart of `range` within 31 bars. */
 export function chooseGrouping(range) {
-  const dayCount = countRangeDays(range);
+  const dayCount = countDays(range);
   if (dayCount <= MAX_DAILY_DAY_COUNT) {
     return 'day';
   }

@@ -36,6 +36,7 @@ export function QuantitySheet({
   unit,
   price,
   initialQuantity = '0',
+  digitLimits,
   renderFooter,
   ...sheetProps
 }) {
@@ -56,10 +57,11 @@ export function QuantitySheet({
           isTyped || key === BACKSPACE_KEY ? digits : '',
           key,
           unit,
+          digitLimits,
         ),
         isTyped: true,
       })),
-    [unit],
+    [unit, digitLimits],
   );
 
   return (

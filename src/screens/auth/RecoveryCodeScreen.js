@@ -7,6 +7,7 @@ import {
   AppText,
   Button,
   Card,
+  CodeBox,
   FormScreen,
   Notice,
   PasswordField,
@@ -14,7 +15,6 @@ import {
   ScreenContainer,
   ScrollContent,
 } from '../../components';
-import { CodeBox } from '../../components/content/CodeBox';
 import {
   useAction,
   useAppForm,

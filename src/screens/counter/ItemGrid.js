@@ -1,10 +1,10 @@
+import { useRefreshControl } from '../../hooks';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FREE_SCROLL_POSITION } from '../../constants/layout';
 import { spacing } from '../../constants/theme';
-import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { ItemCard } from './ItemCard';
 
 const CELL_PADDING = 5;

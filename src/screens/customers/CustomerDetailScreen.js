@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { DocumentTextIcon } from '../../assets/icons';
 import {
+  FigureRow,
   ListCard,
   ListRow,
   ListSkeleton,
   PagedList,
   SegmentedControl,
 } from '../../components';
-import { FigureRow } from '../../components/content/FigureRow';
 import { ROUTES } from '../../constants/routes';
 import { useAppStore, useFormatter, useQuery } from '../../hooks';
-import { combineResults } from '../parties/combineResults';
+import { combineResults } from '../../utils/combineResults';
 import { MessageCard } from '../parties/MessageCard';
 import { PartyCard } from '../parties/PartyCard';
 import { PartyScreen } from '../parties/PartyScreen';

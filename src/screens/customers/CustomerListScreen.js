@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, IconTile, ListRow } from '../../components';
-import { FigureRow } from '../../components/content/FigureRow';
+import { Badge, FigureRow, IconTile, ListRow } from '../../components';
 import { ROUTES } from '../../constants/routes';
 import { useAppStore, useFormatter } from '../../hooks';
 import { getSign } from '../../utils/money';

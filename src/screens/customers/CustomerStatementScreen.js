@@ -15,7 +15,7 @@ import {
 } from '../../components';
 import { useAppStore, useQuery, useShareView } from '../../hooks';
 import { getPeriodRange } from '../../utils/dates';
-import { combineResults } from '../parties/combineResults';
+import { combineResults } from '../../utils/combineResults';
 import { StatementCard } from './StatementCard';
 
 export const CustomerStatementScreen = observer(

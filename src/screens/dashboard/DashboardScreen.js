@@ -13,8 +13,7 @@ import {
   SkeletonBlock,
 } from '../../components';
 import { ROUTES } from '../../constants/routes';
-import { useAppStore, useQuery } from '../../hooks';
-import { useToday } from '../../hooks/useToday';
+import { useAppStore, useQuery, useToday } from '../../hooks';
 import { QueueNotice } from '../queue/QueueNotice';
 import { ReviewNotice } from '../review/ReviewNotice';
 import { SaleRow } from '../sales/SaleRow';

@@ -5,12 +5,12 @@ import {
   AppText,
   Button,
   Card,
+  CodeBox,
   ConfirmSheet,
   Notice,
   SectionHeader,
   showToast,
 } from '../../components';
-import { CodeBox } from '../../components/content/CodeBox';
 import {
   useAction,
   useAppStore,

@@ -13,8 +13,7 @@ import {
   IconTile,
   Row,
 } from '../../components';
-import { useAppStore, useFormatter } from '../../hooks';
-import { useNow } from '../../hooks/useNow';
+import { useAppStore, useFormatter, useNow } from '../../hooks';
 import { getSign } from '../../utils/money';
 import { addRunningMinutes } from '../../utils/workTime';
 import { ClockStatusBadge } from '../time-entries/ClockStatusBadge';

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExportCurveIcon } from '../../assets/icons';
-import { AppText, BottomSheet, Button } from '../../components';
-import { CodeBox } from '../../components/content/CodeBox';
+import { AppText, BottomSheet, Button, CodeBox } from '../../components';
 import { useAction, useAppStore, useDevice, useFormatter } from '../../hooks';
 import { getFirstName } from '../../utils/text';
 

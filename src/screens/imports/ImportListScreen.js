@@ -26,7 +26,7 @@ import {
   useShareCsv,
 } from '../../hooks';
 import { getImportStage } from '../../models/scales/importStage';
-import { ChangeStoreButton } from '../scales/ChangeStoreButton';
+import { StoreSwitchButton } from '../settings/StoreSwitchButton';
 import { UploadLinkSheet } from './UploadLinkSheet';
 import { useIsImportUnavailable } from './useIsImportUnavailable';
 import { usePolling } from './usePolling';
@@ -95,7 +95,7 @@ export const ImportListScreen = observer(function ImportListScreen({
     <ScreenContainer
       title={t('imports.title')}
       subtitle={store.name}
-      actions={<ChangeStoreButton />}
+      actions={<StoreSwitchButton />}
       toolbar={
         <SegmentedControl
           options={KINDS.map(value => ({

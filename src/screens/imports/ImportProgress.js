@@ -1,10 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { DocumentTextIcon } from '../../assets/icons';
-import { AppText, EmptyState, Notice, Surface } from '../../components';
-import { radii, spacing } from '../../constants/theme';
+import { AppText, EmptyState, Notice, ProgressBar } from '../../components';
 import { useTheme } from '../../hooks';
 import { useIsImportUnavailable } from './useIsImportUnavailable';
 
@@ -13,7 +12,6 @@ export const ImportProgress = observer(function ImportProgress({ job }) {
   const { colors } = useTheme();
   const isUnavailable = useIsImportUnavailable();
   const { confirmedAt, appliedCount, applicableCount } = job;
-  const percent = Math.round((100 * appliedCount) / (applicableCount || 1));
   const title = confirmedAt
     ? t('imports.importingTitle')
     : t('imports.readingTitle');
@@ -28,21 +26,11 @@ export const ImportProgress = observer(function ImportProgress({ job }) {
       >
         {confirmedAt ? (
           <>
-            <Surface
-              accessible
-              role="progressbar"
-              aria-label={title}
-              aria-valuemin={0}
-              aria-valuemax={100}
-              aria-valuenow={percent}
-              color="track"
-              style={styles.bar}
-            >
-              <Surface
-                color="primary"
-                style={[styles.bar, { width: `${percent}%` }]}
-              />
-            </Surface>
+            <ProgressBar
+              label={title}
+              completedCount={appliedCount}
+              totalCount={applicableCount}
+            />
             <AppText variant="label" align="center" isTabular>
               {t('imports.progress', { appliedCount, applicableCount })}
             </AppText>
@@ -53,8 +41,4 @@ export const ImportProgress = observer(function ImportProgress({ job }) {
       </EmptyState>
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  bar: { height: spacing.sm, borderRadius: radii.pill },
 });

@@ -11,7 +11,7 @@ import {
 import { ROUTES } from '../../constants/routes';
 import { useAppStore, useDisclosure } from '../../hooks';
 import { StockTab } from '../stock/levels/StockTab';
-import { StoreSwitchButton } from '../stock/StoreSwitchButton';
+import { StoreSwitchButton } from '../settings/StoreSwitchButton';
 import { TransferTab } from '../stock/transfers/TransferTab';
 import { CatalogTab, useCatalogFilter } from './CatalogTab';
 import { ItemToolsSheet } from './ItemToolsSheet';

@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Card, Column, Row, SegmentedControl } from '../../components';
-import { CountStepper } from '../../components/controls/CountStepper';
+import {
+  AppText,
+  Card,
+  Column,
+  CountStepper,
+  Row,
+  SegmentedControl,
+} from '../../components';
 import { LABEL_FORMATS } from '../../constants/print';
 import { useFormatter } from '../../hooks';
 import { getCellCount } from '../../utils/labelPages';

@@ -6,6 +6,7 @@ import { AddIcon, BarcodeIcon } from '../../assets/icons';
 import {
   Button,
   CardList,
+  CountStepper,
   EmptyState,
   IconButton,
   ListRow,
@@ -15,7 +16,6 @@ import {
   ScrollContent,
   SectionHeader,
 } from '../../components';
-import { CountStepper } from '../../components/controls/CountStepper';
 import { MAX_LABEL_COPY_COUNT } from '../../constants/print';
 import { ROUTES } from '../../constants/routes';
 import {

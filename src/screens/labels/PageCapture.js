@@ -2,8 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BottomSheet, Button, Surface } from '../../components';
-import { radii } from '../../constants/theme';
+import { BottomSheet, Button, ProgressBar } from '../../components';
 import { useDevice } from '../../hooks';
 import { getPixelSize } from '../../utils/labelPages';
 import { setPrintResolution } from '../../utils/png';
@@ -96,24 +95,11 @@ export function PageCapture({
         }
         onClose={onCancel}
       >
-        <Surface
-          accessible
-          role="progressbar"
-          aria-label={t('labels.preparing')}
-          aria-valuemin={0}
-          aria-valuemax={pages.length}
-          aria-valuenow={pageIndex + 1}
-          color="track"
-          style={styles.bar}
-        >
-          <Surface
-            color="primary"
-            style={[
-              styles.bar,
-              { width: `${((pageIndex + 1) / pages.length) * 100}%` },
-            ]}
-          />
-        </Surface>
+        <ProgressBar
+          label={t('labels.preparing')}
+          completedCount={pageIndex + 1}
+          totalCount={pages.length}
+        />
       </BottomSheet>
     </>
   );
@@ -121,5 +107,4 @@ export function PageCapture({
 
 const styles = StyleSheet.create({
   offScreen: { position: 'absolute', bottom: 0, pointerEvents: 'none' },
-  bar: { height: 8, borderRadius: radii.pill },
 });

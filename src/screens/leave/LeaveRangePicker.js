@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CalendarIcon } from '../../assets/icons';
 import { Notice } from '../../components';
-import { useAppStore, useField, useQuery } from '../../hooks';
-import { useDayRangeText } from '../../hooks/useDayRangeText';
+import { useAppStore, useDayRangeText, useField, useQuery } from '../../hooks';
 import { getMonthRange, selectDay } from '../../utils/dayRanges';
 import { LeaveCalendar } from './LeaveCalendar';
 

@@ -2,8 +2,12 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button, ConfirmSheet, showToast } from '../../components';
-import { useAppStore, useDisclosure, useFormatter } from '../../hooks';
-import { useDayRangeText } from '../../hooks/useDayRangeText';
+import {
+  useAppStore,
+  useDayRangeText,
+  useDisclosure,
+  useFormatter,
+} from '../../hooks';
 import { LeaveDecisionSheet } from './LeaveDecisionSheet';
 import { LeaveSummary } from './LeaveSummary';
 import { RevokeLeaveSheet } from './RevokeLeaveSheet';

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet, showToast, TextField } from '../../components';
-import { useAppForm, useAppStore } from '../../hooks';
-import { useDayRangeText } from '../../hooks/useDayRangeText';
+import { useAppForm, useAppStore, useDayRangeText } from '../../hooks';
 import { getFirstName, joinDetails } from '../../utils/text';
 
 export function RevokeLeaveSheet({ request, onRevoked, onClose }) {

@@ -16,7 +16,7 @@ import {
   SearchField,
 } from '../../components';
 import { useDebouncedValue, useQuery } from '../../hooks';
-import { combineResults } from './combineResults';
+import { combineResults } from '../../utils/combineResults';
 
 /** The searchable list of customers or of suppliers, with the archived ones under their own chip. */
 export const PartyDirectory = observer(function PartyDirectory({

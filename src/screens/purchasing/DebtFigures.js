@@ -1,6 +1,6 @@
+import { FigureRow } from '../../components';
 import { useTranslation } from 'react-i18next';
 
-import { FigureRow } from '../../components/content/FigureRow';
 import { useFormatter } from '../../hooks';
 import { getSign } from '../../utils/money';
 

@@ -21,11 +21,15 @@ import {
   BACKSPACE_KEY,
   convertDigitsToQuantity,
   convertQuantityToDigits,
+  STOCK_DIGIT_LIMITS,
 } from '../../utils/quantity';
 
 function applyQuantityKey(quantity, key, unit) {
   const digits = convertQuantityToDigits(quantity, unit);
-  return convertDigitsToQuantity(applyKeypadKey(digits, key, unit), unit);
+  return convertDigitsToQuantity(
+    applyKeypadKey(digits, key, unit, STOCK_DIGIT_LIMITS),
+    unit,
+  );
 }
 
 /**

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TruckFastIcon } from '../../assets/icons';
 import { Badge, ListRow } from '../../components';
 import { ROUTES } from '../../constants/routes';
-import { useAppStore, useFormatter } from '../../hooks';
-import { useDayText } from '../../hooks/useDayText';
+import { useAppStore, useDayText, useFormatter } from '../../hooks';
 import { joinDetails } from '../../utils/text';
 import { describeNoteStatus } from './documentStatuses';
 

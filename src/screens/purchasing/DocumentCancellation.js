@@ -1,18 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  FormSheet,
-  Notice,
-  showToast,
-  TextField,
-} from '../../components';
-import { useAppForm, useDisclosure, useFormatter } from '../../hooks';
+import { Button, CancellationSheet, Notice } from '../../components';
+import { useDisclosure, useFormatter } from '../../hooks';
 
 /** A button that asks for a reason and then cancels a delivery note or an invoice. */
-export function CancelDocumentButton({ title, ...sheetProps }) {
+export function CancelDocumentButton({ title, number, message, onCancel }) {
+  const { t } = useTranslation();
   const sheet = useDisclosure();
-
   return (
     <>
       <Button
@@ -23,48 +17,15 @@ export function CancelDocumentButton({ title, ...sheetProps }) {
       />
       {sheet.isOpen && (
         <CancellationSheet
+          title={t('purchasing.cancelTitle', { number })}
+          message={message}
           submitTitle={title}
+          successMessage={t('purchasing.documentCancelled', { number })}
+          onConfirm={onCancel}
           onClose={sheet.close}
-          {...sheetProps}
         />
       )}
     </>
-  );
-}
-
-function CancellationSheet({
-  number,
-  message,
-  submitTitle,
-  onCancel,
-  onClose,
-}) {
-  const { t } = useTranslation();
-  const form = useAppForm({
-    defaultValues: { reason: '' },
-    async onSubmit(body) {
-      await onCancel(body);
-      showToast(t('purchasing.documentCancelled', { number }));
-      onClose();
-    },
-  });
-
-  return (
-    <FormSheet
-      form={form}
-      title={t('purchasing.cancelTitle', { number })}
-      subtitle={message}
-      submitTitle={submitTitle}
-      submitVariant="danger"
-      onClose={onClose}
-    >
-      <TextField
-        form={form}
-        name="reason"
-        label={t('common.reason')}
-        placeholder={t('treasury.reasonExample')}
-      />
-    </FormSheet>
   );
 }
 

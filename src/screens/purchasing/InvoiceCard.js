@@ -9,10 +9,10 @@ import {
   Column,
   DashedDivider,
   DividedList,
+  FigureRow,
   Row,
   ValueRow,
 } from '../../components';
-import { FigureRow } from '../../components/content/FigureRow';
 import { spacing } from '../../constants/theme';
 import { useAppStore, useFormatter } from '../../hooks';
 import { joinDetails } from '../../utils/text';

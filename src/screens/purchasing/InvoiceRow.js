@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DocumentTextIcon } from '../../assets/icons';
 import { Badge, ListRow } from '../../components';
 import { ROUTES } from '../../constants/routes';
-import { useFormatter } from '../../hooks';
-import { useDayText } from '../../hooks/useDayText';
+import { useDayText, useFormatter } from '../../hooks';
 import { joinDetails } from '../../utils/text';
 import { describeInvoiceStatus } from './documentStatuses';
 

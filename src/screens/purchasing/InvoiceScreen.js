@@ -14,7 +14,7 @@ import {
 import { ROUTES } from '../../constants/routes';
 import { useAppStore, useFormatter, useQuery, useShareView } from '../../hooks';
 import { getSign } from '../../utils/money';
-import { combineResults } from '../parties/combineResults';
+import { combineResults } from '../../utils/combineResults';
 import { PaymentRow } from '../treasury/PaymentRow';
 import { RecordPaymentButton } from '../treasury/RecordPaymentButton';
 import { DeliveryNoteRow } from './DeliveryNoteRow';

@@ -8,8 +8,7 @@ import {
   Notice,
   SectionHeader,
 } from '../../components';
-import { useField, useFormatter } from '../../hooks';
-import { useDayText } from '../../hooks/useDayText';
+import { useDayText, useField, useFormatter } from '../../hooks';
 import { joinDetails } from '../../utils/text';
 
 /** The supplier's uninvoiced `notes`. All are linked except the form's `unlinkedNoteIds`. */

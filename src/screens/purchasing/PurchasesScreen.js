@@ -23,7 +23,7 @@ import {
   useQuery,
 } from '../../hooks';
 import { getPeriodRange } from '../../utils/dates';
-import { combineResults } from '../parties/combineResults';
+import { combineResults } from '../../utils/combineResults';
 import { DebtFigures } from './DebtFigures';
 import { DeliveryNoteRow } from './DeliveryNoteRow';
 import { InvoiceRow } from './InvoiceRow';

@@ -11,7 +11,7 @@ import {
 import { ROUTES } from '../../constants/routes';
 import { useAppStore, useQuery } from '../../hooks';
 import { getSign } from '../../utils/money';
-import { combineResults } from '../parties/combineResults';
+import { combineResults } from '../../utils/combineResults';
 import { MessageCard } from '../parties/MessageCard';
 import { PartyCard } from '../parties/PartyCard';
 import { PartyScreen } from '../parties/PartyScreen';

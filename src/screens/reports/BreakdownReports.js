@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import {
   Card,
   CardList,
+  DataTable,
   ListRow,
   RefreshErrorNotice,
   ScrollContent,
 } from '../../components';
-import { DataTable } from '../../components/content/DataTable';
 import { getSign } from '../../utils/money';
 import { useStockText } from '../stock/useStockText';
 import { RankingCard } from './RankingCard';

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Notice } from '../../components';
-import { DataTable } from '../../components/content/DataTable';
+import { Card, DataTable, Notice } from '../../components';
 import { ROUTES } from '../../constants/routes';
 import { getSign } from '../../utils/money';
 import { rankRows } from '../../utils/reportRows';

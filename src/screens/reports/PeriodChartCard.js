@@ -1,8 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, BarChart, Card, Column } from '../../components';
-import { DataTable } from '../../components/content/DataTable';
+import { AppText, BarChart, Card, Column, DataTable } from '../../components';
 import { useAppStore } from '../../hooks';
 import { listElapsedRows } from '../../utils/reportRows';
 import { CollapsibleRows } from './CollapsibleRows';

@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Card, SectionHeader } from '../../components';
-import { TableRow, TotalRow } from '../../components/content/DataTable';
-import { HorizontalBarChart } from '../../components/content/HorizontalBarChart';
+import {
+  AppText,
+  Card,
+  HorizontalBarChart,
+  SectionHeader,
+  TableRow,
+  TotalRow,
+} from '../../components';
 import { rankRows } from '../../utils/reportRows';
 import { CollapsibleRows } from './CollapsibleRows';
 

@@ -10,8 +10,7 @@ import {
   SearchField,
 } from '../../components';
 import { ROUTES } from '../../constants/routes';
-import { useAppStore, useDebouncedValue } from '../../hooks';
-import { useToday } from '../../hooks/useToday';
+import { useAppStore, useDebouncedValue, useToday } from '../../hooks';
 import { QueuedSalesSection } from '../queue/QueuedSalesSection';
 import { SaleFilterChips } from './SaleFilterChips';
 import { SaleList } from './SaleList';

@@ -5,11 +5,11 @@ import { ExportCurveIcon } from '../../assets/icons';
 import {
   BottomSheet,
   Button,
+  CodeBox,
   FormSheet,
   Notice,
   TextField,
 } from '../../components';
-import { CodeBox } from '../../components/content/CodeBox';
 import { useAction, useAppForm, useAppStore, useDevice } from '../../hooks';
 
 /** Names a new key, then shows its secret for the only time. */

@@ -11,7 +11,7 @@ import {
 } from '../../components';
 import { ROUTES } from '../../constants/routes';
 import { useAppStore, useQuery, useShareCsv } from '../../hooks';
-import { ChangeStoreButton } from './ChangeStoreButton';
+import { StoreSwitchButton } from '../settings/StoreSwitchButton';
 import { ScaleKeyList } from './ScaleKeyList';
 import { ScaleStatusCard } from './ScaleStatusCard';
 import { TerminalList } from './TerminalList';
@@ -30,7 +30,7 @@ export const ScalesScreen = observer(function ScalesScreen({ navigation }) {
     <ScreenContainer
       title={t('scales.title')}
       subtitle={store.name}
-      actions={<ChangeStoreButton />}
+      actions={<StoreSwitchButton />}
     >
       <ScrollContent onRefresh={result.load}>
         <QueryView result={result}>

@@ -21,8 +21,8 @@ import {
   useAppStore,
   useDisclosure,
   useFormatter,
+  useNow,
 } from '../../hooks';
-import { useNow } from '../../hooks/useNow';
 import { waitForDelay } from '../../utils/timers';
 import { isOverdue } from '../../utils/workTime';
 import { StorePickerSheet } from '../settings/StorePickerSheet';

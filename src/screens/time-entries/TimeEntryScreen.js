@@ -24,9 +24,9 @@ import {
   useAppStore,
   useDisclosure,
   useFormatter,
+  useNow,
   useQuery,
 } from '../../hooks';
-import { useNow } from '../../hooks/useNow';
 import { formatDuration } from '../../utils/workTime';
 import { EditHistory } from './EditHistory';
 import { TimeEntryBadge } from './TimeEntryRow';

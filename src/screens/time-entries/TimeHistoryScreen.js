@@ -13,8 +13,7 @@ import {
   ScreenContainer,
 } from '../../components';
 import { layout } from '../../constants/layout';
-import { useAppStore, useQuery } from '../../hooks';
-import { useDayRangeText } from '../../hooks/useDayRangeText';
+import { useAppStore, useDayRangeText, useQuery } from '../../hooks';
 import { addDaysToDay, getLocalDay, getPeriodRange } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { formatDuration } from '../../utils/workTime';

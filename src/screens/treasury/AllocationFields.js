@@ -9,8 +9,7 @@ import {
   SectionHeader,
   SwitchField,
 } from '../../components';
-import { useFormatter } from '../../hooks';
-import { useDayText } from '../../hooks/useDayText';
+import { useDayText, useFormatter } from '../../hooks';
 import {
   allocateOldestFirst,
   calculateRemainder,

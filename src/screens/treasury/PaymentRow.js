@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, ListRow } from '../../components';
 import { ROUTES } from '../../constants/routes';
-import { useFormatter } from '../../hooks';
-import { useDayText } from '../../hooks/useDayText';
+import { useDayText, useFormatter } from '../../hooks';
 import { sumMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import { summarizeLines } from '../sales/SaleRow';

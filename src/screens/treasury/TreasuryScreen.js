@@ -9,6 +9,7 @@ import {
   ChipRow,
   DateFilterChip,
   EmptyState,
+  FigureRow,
   FilterChip,
   ListSkeleton,
   NoResults,
@@ -16,12 +17,10 @@ import {
   ScreenContainer,
   SegmentedControl,
 } from '../../components';
-import { FigureRow } from '../../components/content/FigureRow';
-import { useAppStore, useFormatter, useQuery } from '../../hooks';
-import { useDayText } from '../../hooks/useDayText';
+import { useAppStore, useDayText, useFormatter, useQuery } from '../../hooks';
 import { getPeriodRange } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
-import { combineResults } from '../parties/combineResults';
+import { combineResults } from '../../utils/combineResults';
 import { buildMethodOptions } from './paymentMethods';
 import { PaymentRow } from './PaymentRow';
 import { RecordPaymentButton } from './RecordPaymentButton';

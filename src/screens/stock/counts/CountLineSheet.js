@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, QuantitySheet, Row } from '../../../components';
 import { useAction, useAppStore } from '../../../hooks';
+import { STOCK_DIGIT_LIMITS } from '../../../utils/quantity';
 
 /** Takes an item's counted quantity. A first entry leads on with `onNext`; a correction closes. */
 export function CountLineSheet({ stockCountId, line, onNext, onClose }) {
@@ -53,6 +54,7 @@ export function CountLineSheet({ stockCountId, line, onNext, onClose }) {
     <QuantitySheet
       title={line.name}
       unit={line.unit}
+      digitLimits={STOCK_DIGIT_LIMITS}
       initialQuantity={line.quantity ?? '0'}
       renderFooter={renderFooter}
       onClose={onClose}

@@ -21,8 +21,8 @@ import {
 } from '../../../hooks';
 import { buildOptions } from '../../../utils/options';
 import { getFirstName, joinDetails } from '../../../utils/text';
-import { combineResults } from '../combineResults';
-import { StoreSwitchButton } from '../StoreSwitchButton';
+import { combineResults } from '../../../utils/combineResults';
+import { StoreSwitchButton } from '../../settings/StoreSwitchButton';
 
 const TONES_BY_STATUS = {
   open: 'blue',

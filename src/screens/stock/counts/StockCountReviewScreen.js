@@ -23,7 +23,7 @@ import {
 } from '../../../hooks';
 import { getSign, subtractMoney } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
-import { combineResults } from '../combineResults';
+import { combineResults } from '../../../utils/combineResults';
 import { StockFigureCard } from '../StockFigureCard';
 import { useStockText } from '../useStockText';
 

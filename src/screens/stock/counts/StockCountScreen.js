@@ -30,7 +30,7 @@ import {
   useQuery,
 } from '../../../hooks';
 import { findNextUncountedLine } from '../../../utils/stock';
-import { combineResults } from '../combineResults';
+import { combineResults } from '../../../utils/combineResults';
 import { useStockText } from '../useStockText';
 import { CountLineSheet } from './CountLineSheet';
 

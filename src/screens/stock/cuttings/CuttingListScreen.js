@@ -20,7 +20,7 @@ import {
 } from '../../../hooks';
 import { joinDetails } from '../../../utils/text';
 import { ItemPickerSheet } from '../../items/ItemPickerSheet';
-import { StoreSwitchButton } from '../StoreSwitchButton';
+import { StoreSwitchButton } from '../../settings/StoreSwitchButton';
 
 export const CuttingListScreen = observer(function CuttingListScreen({
   navigation,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Button,
+  CancellationSheet,
   ListCard,
   ListRow,
   ListSkeleton,
@@ -22,7 +23,6 @@ import {
   useQuery,
 } from '../../../hooks';
 import { joinDetails } from '../../../utils/text';
-import { CancellationSheet } from '../CancellationSheet';
 import { CuttingFigures } from './CuttingFigures';
 
 export const CuttingScreen = observer(function CuttingScreen({

@@ -24,7 +24,7 @@ import {
   useQuery,
 } from '../../../hooks';
 import { joinDetails } from '../../../utils/text';
-import { combineResults } from '../combineResults';
+import { combineResults } from '../../../utils/combineResults';
 import { useStockText } from '../useStockText';
 import { WasteDetailSheet } from '../waste/WasteDetailSheet';
 import { WasteEntrySheet } from '../waste/WasteEntrySheet';

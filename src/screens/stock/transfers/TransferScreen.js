@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Edit2Icon } from '../../../assets/icons';
 import {
   Button,
+  CancellationSheet,
   IconButton,
   ListSkeleton,
   QueryView,
@@ -18,7 +19,6 @@ import {
   useDisclosure,
   useQuery,
 } from '../../../hooks';
-import { CancellationSheet } from '../CancellationSheet';
 import { TransferDetails } from './TransferDetails';
 
 export const TransferScreen = observer(function TransferScreen({

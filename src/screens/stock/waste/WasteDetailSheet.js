@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   BottomSheet,
   Button,
+  CancellationSheet,
   Column,
   DividedList,
   FormSkeleton,
@@ -18,7 +19,6 @@ import {
   useQuery,
 } from '../../../hooks';
 import { joinDetails } from '../../../utils/text';
-import { CancellationSheet } from '../CancellationSheet';
 import { useStockText } from '../useStockText';
 
 export const WasteDetailSheet = observer(function WasteDetailSheet({

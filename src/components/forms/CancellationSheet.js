@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText, FormSheet, showToast, TextField } from '../../components';
-import { useAppForm } from '../../hooks';
+import { AppText } from '../base/AppText';
+import { showToast } from '../feedback/toast';
+import { FormSheet } from './FormSheet';
+import { TextField } from './TextField';
+import { useAppForm } from '../../hooks/useAppForm';
 import { parseOptionalText } from '../../utils/decimalInput';
 
 /** Asks why a record is cancelled, and calls `onConfirm({ reason })`. */

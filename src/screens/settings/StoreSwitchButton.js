@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ShopIcon } from '../../assets/icons';
 import { IconButton } from '../../components';
 import { useAppStore, useDisclosure } from '../../hooks';
-import { StorePickerSheet } from '../settings/StorePickerSheet';
+import { StorePickerSheet } from './StorePickerSheet';
 
-/** A header action for businesses with several stores. */
-export const ChangeStoreButton = observer(function ChangeStoreButton() {
+/** A header button that changes the current store. A business with one store has none. */
+export const StoreSwitchButton = observer(function StoreSwitchButton() {
   const { t } = useTranslation();
   const { profile } = useAppStore();
   const sheet = useDisclosure();
+
   return (
     profile.activeStores.length > 1 && (
       <>
