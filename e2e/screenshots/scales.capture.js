@@ -1,7 +1,7 @@
 import logins from '../../dev/logins.json';
 import { registerShop } from '../support/api';
 import { expect } from '../support/fixtures';
-import { openUploadPage, uploadFile } from '../support/scales';
+import { openUploadPage, sendTickets, uploadFile } from '../support/scales';
 import { defineCaptures, matchPrefix } from './defineCaptures';
 
 const ITEM_LINES = [
@@ -37,6 +37,7 @@ defineCaptures('scales', async ({ phone, t, capture }) => {
   await capture('scale-prices');
   await phone.tapButton(t('common.back'));
   await phone.tapButton(matchPrefix(t('scales.unmatchedTickets')));
+  await capture('unmatched');
   await phone.tapButton(/^PLU 950/);
   await capture('unmatched-plu');
   await phone.tapButton(t('scales.dismiss'));
@@ -63,6 +64,9 @@ defineCaptures('new scales', async ({ phone, t, capture }) => {
   await phone.tapButton(t('scales.createKey'));
   await expect(phone.getText(/^kts_/)).toBeVisible();
   await capture('scale-key');
+  await phone.tapButton(t('common.done'));
+  await phone.tapButton(t('scales.revokeKey', { name: 'Deli' }));
+  await capture('scale-key-revoke');
 });
 
 defineCaptures('imports', async ({ phone, t, capture }) => {
@@ -146,4 +150,59 @@ defineCaptures('imports', async ({ phone, t, capture }) => {
   );
   await expect(page.locator('form')).toBeVisible();
   await capture('upload-page');
+});
+
+defineCaptures('scales loading and failing', async ({ phone, t, capture }) => {
+  /** Opens the screen behind `buttonName` while `path` hangs and then fails, and retries. */
+  async function captureRequestStates(name, path, buttonName) {
+    const pattern = `**/api/${path}`;
+    let failRequests;
+    const failure = new Promise(resolve => {
+      failRequests = resolve;
+    });
+    await phone.page.route(pattern, async route => {
+      await failure;
+      await route.fulfill({ status: 500 });
+    });
+    await phone.tapButton(matchPrefix(buttonName));
+    await capture(`${name}-loading`, { isLoading: true });
+    failRequests();
+    await expect(phone.getButton(t('common.retry'))).toBeVisible();
+    await capture(`${name}-error`);
+    await phone.page.unroute(pattern);
+    await phone.tapButton(t('common.retry'));
+  }
+
+  await phone.signIn((await registerShop()).login);
+  await phone.tapTab(t('settings.more'));
+  await captureRequestStates('imports', 'imports?*', t('imports.title'));
+  await phone.tapButton(t('common.back'));
+  await captureRequestStates('scales', 'scale/overview?*', t('scales.title'));
+  await captureRequestStates(
+    'unmatched',
+    'scale/unmatched-plus*',
+    t('scales.unmatchedTickets'),
+  );
+  await phone.tapButton(t('common.back'));
+  await captureRequestStates(
+    'scale-prices',
+    'scale/price-differences?*',
+    t('scales.scalePrices'),
+  );
+});
+
+defineCaptures('scales offline', async ({ phone, t, capture }) => {
+  const shop = await registerShop();
+  await sendTickets(shop, { plu: 950 });
+  await openMenuEntry(phone, shop.login, t('scales.title'));
+  await phone.tapButton(matchPrefix(t('scales.unmatchedTickets')));
+  await expect(phone.getButton(/^PLU 950/)).toBeVisible();
+  await phone.setOffline(true);
+  await phone.tapButton(/^PLU 950/);
+  await capture('unmatched-plu-offline');
+  await phone.tapButton(t('common.close'));
+  await phone.tapButton(t('common.back'));
+  await capture('scales-offline');
+  await phone.tapButton(t('scales.importTickets'));
+  await capture('imports-offline');
 });
