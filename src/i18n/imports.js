@@ -15,7 +15,7 @@ export const imports = {
     },
     emptyMessages: {
       items:
-        'Upload a CSV or XLSX file with a name and price per row, or an export from Loyverse or Square.',
+        'Upload a CSV or XLSX file with a name and price per row, or an export from Loyverse, Odoo or Square.',
       scaleTickets:
         "Upload a CSV or XLSX file with each ticket's date, time, PLU, weight, price and total.",
     },
@@ -127,14 +127,17 @@ export const imports = {
       stock: 'Opening stock',
       minStock: 'Minimum stock',
       variation: 'Variation, added to the name',
+      archived: 'Archived (yes or no)',
       at: 'Date',
       time: 'Time, if it has its own column',
       weightKg: 'Weight',
+      unitCount: 'Units, for rows without a weight',
       total: 'Total',
       terminalRef: 'Scale',
       method: 'Payment method',
       ticketNumber: 'Ticket number',
       storeId: 'Store',
+      voided: 'Voided (yes or no)',
     },
   },
   es: {
@@ -153,7 +156,7 @@ export const imports = {
     },
     emptyMessages: {
       items:
-        'Sube un CSV o XLSX con un nombre y un precio por fila, o una exportación de Loyverse o Square.',
+        'Sube un CSV o XLSX con un nombre y un precio por fila, o una exportación de Loyverse, Odoo o Square.',
       scaleTickets:
         'Sube un CSV o XLSX con la fecha, la hora, el PLU, el peso, el precio y el total de cada ticket.',
     },
@@ -265,14 +268,17 @@ export const imports = {
       stock: 'Stock inicial',
       minStock: 'Stock mínimo',
       variation: 'Variante, añadida al nombre',
+      archived: 'Archivado (sí o no)',
       at: 'Fecha',
       time: 'Hora, si va en otra columna',
       weightKg: 'Peso',
+      unitCount: 'Unidades, para las filas sin peso',
       total: 'Total',
       terminalRef: 'Balanza',
       method: 'Forma de pago',
       ticketNumber: 'Número de ticket',
       storeId: 'Tienda',
+      voided: 'Anulado (sí o no)',
     },
   },
 };

@@ -1,15 +1,18 @@
 import csv
 import io
+import re
 from collections.abc import Iterator
 
 import charset_normalizer
 
 from kilotill.imports.cells import SourceRow, clean_text
-from kilotill.imports.errors import MalformedCsvError, UnreadableFileError
+from kilotill.imports.errors import MalformedCsvError, UnreadableFileError, UnsupportedEncodingError
 from kilotill.imports.schemas import MAX_COLUMN_COUNT
 
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = ",;\t|"
+# The Spanish letters of code page 850 and Mac OS Roman, as Windows-1252 decodes them.
+MISDECODED_WORD = re.compile(r"[A-Za-z]{1,20}(?:[\u201a¡¢¤¥‡Ž„]|—n\b)[A-Za-z]{0,20}")
 
 
 def decode_text(content: bytes) -> str:
@@ -18,6 +21,8 @@ def decode_text(content: bytes) -> str:
     match = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
     if match is None or "\x00" in str(match):
         raise UnreadableFileError(byte_count=len(content))
+    if match.encoding == "cp1252" and (word := MISDECODED_WORD.search(str(match))):
+        raise UnsupportedEncodingError(sample=word[0])
     return str(match)
 
 

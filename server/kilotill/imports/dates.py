@@ -34,7 +34,8 @@ ALL_ORDERS: tuple[DateOrder, ...] = get_args(DateOrder)
 SPREADSHEET_EPOCH = datetime(1899, 12, 30, tzinfo=UTC)
 SECONDS_PER_DAY = 86_400
 MAX_TEXT_LENGTH = 80
-SERIAL_NUMBER = re.compile(r"[3-7]\d{4}(?P<fraction>[.,]\d+)?")
+# From 2017 on: a lower number can be a `ddmmyy` date without its leading zero, such as 40326.
+SERIAL_NUMBER = re.compile(r"(?:4[3-9]|[5-7]\d)\d{3}(?P<fraction>[.,]\d+)?")
 COMPACT_INSTANT = re.compile(r"(20\d{6})t?(\d{4}(?:\d\d)?z?)")
 TIME_START = re.compile(r"(?:(?<=\d)t| )(?=\d{1,2}:\d\d)|(?<=\d\d) (?=\d{1,2}[.h]\d\d)")
 CLOCK_TIME = re.compile(
@@ -61,7 +62,9 @@ def split_instant(cell: Cell) -> tuple[str, str]:
 def read_dates(text: str) -> dict[DateOrder, date]:
     """Return the date under each order that makes `text` a valid one."""
     words = split_words(ORDINAL_SUFFIX.sub("", text))
-    if len(words) == 1 and re.fullmatch(r"20\d{6}", words[0]):
+    if len(words) == 1 and re.fullmatch(r"\d{3,4}20\d\d", words[0]):
+        words = [words[0][:-6], words[0][-6:-4], words[0][-4:]]
+    elif len(words) == 1 and re.fullmatch(r"20\d{6}", words[0]):
         words = [words[0][:4], words[0][4:6], words[0][6:]]
     numbers = [word for word in words if word.isdecimal()]
     names = [word for word in words if not word.isdecimal()]
@@ -91,6 +94,8 @@ def read_time(text: str) -> time | None:
     text = text[:MAX_TEXT_LENGTH].lower().removeprefix("'")
     if re.fullmatch(r"0[.,]\d+", text):
         return _convert_serial_number(text).time()
+    if re.fullmatch(r"\d{3}(\d\d)?", text):  # A spreadsheet drops the leading zero of 0930.
+        text = f"0{text}"
     try:
         if re.fullmatch(r"\d{4}(\d\d)?z?", text):
             return time.fromisoformat(text.upper())

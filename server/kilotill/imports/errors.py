@@ -14,6 +14,16 @@ class UnreadableFileError(AppError):
     )
 
 
+class UnsupportedEncodingError(AppError):
+    code = "unsupported_encoding"
+    user_message = Translation(
+        en="This file's accents can't be read, as in “{sample}”. Save it as “CSV UTF-8” or XLSX, "
+        "not as CSV for MS-DOS or Macintosh.",
+        es="No se pueden leer los acentos de este archivo, como en «{sample}». Guárdalo como "
+        "«CSV UTF-8» o XLSX, no como CSV de MS-DOS o Macintosh.",
+    )
+
+
 class EmptyFileError(AppError):
     code = "empty_file"
     user_message = Translation(
@@ -52,6 +62,16 @@ class SeveralSheetsError(AppError):
     user_message = Translation(
         en="Several sheets could be imported ({names}). Save each one as its own file.",
         es="Hay varias hojas que se podrían importar ({names}). Guarda cada una en un archivo.",
+    )
+
+
+class SeveralTablesError(AppError):
+    code = "several_tables"
+    user_message = Translation(
+        en="Row {row_number} starts another table, with other columns. Save each table as its "
+        "own file.",
+        es="En la fila {row_number} empieza otra tabla, con otras columnas. Guarda cada tabla en "
+        "un archivo.",
     )
 
 

@@ -13,46 +13,65 @@ ALIASES = {
     ImportKind.ITEMS: {
         ImportField.NAME: "item name, product name, name, nombre, nombre del artículo, item, "
         "product, artículo, producto, description, descripción",
-        ImportField.VARIATION: "variation name, variation, nombre de la variante, variante",
+        ImportField.VARIATION: "variation name, variation, nombre de la variante, variante, "
+        "option 1 value, opción 1 valor",
         ImportField.CATEGORY: "reporting category, category, categoría, categories, familia, "
-        "department, sección",
-        ImportField.UNIT: "unit, unidad, sold by, unit of measure, unidad de medida",
+        "department, sección, product category, categoría de producto, categoría del producto, "
+        "categ id",
+        ImportField.UNIT: "unit, unidad, sold by, unit of measure, unidad de medida, "
+        "unit and precision, uom, uom id, ud",
         ImportField.SOLD_BY_WEIGHT: "sold by weight, vendido por peso, by weight, a peso",
         ImportField.PRICE: "price, precio, pvp, selling price, sale price, retail price, "
-        "unit price, precio de venta, precio venta, precio unitario",
+        "unit price, precio de venta, precio venta, precio unitario, sales price, list price, "
+        "precio con iva, pvp con iva",
         ImportField.COST: "cost, coste, costo, default unit cost, unit cost, cost price, "
-        "precio de coste, precio de compra",
+        "precio de coste, precio de compra, standard price",
         ImportField.TAX_RATE: "tax rate, vat rate, tipo de iva, tipo impositivo, vat, iva, tax, "
         "impuesto",
         ImportField.BARCODE: "barcode, código de barras, código barras, gtin, ean, ean13, upc",
-        ImportField.PLU: "plu, plu code, plu number, plu no, código plu",
-        ImportField.SKU: "sku, ref, referencia, code, código",
+        ImportField.PLU: "plu, plu code, plu number, plu no, código plu, nº plu",
+        ImportField.SKU: "sku, ref, referencia, code, código, cód, internal reference, "
+        "referencia interna, default code",
         ImportField.MIN_STOCK: "minimum stock, min stock, stock mínimo, low stock, "
         "existencias bajas, stock alert count",
         ImportField.STOCK: "opening stock, stock inicial, stock, in stock, en inventario, "
-        "current quantity, existencias, quantity, qty, cantidad",
+        "current quantity, existencias, quantity on hand, cantidad a mano, cantidad a la mano, "
+        "qty available, quantity, qty, cantidad",
+        ImportField.ARCHIVED: "archived, archivado",
     },
     ImportKind.SCALE_TICKETS: {
         ImportField.DATE: "at, date time, date and time, fecha y hora, fecha hora, timestamp, "
         "date, fecha",
         ImportField.TIME: "time, hora",
-        ImportField.PLU: "plu, plu code, plu number, plu no, código plu, item code, code, código",
-        ImportField.WEIGHT: "weight kg, net weight, peso neto, weight, peso, quantity, qty, "
-        "cantidad, kg, kilos, grams, gramos",
+        ImportField.PLU: "plu, plu code, plu number, plu no, código plu, nº plu, item code, "
+        "código artículo, cód artículo, code, código, cód",
+        ImportField.WEIGHT: "weight kg, net weight, peso neto, weight, peso, kg, kgs, kilos, "
+        "kilogramos, grams, gramos",
+        ImportField.COUNT: "quantity, qty, cantidad, units, unidades, uds, pieces, piezas",
         ImportField.PRICE: "price, precio, unit price, precio unitario, pvp",
         ImportField.TOTAL: "line total, total, importe, amount, total price",
         ImportField.TERMINAL: "terminal ref, terminal, terminal id, scale, scale id, balanza, "
-        "báscula",
+        "báscula, nº balanza, nº de balanza",
         ImportField.METHOD: "method, payment method, payment, forma de pago, método de pago, "
         "método, pago",
         ImportField.TICKET_NUMBER: "ticket number, ticket no, número de ticket, nº ticket, "
-        "nº de ticket, ticket, tique",
+        "nº de ticket, ticket, tique, tiquet, nº tiquet",
         ImportField.STORE: "store id, store, shop, tienda",
+        ImportField.VOIDED: "voided, void, cancelled, canceled, anulado, anulada, cancelado",
     },
 }
+TICKET_FIGURES = (ImportField.WEIGHT, ImportField.PRICE, ImportField.TOTAL)
+REQUIRED_FIELDS = {
+    ImportKind.ITEMS: {ImportField.NAME, ImportField.PRICE},
+    ImportKind.SCALE_TICKETS: {ImportField.DATE, ImportField.PLU, *TICKET_FIGURES},
+}
+# A required field without a column takes the column of its fallback.
+FALLBACK_FIELDS = {ImportField.DATE: ImportField.TIME, ImportField.WEIGHT: ImportField.COUNT}
+# No alias of these wins: "Precio" beside "PVP" can be a cost, and "Total" beside "Importe" a sum.
+UNRANKED_FIELDS = {ImportField.PRICE, ImportField.TOTAL}
 MATCHES_BY_KEYWORD = {
     kind: {
-        normalize_keyword(alias): (field, rank)
+        normalize_keyword(alias): (field, 0 if field in UNRANKED_FIELDS else rank)
         for field, aliases in aliases_by_field.items()
         for rank, alias in enumerate(aliases.split(","))
     }
@@ -104,7 +123,11 @@ def find_column_candidates(
             field, alias_rank = match
             rank = (_get_qualifier(header) != store_keyword, alias_rank)
             indexes_by_rank[field].setdefault(rank, []).append(index)
-    return {field: indexes[min(indexes)] for field, indexes in indexes_by_rank.items()}
+    candidates = {field: indexes[min(indexes)] for field, indexes in indexes_by_rank.items()}
+    for field, fallback_field in FALLBACK_FIELDS.items():
+        if field not in candidates and fallback_field in candidates:
+            candidates[field] = candidates.pop(fallback_field)
+    return candidates
 
 
 def _get_qualifier(header: str) -> str:

@@ -20,7 +20,7 @@ from kilotill.imports.item_matching import (
     normalize_name,
 )
 from kilotill.imports.item_planning import load_planner
-from kilotill.imports.item_records import ItemRecord, read_item_record
+from kilotill.imports.item_records import ItemRecord, fill_variant_rows, read_item_record
 from kilotill.imports.mapping import MappingResolver
 from kilotill.imports.models import ImportJob, ImportRow, RowAction
 from kilotill.imports.outcomes import RowOutcome
@@ -38,6 +38,9 @@ UNIT_QUESTION = Translation(
     en="The file has no unit column. Are its new items sold by weight or by the unit?",
     es="El archivo no tiene columna de unidad. ¿Sus artículos nuevos van a peso o por unidades?",
 )
+ARCHIVED = Translation(
+    en="The file marks it as archived.", es="El archivo lo marca como archivado."
+)
 SKU_IGNORED = Translation(
     en="The {header} isn't a number of up to 6 digits, so it isn't saved as the PLU.",
     es="El valor de {header} no es un número de hasta 6 cifras y no se guarda como PLU.",
@@ -54,7 +57,8 @@ async def preview_rows(
     db: AsyncSession, *, job: ImportJob, store: Store, resolver: MappingResolver
 ) -> list[RowOutcome]:
     mapping = resolver.mapping
-    readers = {row.number: RowReader(resolver.table, mapping, row) for row in resolver.table.rows}
+    rows = fill_variant_rows(resolver.table, mapping)
+    readers = {row.number: RowReader(resolver.table, mapping, row) for row in rows}
     outcomes = {number: RowOutcome(row_number=number) for number in readers}
     records = {
         number: record
@@ -134,10 +138,14 @@ async def apply_rows(
 
 
 def _read_row(reader: RowReader, outcome: RowOutcome) -> ItemRecord | None:
+    outcome.title = str(reader.get_cell(ImportField.NAME))[:MAX_QUOTED_LENGTH]
     try:
+        reader.check_alignment()
+        if reader.read_boolean(ImportField.ARCHIVED):
+            outcome.add_message(ARCHIVED)
+            return None
         record = read_item_record(reader)
     except RowError as error:
-        outcome.title = str(reader.get_cell(ImportField.NAME))[:MAX_QUOTED_LENGTH]
         outcome.set_error(error)
         return None
     outcome.title = record.name
@@ -155,7 +163,7 @@ def _has_unit_column(mapping: ImportMapping) -> bool:
 
 
 def _choose_unit(record: ItemRecord, reader: RowReader) -> ItemUnit | None:
-    """Square's files have no unit column: their items are counted, unless stock is fractional."""
+    """Square's items without a unit are counted, unless their stock is fractional."""
     is_square_file = normalize_keyword(reader.get_header(ImportField.VARIATION)) == "variationname"
     if reader.mapping.default_unit or not is_square_file:
         return reader.mapping.default_unit

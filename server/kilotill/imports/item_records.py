@@ -1,5 +1,7 @@
 """Reads the rows of an item file."""
 
+import re
+from collections.abc import Iterator
 from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
@@ -9,26 +11,28 @@ from pydantic import Field
 from kilotill.core import inputs
 from kilotill.core.schemas import Schema
 from kilotill.imports import row_errors
-from kilotill.imports.cells import normalize_keyword
+from kilotill.imports.cells import SourceRow, normalize_keyword
 from kilotill.imports.headers import GRAM_WORDS, KILOGRAM_WORDS, split_header
 from kilotill.imports.row_reader import COUNT_WORDS, GROUPED_INTEGER, RowReader
-from kilotill.imports.schemas import ImportField
+from kilotill.imports.schemas import ImportField, ImportMapping
+from kilotill.imports.tables import Table
 from kilotill.items.models import ItemUnit
 from kilotill.items.schemas import MAX_PLU, BarcodeInput, PluInput
 
+# Square appends the unit's precision.
 UNITS = {
-    prefix + word: unit
+    prefix + word + precision: unit
     for unit, words in [
         (ItemUnit.KG, {*KILOGRAM_WORDS, "weight", "peso"}),
         (ItemUnit.UNIT, COUNT_WORDS),
     ]
     for word in words
     for prefix in ("", "per", "por", "by")
+    for precision in ("", "0", "00", "000", "1", "2", "3")
 }
-UNITS_BY_ANSWER = {
-    **dict.fromkeys(["y", "yes", "s", "si", "true", "verdadero", "1", "x"], ItemUnit.KG),
-    **dict.fromkeys(["n", "no", "false", "falso", "0"], ItemUnit.UNIT),
-}
+INHERITED_FIELDS = (ImportField.NAME, ImportField.CATEGORY, ImportField.SOLD_BY_WEIGHT)
+# Loyverse's columns for a variant's second and third option.
+EXTRA_OPTION_HEADER = re.compile(r"option [23] value|opci[oó]n [23] valor", re.IGNORECASE)
 DEFAULT_VARIATIONS = {"", "regular", "normal"}
 SUMMARY_NAMES = {"total", "totals", "totales", "subtotal", "grandtotal", "totalgeneral", "suma"}
 
@@ -57,8 +61,26 @@ class ItemRecord(Schema):
     item_id: UUID | None = None
 
 
+def fill_variant_rows(table: Table, mapping: ImportMapping) -> Iterator[SourceRow]:
+    """Copy `INHERITED_FIELDS`, which Loyverse writes only on an item's first variant."""
+    columns = mapping.columns
+    inherited_indexes = {columns.get(field) for field in INHERITED_FIELDS}
+    first_variant = None
+    for row in table.rows:
+        cells = row.cells
+        if row.get_cell(columns.get(ImportField.VARIATION)) == "":
+            first_variant = None
+        elif row.get_cell(columns.get(ImportField.NAME)) != "":
+            first_variant = row
+        elif first_variant:
+            cells = [
+                first_variant.get_cell(index) if cell == "" and index in inherited_indexes else cell
+                for index, cell in enumerate(cells)
+            ]
+        yield SourceRow(row.number, cells)
+
+
 def read_item_record(reader: RowReader) -> ItemRecord:
-    reader.check_alignment()
     plu = reader.read_integer(ImportField.PLU)
     record = reader.validate_values(
         ItemRecord,
@@ -84,15 +106,20 @@ def _read_name(reader: RowReader) -> str | None:
     name = reader.read_text(ImportField.NAME)
     variation = reader.read_text(ImportField.VARIATION) or ""
     if name and normalize_keyword(variation) not in DEFAULT_VARIATIONS:
-        return f"{name} ({variation})"
+        options = [
+            str(cell)
+            for header, cell in zip(reader.table.headers, reader.row.cells, strict=False)
+            if cell != "" and EXTRA_OPTION_HEADER.fullmatch(header)
+        ]
+        return f"{name} ({' / '.join([variation, *options])})"
     return name
 
 
 def _read_unit(reader: RowReader) -> ItemUnit | None:
     unit = reader.read_keyword(ImportField.UNIT, UNITS, row_errors.UNKNOWN_UNIT)
-    return unit or reader.read_keyword(
-        ImportField.SOLD_BY_WEIGHT, UNITS_BY_ANSWER, row_errors.UNKNOWN_ANSWER
-    )
+    if unit or reader.is_blank(ImportField.SOLD_BY_WEIGHT):
+        return unit
+    return ItemUnit.KG if reader.read_boolean(ImportField.SOLD_BY_WEIGHT) else ItemUnit.UNIT
 
 
 def _read_sku_as_plu(reader: RowReader) -> int | None:

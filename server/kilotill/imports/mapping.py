@@ -11,6 +11,7 @@ from kilotill.core.translation import Translation
 from kilotill.imports import headers
 from kilotill.imports.cells import Cell
 from kilotill.imports.dates import ALL_ORDERS, read_dates, split_instant
+from kilotill.imports.headers import REQUIRED_FIELDS, TICKET_FIGURES
 from kilotill.imports.models import ImportKind
 from kilotill.imports.numbers import WrittenNumber, has_decimal_places, split_number
 from kilotill.imports.schemas import ImportField, ImportMapping, MoneyUnit, WeightUnit
@@ -54,11 +55,6 @@ DATE_QUESTION = Translation(
     es="En la fecha «{value}», ¿cuál es el día y cuál el mes?",
 )
 
-TICKET_FIGURES = (ImportField.WEIGHT, ImportField.PRICE, ImportField.TOTAL)
-REQUIRED_FIELDS = {
-    ImportKind.ITEMS: {ImportField.NAME, ImportField.PRICE},
-    ImportKind.SCALE_TICKETS: {ImportField.DATE, ImportField.PLU, *TICKET_FIGURES},
-}
 MONEY_FIELDS = (ImportField.PRICE, ImportField.COST, ImportField.TOTAL)
 QUANTITY_FIELDS = (ImportField.WEIGHT, ImportField.STOCK, ImportField.MIN_STOCK)
 TOTAL_TOLERANCE = Decimal("0.02")
@@ -88,8 +84,6 @@ class MappingResolver:
     def _resolve_columns(self, kind: ImportKind, store_name: str) -> None:
         names = self.table.headers
         candidates = headers.find_column_candidates(names, kind=kind, store_name=store_name)
-        if ImportField.DATE not in candidates and ImportField.TIME in candidates:
-            candidates[ImportField.DATE] = candidates.pop(ImportField.TIME)
         chosen_columns = {**self.saved_mapping.columns, **self.mapping.columns}
         self.mapping.columns = {}
         for name in headers.ALIASES[kind]:
@@ -166,7 +160,7 @@ class MappingResolver:
             numbers = [number for number in map(split_number, cells) if number]
             if len(numbers) == len(TICKET_FIGURES) and not numbers[0].unit:
                 weight, price, total = map(self._get_value, numbers)
-                row_count += 1
+                row_count += weight != 0
                 kilogram_count += abs(weight * price - total) < total * TOTAL_TOLERANCE
                 gram_count += abs(weight * price / 1000 - total) < total * TOTAL_TOLERANCE
         if (kilogram_count + gram_count) * 2 <= row_count:

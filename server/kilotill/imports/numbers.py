@@ -13,7 +13,8 @@ from kilotill.imports.schemas import DecimalSeparator
 CURRENCY_NAMES = {"€", "$", "£", "¥", "euro", "euros", *map(str.lower, list_currencies())}
 NUMBER = re.compile(
     r"(?P<sign>[-+−(])? ?(?P<prefix>[€$£¥]|[a-z]{3})? ?(?P<inner_sign>[-−])?"
-    r"(?P<digits>[\d.,' \u2019]{0,24}\d) ?(?P<suffix>[€$£¥%]|[a-z]{1,10})?\.?(?: ?/ ?kg)?\)?",
+    r"(?P<digits>[\d.,' \u2019]{0,24}\d) ?(?P<suffix>[€$£¥%]|[a-z]{1,10})?\.?"
+    r"(?: ?/ ?(?:kg|kilo|ud|unidad|unit)\.?)?\)?",
     re.ASCII,
 )
 DIGIT_PATTERNS: dict[DecimalSeparator, re.Pattern[str]] = {

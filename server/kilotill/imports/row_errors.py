@@ -24,6 +24,11 @@ EXTRA_CELLS = Translation(
     es="La fila {row_number} tiene más celdas que la cabecera. Un separador dentro de un nombre "
     "o un número necesita comillas.",
 )
+TRUNCATED_ROW = Translation(
+    en="Row {row_number} ends early. The file may be incomplete: export or copy it again.",
+    es="La fila {row_number} está cortada. El archivo puede estar incompleto: expórtalo o "
+    "cópialo de nuevo.",
+)
 UNEXPECTED_UNIT = Translation(
     en="This column can't be in {unit}.", es="Esta columna no puede ir en {unit}."
 )

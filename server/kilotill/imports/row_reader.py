@@ -27,7 +27,13 @@ COUNT_WORDS = {"u", "ud", "uds", "un", "unit", "units", "unidad", "unidades", "e
     "pc", "pcs", "piece", "pieces", "pieza", "piezas"
 }  # fmt: skip
 QUANTITY_UNITS = GRAM_WORDS | KILOGRAM_WORDS | COUNT_WORDS
-NULL_MARKERS = {"", "-", "--", "–", "—", "n/a", "#n/a", "na", "null", "none", "nan", "n/d"}
+NULL_MARKERS = {"", "-", "--", "–", "—", "n/a", "#n/a", "na", "null", "none", "nan", "n/d"} | {
+    "- €", "$ -", "£ -"  # Excel's accounting format.
+}  # fmt: skip
+BOOLEANS = {
+    **dict.fromkeys(["y", "yes", "s", "si", "true", "verdadero", "1", "x"], True),
+    **dict.fromkeys(["n", "no", "false", "falso", "0"], False),
+}
 MAX_QUOTED_LENGTH = 40
 
 TEXT_FORMULA = re.compile(r'="(.*)"')
@@ -46,6 +52,8 @@ class RowReader:
     def check_alignment(self) -> None:
         if self.row.number in self.table.shifted_row_numbers:
             raise RowError(row_errors.EXTRA_CELLS, row_number=self.row.number)
+        if self.row.number == self.table.truncated_row_number:
+            raise RowError(row_errors.TRUNCATED_ROW, row_number=self.row.number)
 
     def get_cell(self, field: ImportField) -> Cell:
         return self.row.get_cell(self.mapping.columns.get(field))
@@ -104,6 +112,9 @@ class RowReader:
         if keyword not in values:
             raise self.build_error(field, message)
         return values[keyword]
+
+    def read_boolean(self, field: ImportField) -> bool | None:
+        return self.read_keyword(field, BOOLEANS, row_errors.UNKNOWN_ANSWER)
 
     def read_money(self, field: ImportField) -> Decimal | None:
         if self.is_blank(field):

@@ -38,7 +38,9 @@ class ImportField(StrEnum):
     SKU = "sku"
     MIN_STOCK = "minStock"
     STOCK = "stock"
+    ARCHIVED = "archived"
     WEIGHT = "weightKg"
+    COUNT = "unitCount"
     TOTAL = "total"
     DATE = "at"
     TIME = "time"
@@ -46,6 +48,7 @@ class ImportField(StrEnum):
     METHOD = "method"
     TICKET_NUMBER = "ticketNumber"
     STORE = "storeId"
+    VOIDED = "voided"
 
 
 class ImportMapping(Schema):

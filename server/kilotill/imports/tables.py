@@ -9,7 +9,12 @@ from openpyxl.utils import get_column_letter
 from kilotill.core.text import hash_text
 from kilotill.imports import csv_files, errors, xlsx_files
 from kilotill.imports.cells import SourceRow, normalize_keyword
-from kilotill.imports.headers import MAX_HEADER_LENGTH, match_header
+from kilotill.imports.headers import (
+    MAX_HEADER_LENGTH,
+    REQUIRED_FIELDS,
+    find_column_candidates,
+    match_header,
+)
 from kilotill.imports.models import ImportKind
 from kilotill.imports.numbers import split_number
 from kilotill.imports.schemas import MAX_ROW_COUNT
@@ -25,6 +30,7 @@ class Table:
     rows: list[SourceRow]
     # Rows with a stray delimiter, whose values are under the wrong headers.
     shifted_row_numbers: set[int]
+    truncated_row_number: int | None
 
     def calculate_header_hash(self) -> str:
         return hash_text("|".join(map(normalize_keyword, self.headers)))
@@ -48,6 +54,7 @@ def read_table(content: bytes, kind: ImportKind) -> Table:
     if not rows:
         raise errors.EmptyFileError
 
+    _check_single_table(rows, kind)
     first_row = _find_first_row(rows[:HEADER_SEARCH_ROW_COUNT], kind)
     rows = rows[rows.index(first_row) :]
     if _count_fields(first_row, kind) or not any(map(split_number, first_row.cells)):
@@ -63,12 +70,26 @@ def read_table(content: bytes, kind: ImportKind) -> Table:
         headers=[name or get_column_letter(index + 1) for index, name in enumerate(names)],
         rows=rows,
         shifted_row_numbers=set() if is_workbook else _find_shifted_rows(rows, len(names)),
+        truncated_row_number=None if is_workbook else _find_truncated_row(rows, content),
     )
 
 
 def _check_row_count(row_count: int) -> None:
     if row_count > MAX_ROW_COUNT:
         raise errors.TooManyRowsError(limit_thousands=MAX_ROW_COUNT // 1000)
+
+
+def _check_single_table(rows: Iterable[SourceRow], kind: ImportKind) -> None:
+    """Refuse headers with different columns, because one table would be dropped or misread."""
+    first_columns = None
+    for row in rows:
+        if any(map(split_number, row.cells)):
+            continue
+        columns = find_column_candidates([*map(str, row.cells)], kind=kind, store_name="")
+        if REQUIRED_FIELDS[kind].issubset(columns):
+            first_columns = first_columns or columns
+            if columns != first_columns:
+                raise errors.SeveralTablesError(row_number=row.number)
 
 
 def _read_csv(content: bytes, kind: ImportKind) -> list[SourceRow]:
@@ -116,9 +137,18 @@ def _find_first_row(rows: Sequence[SourceRow], kind: ImportKind) -> SourceRow:
     return next(row for row in rows if row.count_filled_cells() * 2 > column_count)
 
 
+def _find_truncated_row(rows: Sequence[SourceRow], content: bytes) -> int | None:
+    """Return the last row's number if it is unterminated and shorter than every other row."""
+    *other_rows, last_row = rows
+    min_cell_count = min((len(row.cells) for row in other_rows), default=0)
+    is_terminated = content.rstrip(b"\x00").endswith((b"\n", b"\r"))
+    return last_row.number if len(last_row.cells) < min_cell_count and not is_terminated else None
+
+
 def _find_shifted_rows(rows: Sequence[SourceRow], column_count: int) -> set[int]:
     # Some programs end every row, but not the header, with a delimiter.
-    max_cell_count = max(column_count, min(len(row.cells) for row in rows))
+    cell_counts = [len(row.cells) for row in rows if len(row.cells) >= column_count]
+    max_cell_count = min(cell_counts, default=column_count)
     return {
         row.number
         for row in rows

@@ -10,6 +10,7 @@ from kilotill.core.dates import get_local_date, get_now
 from kilotill.core.errors import AppError
 from kilotill.core.money import calculate_line_total
 from kilotill.core.translation import Translation
+from kilotill.imports import ticket_overlap
 from kilotill.imports.cells import Cell, normalize_keyword
 from kilotill.imports.mapping import MappingResolver
 from kilotill.imports.models import ImportJob, ImportRow, RowAction
@@ -18,9 +19,10 @@ from kilotill.imports.row_errors import RowError
 from kilotill.imports.row_reader import RowReader
 from kilotill.imports.schemas import ImportField
 from kilotill.imports.ticket_records import TicketFile
-from kilotill.scales.identity import TicketRecord, build_ticket_records
+from kilotill.scales.identity import TicketRecord, build_ticket_records, rank_records
 from kilotill.scales.ingestion import TicketOutcome, ingest_tickets, plan_tickets
 from kilotill.scales.models import ScaleTicketStatus
+from kilotill.scales.schemas import ScaleTicketInput
 from kilotill.scales.terminals import list_latest_tickets
 from kilotill.stores.models import Store
 
@@ -29,6 +31,19 @@ TERMINAL_QUESTION = Translation(
     es="¿De qué balanza son las filas que no la indican? Esta tienda tiene: {names}.",
 )
 DUPLICATE = Translation(en="Already received.", es="Ya se había recibido.")
+VOIDED = Translation(en="The file marks it as voided.", es="El archivo lo marca como anulado.")
+OTHER_TERMINAL = Translation(
+    en="An equal ticket already came from “{name}”. If that is the same scale, use that name, or "
+    "it counts twice.",
+    es="Ya llegó un ticket igual de «{name}». Si es la misma balanza, usa ese nombre o contará "
+    "dos veces.",
+)
+UNNAMED_TERMINAL = Translation(
+    en="An equal ticket already came without a scale name. If it is the same one, ignore the "
+    "scale column, or it counts twice.",
+    es="Ya llegó un ticket igual sin nombre de balanza. Si es el mismo, ignora la columna de la "
+    "balanza o contará dos veces.",
+)
 TOTAL_MISMATCH = Translation(
     en="Weight × price is {formula_total}, not {total}. The sale goes to Review.",
     es="Peso × precio da {formula_total}, no {total}. La venta irá a Revisión.",
@@ -60,28 +75,31 @@ async def preview_rows(
         other_store_cells=await _find_other_store_cells(db, store=store, readers=readers),
         latest_date=get_local_date(get_now(), business.time_zone) + timedelta(days=1),
     )
-    tickets, outcomes = {}, []
-    for reader in readers:
-        try:
-            tickets[reader.row.number] = ticket_file.read_ticket(reader)
-        except RowError as error:
-            outcomes.append(RowOutcome(row_number=reader.row.number))
-            outcomes[-1].set_error(error)
+    tickets, outcomes = _read_rows(ticket_file, readers)
 
-    if not all(ticket.terminal_ref for ticket in tickets.values()):
-        # The terminal is part of a ticket's identity, so without it a known ticket would repeat.
-        names = [ticket.terminal_ref for ticket in await list_latest_tickets(db, store=store)]
-        if names and all(names):
-            question = TERMINAL_QUESTION.format_texts(names=", ".join(names))
-            resolver.questions["defaultTerminalRef"] = question
-            return []
+    known_refs = [ticket.terminal_ref for ticket in await list_latest_tickets(db, store=store)]
+    # The terminal is part of a ticket's identity, so without it a known ticket would repeat.
+    has_unnamed_rows = not all(ticket.terminal_ref for ticket in tickets.values())
+    if has_unnamed_rows and known_refs and all(known_refs):
+        question = TERMINAL_QUESTION.format_texts(names=", ".join(known_refs))
+        resolver.questions["defaultTerminalRef"] = question
+        return []
 
     records = build_ticket_records(tickets, time_zone=business.time_zone)
+    stored_tickets = await ticket_overlap.list_overlapping_tickets(db, store=store, records=records)
+    ticket_overlap.assign_stored_times(records, stored_tickets)
+    other_refs = ticket_overlap.find_other_terminal_refs(
+        records, stored_tickets, known_refs=known_refs
+    )
+    records = rank_records(records)
     plan = await plan_tickets(
         db, business_id=business.id, stores={store.id: store}, records=records
     )
     for index, (record, result) in enumerate(zip(records, plan.outcomes, strict=True)):
         outcome = _describe_result(record, result)
+        other_ref = other_refs.get(record.source_index)
+        if other_ref is not None and outcome.action in (RowAction.CREATE, RowAction.HOLD):
+            outcome.add_warning(OTHER_TERMINAL if other_ref else UNNAMED_TERMINAL, name=other_ref)
         outcome.apply_index = index
         outcome.record = record.model_dump(mode="json")
         outcomes.append(outcome)
@@ -94,6 +112,25 @@ async def apply_rows(
     records = [TicketRecord.model_validate(row.record) for row in rows]
     results = await ingest_tickets(db, business_id=job.business_id, records=records)
     return list(map(_describe_result, records, results))
+
+
+def _read_rows(
+    ticket_file: TicketFile, readers: Sequence[RowReader]
+) -> tuple[dict[int, ScaleTicketInput], list[RowOutcome]]:
+    """Return the tickets by row number, and the outcomes of the voided and invalid rows."""
+    tickets, outcomes = {}, []
+    for reader in readers:
+        outcome = RowOutcome(row_number=reader.row.number)
+        try:
+            reader.check_alignment()
+            if not reader.read_boolean(ImportField.VOIDED):
+                tickets[reader.row.number] = ticket_file.read_ticket(reader)
+                continue
+            outcome.add_message(VOIDED)
+        except RowError as error:
+            outcome.set_error(error)
+        outcomes.append(outcome)
+    return tickets, outcomes
 
 
 async def _find_other_store_cells(

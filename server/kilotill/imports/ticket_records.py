@@ -26,7 +26,6 @@ class TicketFile:
     latest_date: date
 
     def read_ticket(self, reader: RowReader) -> ScaleTicketInput:
-        reader.check_alignment()
         if reader.get_cell(ImportField.STORE) in self.other_store_cells:
             raise reader.build_error(
                 ImportField.STORE, row_errors.OTHER_STORE, store_name=self.store.name
@@ -74,6 +73,8 @@ def _read_weight(
     reader: RowReader, *, price: Decimal | None, total: Decimal | None
 ) -> Decimal | None:
     quantity = reader.read_quantity(ImportField.WEIGHT)
+    if not quantity and not reader.is_blank(ImportField.COUNT):
+        return reader.read_quantity(ImportField.COUNT)
     # A file of grams lists unit items by their count. The total tells the two apart, so a
     # ticket's identity does not depend on whether its item exists yet.
     is_count = quantity and price and total and total * 10 >= quantity * price

@@ -41,11 +41,14 @@ def normalize_reference(reference: str) -> str:
 def build_ticket_records(
     inputs_by_index: Mapping[int, ScaleTicketInput], *, time_zone: str
 ) -> list[TicketRecord]:
-    """Return the records of a whole batch or file, in the order in which they must be stored."""
-    records = sorted(
-        (_build_record(ticket, index, time_zone) for index, ticket in inputs_by_index.items()),
-        key=lambda record: (record.at, record.ticket_number is None),
+    return rank_records(
+        [_build_record(ticket, index, time_zone) for index, ticket in inputs_by_index.items()]
     )
+
+
+def rank_records(records: list[TicketRecord]) -> list[TicketRecord]:
+    """Set the occurrence indexes of a whole batch or file, and return it in storage order."""
+    records = sorted(records, key=lambda record: (record.at, record.ticket_number is None))
     fingerprint_counts: Counter[UUID] = Counter()
     number_counts: Counter[tuple[UUID, str | None]] = Counter()
     for record in records:

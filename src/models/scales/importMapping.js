@@ -20,8 +20,17 @@ export const OPTIONAL_FIELDS = {
     'stock',
     'minStock',
     'variation',
+    'archived',
   ],
-  scaleTickets: ['time', 'terminalRef', 'method', 'ticketNumber', 'storeId'],
+  scaleTickets: [
+    'time',
+    'unitCount',
+    'terminalRef',
+    'method',
+    'ticketNumber',
+    'storeId',
+    'voided',
+  ],
 };
 export const SETTINGS = {
   items: ['defaultUnit', 'moneyUnit', 'decimalSeparator', 'replacesStock'],
