@@ -9,11 +9,12 @@ from uuid import UUID
 from pydantic import Field
 
 from kilotill.core import inputs
+from kilotill.core.money import ZERO
 from kilotill.core.schemas import Schema
 from kilotill.imports import row_errors
 from kilotill.imports.cells import SourceRow, normalize_keyword
 from kilotill.imports.headers import GRAM_WORDS, KILOGRAM_WORDS, split_header
-from kilotill.imports.row_reader import COUNT_WORDS, GROUPED_INTEGER, RowReader
+from kilotill.imports.row_reader import BOOLEANS, COUNT_WORDS, GROUPED_INTEGER, RowReader
 from kilotill.imports.schemas import ImportField, ImportMapping
 from kilotill.imports.tables import Table
 from kilotill.items.models import ItemUnit
@@ -33,6 +34,8 @@ UNITS = {
 INHERITED_FIELDS = (ImportField.NAME, ImportField.CATEGORY, ImportField.SOLD_BY_WEIGHT)
 # Loyverse's columns for a variant's second and third option.
 EXTRA_OPTION_HEADER = re.compile(r"option [23] value|opci[oó]n [23] valor", re.IGNORECASE)
+# Loyverse and Square have a yes-or-no column per tax, such as "Tax - VAT (21%)".
+TAX_HEADER = re.compile(r"(?:tax|impuesto) - .*\((\d{1,2}(?:[.,]\d{1,3})?) ?%\)", re.IGNORECASE)
 DEFAULT_VARIATIONS = {"", "regular", "normal"}
 SUMMARY_NAMES = {"total", "totals", "totales", "subtotal", "grandtotal", "totalgeneral", "suma"}
 
@@ -61,10 +64,17 @@ class ItemRecord(Schema):
     item_id: UUID | None = None
 
 
+def is_implicit_column(header: str) -> bool:
+    """Return whether the column is read by its header, without a field in the mapping."""
+    return bool(TAX_HEADER.fullmatch(header) or EXTRA_OPTION_HEADER.fullmatch(header))
+
+
 def fill_variant_rows(table: Table, mapping: ImportMapping) -> Iterator[SourceRow]:
-    """Copy `INHERITED_FIELDS`, which Loyverse writes only on an item's first variant."""
+    """Copy `INHERITED_FIELDS` and taxes, which Loyverse writes only on an item's first variant."""
     columns = mapping.columns
-    inherited_indexes = {columns.get(field) for field in INHERITED_FIELDS}
+    inherited_indexes = {columns.get(field) for field in INHERITED_FIELDS} | {
+        index for index, header in enumerate(table.headers) if TAX_HEADER.fullmatch(header)
+    }
     first_variant = None
     for row in table.rows:
         cells = row.cells
@@ -90,7 +100,7 @@ def read_item_record(reader: RowReader) -> ItemRecord:
             ImportField.UNIT: _read_unit(reader),
             ImportField.PRICE: reader.read_money(ImportField.PRICE),
             ImportField.COST: reader.read_money(ImportField.COST),
-            ImportField.TAX_RATE: reader.read_percentage(ImportField.TAX_RATE),
+            ImportField.TAX_RATE: _read_tax_rate(reader),
             ImportField.BARCODE: reader.read_code(ImportField.BARCODE),
             ImportField.PLU: _read_sku_as_plu(reader) if plu is None else plu,
             ImportField.MIN_STOCK: _read_stock(reader, ImportField.MIN_STOCK),
@@ -120,6 +130,17 @@ def _read_unit(reader: RowReader) -> ItemUnit | None:
     if unit or reader.is_blank(ImportField.SOLD_BY_WEIGHT):
         return unit
     return ItemUnit.KG if reader.read_boolean(ImportField.SOLD_BY_WEIGHT) else ItemUnit.UNIT
+
+
+def _read_tax_rate(reader: RowReader) -> Decimal | None:
+    rates = [
+        Decimal(match[1].replace(",", "."))
+        for header, cell in zip(reader.table.headers, reader.row.cells, strict=False)
+        if (match := TAX_HEADER.fullmatch(header)) and BOOLEANS.get(normalize_keyword(cell))
+    ]
+    if rates and reader.is_blank(ImportField.TAX_RATE):
+        return sum(rates, ZERO)
+    return reader.read_percentage(ImportField.TAX_RATE)
 
 
 def _read_sku_as_plu(reader: RowReader) -> int | None:

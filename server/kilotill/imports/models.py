@@ -60,7 +60,7 @@ class ImportJob(BusinessRecord):
     chosen_mapping: Mapped[dict[str, Any]] = mapped_column(JSONB, default=dict)
     mapping: Mapped[dict[str, Any]] = mapped_column(JSONB, default=dict)
     header_hash: Mapped[str | None]
-    columns: Mapped[list[dict[str, str]]] = mapped_column(JSONB, default=list)
+    columns: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
     # Texts by language: the open questions by mapping path, and the cause of a failure.
     question_messages: Mapped[dict[str, dict[str, str]]] = mapped_column(JSONB, default=dict)
     failure_messages: Mapped[dict[str, str]] = mapped_column(JSONB, default=dict)

@@ -11,6 +11,7 @@ from kilotill.core.dates import get_now
 from kilotill.core.errors import AppError
 from kilotill.imports import item_import, ticket_import
 from kilotill.imports.errors import ImportInterruptedError
+from kilotill.imports.item_records import is_implicit_column
 from kilotill.imports.mapping import MappingResolver
 from kilotill.imports.models import (
     ImportJob,
@@ -133,7 +134,7 @@ async def _build_preview(db: AsyncSession, job: ImportJob) -> None:
             insert(ImportRow).execution_options(render_nulls=True),
             [{"job_id": job.id, **vars(outcome)} for outcome in chunk],
         )
-    job.columns = _describe_columns(table)
+    job.columns = _describe_columns(table, resolver.mapping, job.kind)
     job.mapping = resolver.mapping.model_dump(mode="json")
     job.question_messages = resolver.questions
     job.applicable_count = sum(outcome.apply_index is not None for outcome in outcomes)
@@ -179,10 +180,14 @@ async def _count_rows(db: AsyncSession, job: ImportJob) -> dict[str, int]:
     return counts
 
 
-def _describe_columns(table: Table) -> list[dict[str, str]]:
+def _describe_columns(
+    table: Table, mapping: ImportMapping, kind: ImportKind
+) -> list[dict[str, object]]:
     columns = []
     for index, header in enumerate(table.headers):
         texts = (str(row.get_cell(index)) for row in table.rows[:SAMPLE_ROW_COUNT])
         sample = next(filter(None, texts), "")
-        columns.append({"header": header, "sample": sample[:MAX_QUOTED_LENGTH]})
+        is_implicit = kind is ImportKind.ITEMS and is_implicit_column(header)
+        is_read = is_implicit or index in mapping.columns.values()
+        columns.append({"header": header, "sample": sample[:MAX_QUOTED_LENGTH], "isRead": is_read})
     return columns

@@ -94,6 +94,7 @@ class ImportRowQuery(PageQuery):
 class ImportColumn(Schema):
     header: str
     sample: str
+    is_read: bool
 
 
 class ImportRowCounts(Schema):

@@ -19,7 +19,7 @@ from kilotill.imports.row_errors import RowError
 from kilotill.imports.row_reader import RowReader
 from kilotill.imports.schemas import ImportField
 from kilotill.imports.ticket_records import TicketFile
-from kilotill.scales.identity import TicketRecord, build_ticket_records, rank_records
+from kilotill.scales.identity import TicketRecord, build_ticket_records
 from kilotill.scales.ingestion import TicketOutcome, ingest_tickets, plan_tickets
 from kilotill.scales.models import ScaleTicketStatus
 from kilotill.scales.schemas import ScaleTicketInput
@@ -91,7 +91,6 @@ async def preview_rows(
     other_refs = ticket_overlap.find_other_terminal_refs(
         records, stored_tickets, known_refs=known_refs
     )
-    records = rank_records(records)
     plan = await plan_tickets(
         db, business_id=business.id, stores={store.id: store}, records=records
     )
@@ -109,9 +108,24 @@ async def preview_rows(
 async def apply_rows(
     db: AsyncSession, *, job: ImportJob, rows: Sequence[ImportRow]
 ) -> list[RowOutcome]:
+    if job.applied_count == 0:
+        await _refresh_stored_times(db, job=job)
     records = [TicketRecord.model_validate(row.record) for row in rows]
     results = await ingest_tickets(db, business_id=job.business_id, records=records)
     return list(map(_describe_result, records, results))
+
+
+async def _refresh_stored_times(db: AsyncSession, *, job: ImportJob) -> None:
+    """Repeat `assign_stored_times` for the whole file, against tickets stored since its preview."""
+    statement = select(ImportRow).where(ImportRow.job_id == job.id, ImportRow.apply_index >= 0)
+    rows = list(await db.scalars(statement.order_by(ImportRow.apply_index)))
+    records = [TicketRecord.model_validate(row.record) for row in rows]
+    store = await db.get_one(Store, job.store_id)
+    if tickets := await ticket_overlap.list_overlapping_tickets(db, store=store, records=records):
+        ticket_overlap.assign_stored_times(records, tickets)
+        for row, record in zip(rows, records, strict=True):
+            row.record = record.model_dump(mode="json")
+        await db.flush()
 
 
 def _read_rows(

@@ -14,7 +14,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, DateTime, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kilotill.scales.identity import TicketRecord, normalize_reference
+from kilotill.scales.identity import TicketRecord, assign_occurrence_indexes, normalize_reference
 from kilotill.scales.models import ScaleTicket
 from kilotill.stores.models import Store
 
@@ -68,6 +68,7 @@ def assign_stored_times(records: Sequence[TicketRecord], tickets: Sequence[Store
             unpaired_records = _subtract_fingerprints(candidates, stored_tickets)
             for record, ticket in zip(unpaired_records, unpaired_tickets, strict=False):
                 record.at, record.fingerprint = ticket.at, ticket.fingerprint
+    assign_occurrence_indexes(records)
 
 
 def find_other_terminal_refs(

@@ -41,14 +41,16 @@ def normalize_reference(reference: str) -> str:
 def build_ticket_records(
     inputs_by_index: Mapping[int, ScaleTicketInput], *, time_zone: str
 ) -> list[TicketRecord]:
-    return rank_records(
-        [_build_record(ticket, index, time_zone) for index, ticket in inputs_by_index.items()]
+    """Return the records of a whole batch or file, in the order in which they must be stored."""
+    records = sorted(
+        (_build_record(ticket, index, time_zone) for index, ticket in inputs_by_index.items()),
+        key=lambda record: (record.at, record.ticket_number is None),
     )
+    assign_occurrence_indexes(records)
+    return records
 
 
-def rank_records(records: list[TicketRecord]) -> list[TicketRecord]:
-    """Set the occurrence indexes of a whole batch or file, and return it in storage order."""
-    records = sorted(records, key=lambda record: (record.at, record.ticket_number is None))
+def assign_occurrence_indexes(records: Iterable[TicketRecord]) -> None:
     fingerprint_counts: Counter[UUID] = Counter()
     number_counts: Counter[tuple[UUID, str | None]] = Counter()
     for record in records:
@@ -56,7 +58,6 @@ def rank_records(records: list[TicketRecord]) -> list[TicketRecord]:
         record.number_occurrence_index = number_counts[record.fingerprint, record.ticket_number]
         fingerprint_counts[record.fingerprint] += 1
         number_counts[record.fingerprint, record.ticket_number] += 1
-    return records
 
 
 def _build_record(ticket: ScaleTicketInput, source_index: int, time_zone: str) -> TicketRecord:

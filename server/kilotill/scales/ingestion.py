@@ -167,7 +167,8 @@ async def _save_tickets(
                 "terminal_key": terminal_key,
                 "plu": plu,
                 "ticket_id": ticket.id,
-                "at": ticket.at,
+                # A scale with a wrong clock must not hide the tickets that follow its correction.
+                "at": min(ticket.at, ticket.received_at),
             }
             for (store_id, terminal_key, plu), ticket in latest_tickets.items()
         ],

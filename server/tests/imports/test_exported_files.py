@@ -48,6 +48,17 @@ async def test_square_unit_column_gives_the_unit(item_importer):
     assert [row["record"]["unit"] for row in await item_importer.list_rows(job)] == ["kg", "unit"]
 
 
+async def test_tax_columns_give_the_rate_in_their_header(item_importer):
+    job = await item_importer.import_file(
+        'Name,Option 1 value,Sold by weight,Price,"Tax - ""IVA"" (4%)",Tax - General (21%),Note\n'
+        "Cheese,Mild,Y,9.00,Y,N,\n,Cured,,12.00,,,\nWine,,N,6.00,N,Y,"
+    )
+
+    lines = await item_importer.list_item_lines()
+    assert [line.split(",")[5] for line in lines] == ["4", "4", "21"]
+    assert [column["header"] for column in job["columns"] if not column["isRead"]] == ["Note"]
+
+
 async def test_archived_item_is_skipped(item_importer):
     job = await item_importer.preview_file(f"{SQUARE_HEADER}\nPie,Regular,,variable,Y")
 

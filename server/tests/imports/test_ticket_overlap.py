@@ -53,3 +53,10 @@ async def test_equal_ticket_of_another_known_terminal_has_no_warning(
     job = await ticket_importer.preview_file(build_file("10:30;", terminal_ref="Scale 2"))
 
     assert get_row_counts(job) == {"create": 1}
+
+
+async def test_old_preview_skips_tickets_imported_since_without_seconds(ticket_importer):
+    original_job = await ticket_importer.preview_file(build_file("10:30:15;", "10:30:40;"))
+    await ticket_importer.import_file(build_file("10:30;", "10:30;"))
+
+    assert get_row_counts(await ticket_importer.confirm_job(original_job)) == {"skip": 2}

@@ -1,3 +1,4 @@
+from kilotill.core.dates import get_now
 from tests.support.http import get_json, get_results
 from tests.support.items import create_item
 from tests.support.scales import build_ticket, send_tickets
@@ -45,6 +46,13 @@ async def test_price_of_a_retired_scale_is_not_listed(owner_client, store):
     await send_tickets(owner_client, build_ticket(store), retired_ticket)
 
     assert await list_differences(owner_client, store) == []
+
+
+async def test_future_ticket_does_not_hide_later_price_differences(owner_client, store):
+    await send_tickets(owner_client, build_ticket(store, at="2099-01-01T10:00"))
+    await send_tickets(owner_client, build_ticket(store, at=get_now().isoformat(), **OLD_PRICE))
+
+    assert await list_differences(owner_client, store) == [("Mince", "Scale 1", "11.00", "12.00")]
 
 
 async def test_price_list_has_the_items_with_a_plu(owner_client):

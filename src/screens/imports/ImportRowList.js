@@ -42,9 +42,8 @@ export const ImportRowList = observer(function ImportRowList({ job }) {
 
   const isApplied = job.status === 'applied';
   const count = countChangingRows(job);
-  const usedIndexes = Object.values(job.mapping.columns);
   const unusedHeaders = job.columns
-    .filter(({ sample }, index) => sample && !usedIndexes.includes(index))
+    .filter(({ sample, isRead }) => sample && !isRead)
     .map(({ header }) => header);
 
   const header = (
