@@ -13,6 +13,8 @@ from kilotill.core.models import BusinessRecord
 
 POOL_SIZE = 15
 TIMEOUT_SECONDS = 10
+# PostgreSQL's JIT spends up to a second on compiling queries here that run in milliseconds.
+CONNECT_ARGUMENTS = {"timeout": TIMEOUT_SECONDS, "server_settings": {"jit": "off"}}
 
 RecordT = TypeVar("RecordT", bound=BusinessRecord)
 
@@ -30,14 +32,17 @@ def create_pooled_engine(database_url: str) -> AsyncEngine:
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=TIMEOUT_SECONDS,
-        connect_args={"timeout": TIMEOUT_SECONDS},
+        connect_args=CONNECT_ARGUMENTS,
         hide_parameters=True,
     )
 
 
 def create_unpooled_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(
-        build_driver_url(database_url), poolclass=NullPool, hide_parameters=True
+        build_driver_url(database_url),
+        poolclass=NullPool,
+        connect_args=CONNECT_ARGUMENTS,
+        hide_parameters=True,
     )
 
 

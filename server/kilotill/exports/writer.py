@@ -1,7 +1,6 @@
 import asyncio
 from typing import IO
 
-from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.core.csv_export import BYTE_ORDER_MARK, format_csv_rows
@@ -29,8 +28,6 @@ class ExportWriter:
         )
         statement = table.statement.with_only_columns(line)
         connection = await db.connection()
-        # Compiling the many expressions of a line takes longer than it saves.
-        await connection.execute(text("SET LOCAL jit = off"))
         async with connection.stream_scalars(
             statement.execution_options(yield_per=CHUNK_ROW_COUNT)
         ) as result:

@@ -106,8 +106,10 @@ function PrintText({ font = fonts.regular, size, ...props }) {
   const style = {
     fontFamily: font,
     fontSize: size,
-    lineHeight: size * LINE_HEIGHT_RATIO,
-    flexShrink: props.adjustsFontSizeToFit ? 1 : 0,
+    // With a fixed line height, iOS shrinks the text to 4 pt when its frame is rounded down.
+    ...(props.adjustsFontSizeToFit
+      ? { flexShrink: 1, includeFontPadding: false }
+      : { lineHeight: size * LINE_HEIGHT_RATIO }),
   };
   return (
     <Text
