@@ -11,6 +11,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kilotill.auth.recovery import create_recovery_code
 from kilotill.auth.registration import register_business
 from kilotill.auth.schemas import BusinessRegistration
 from kilotill.businesses.schemas import BusinessUpdate
@@ -72,6 +73,7 @@ async def create_demo_shop(db: AsyncSession) -> DemoShop:
             store_names=["Market Hall", "High Street"],
         ),
     )
+    await create_recovery_code(db, owner=owner, password=login["password"])
     await update_business(
         db,
         business=owner.business,

@@ -62,6 +62,9 @@ export const CATALOG = {
 };
 
 export const DASHBOARD = {
+  hasItems: true,
+  hasSales: true,
+  hasRecoveryCode: true,
   date: '2027-01-09',
   currentHour: 12,
   salesTotal: '0.00',

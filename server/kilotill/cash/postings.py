@@ -21,8 +21,8 @@ from kilotill.sales.models import Sale, SaleMethod
 from kilotill.stores.models import Store
 
 LATE_SALE = Translation(
-    en="Cash sales arrived after their till was closed. Its adjusted difference includes them.",
-    es="Han llegado ventas en efectivo con su caja ya cerrada. La diferencia ajustada las incluye.",
+    en="Cash sales arrived after their till was closed.",
+    es="Llegaron ventas en efectivo con su caja ya cerrada.",
 )
 
 

@@ -1486,7 +1486,7 @@ def upgrade() -> None:
     op.create_table(
         "transfer_lines",
         sa.Column("transfer_id", sa.Uuid(), nullable=False),
-        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("line_index", sa.Integer(), nullable=False),
         sa.Column("quantity", sa.Numeric(precision=16, scale=3), nullable=False),
         sa.Column("received_quantity", sa.Numeric(precision=16, scale=3), nullable=True),
         sa.Column("item_id", sa.Uuid(), nullable=False),
@@ -1499,7 +1499,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["transfer_id"], ["transfers.id"], name=op.f("fk_transfer_lines_transfer_id")
         ),
-        sa.PrimaryKeyConstraint("transfer_id", "position", name=op.f("pk_transfer_lines")),
+        sa.PrimaryKeyConstraint("transfer_id", "line_index", name=op.f("pk_transfer_lines")),
         sa.UniqueConstraint(
             "item_id", "transfer_id", name=op.f("uq_transfer_lines_item_id_transfer_id")
         ),
@@ -1565,7 +1565,7 @@ def upgrade() -> None:
     op.create_table(
         "cutting_lines",
         sa.Column("cutting_id", sa.Uuid(), nullable=False),
-        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("line_index", sa.Integer(), nullable=False),
         sa.Column("quantity", sa.Numeric(precision=16, scale=3), nullable=False),
         sa.Column("price", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("cost_share", sa.Numeric(precision=18, scale=2), nullable=False),
@@ -1578,7 +1578,7 @@ def upgrade() -> None:
             ["cutting_id"], ["cuttings.id"], name=op.f("fk_cutting_lines_cutting_id")
         ),
         sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_cutting_lines_item_id")),
-        sa.PrimaryKeyConstraint("cutting_id", "position", name=op.f("pk_cutting_lines")),
+        sa.PrimaryKeyConstraint("cutting_id", "line_index", name=op.f("pk_cutting_lines")),
         sa.UniqueConstraint(
             "item_id", "cutting_id", name=op.f("uq_cutting_lines_item_id_cutting_id")
         ),
