@@ -147,12 +147,10 @@ const HANDLERS_BY_ROUTE = {
       .find(session => !session.closedAt)?.id,
     categories: records.listRecords('/categories'),
     items: records.listRecords('/items'),
-    customers: records
-      .listRecords('/customers')
-      .map(customer => ({
-        ...customer,
-        availableCredit: customer.creditLimit,
-      })),
+    customers: records.listRecords('/customers').map(customer => ({
+      ...customer,
+      availableCredit: customer.creditLimit,
+    })),
   }),
   'get /items': ({ records }) => ({
     results: records
