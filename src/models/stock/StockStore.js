@@ -23,6 +23,7 @@ export const StockStore = types
   .actions(self => {
     const { http } = getEnv(self);
     return {
+      fetchItemStock: itemId => stockApi.getItemStock(http, itemId),
       createAdjustment: body => stockApi.createStockAdjustment(http, body),
       setAvailability: (itemId, body) =>
         stockApi.setItemAvailability(http, itemId, body),

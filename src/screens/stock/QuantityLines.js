@@ -14,8 +14,8 @@ import { ItemPickerSheet } from '../items/ItemPickerSheet';
 import { LineQuantityField } from './QuantityField';
 
 /**
- * Edits a form's `lines`, each `{ itemId, name, unit, quantity }`. An added line also has `stock`,
- * the `{ storeId, quantity }` seen in the picker. `getRefusal(item)` says why an item can't be added.
+ * Edits a form's `lines`, each `{ itemId, name, unit, quantity }`.
+ * `getRefusal(item)` says why an item can't be added.
  */
 export function QuantityLines({
   form,
@@ -54,7 +54,6 @@ export function QuantityLines({
       name: item.name,
       unit: item.unit,
       quantity: '',
-      stock: { storeId, quantity: item.stockQuantity },
     });
   }
 

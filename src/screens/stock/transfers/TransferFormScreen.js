@@ -13,10 +13,11 @@ import {
 import { ROUTES } from '../../../constants/routes';
 import { useAppStore, useQuery } from '../../../hooks';
 import { buildOptions } from '../../../utils/options';
-import { exceedsStock, parseQuantityLines } from '../../../utils/stock';
+import { parseQuantityLines } from '../../../utils/stock';
 import { QuantityLines } from '../QuantityLines';
 import { useLineForm } from '../useLineForm';
 import { useStockText } from '../useStockText';
+import { OriginStockText } from './OriginStockText';
 
 export const TransferFormScreen = observer(function TransferFormScreen({
   route,
@@ -38,7 +39,7 @@ export const TransferFormScreen = observer(function TransferFormScreen({
 
 const TransferForm = observer(function TransferForm({ transfer }) {
   const { t } = useTranslation();
-  const { formatQuantityInput, formatStock } = useStockText();
+  const { formatQuantityInput } = useStockText();
   const navigation = useNavigation();
   const { profile, transfers } = useAppStore();
   const { activeStores, currentStore } = profile;
@@ -77,15 +78,15 @@ const TransferForm = observer(function TransferForm({ transfer }) {
     form.setValue('toStoreId', fromStoreId, { shouldDirty: true });
   }
 
-  function describeStock({ itemId, stock, unit }) {
-    if (stock?.storeId !== fromStoreId) {
-      return null;
-    }
+  function renderStockText({ itemId }) {
     const typedLine = typedLines.find(line => line.itemId === itemId);
-    const quantity = formatStock(stock.quantity, unit);
-    return exceedsStock(typedLine?.quantity ?? '', stock.quantity)
-      ? t('transfers.exceedsStock', { quantity })
-      : t('stock.currentQuantity', { quantity });
+    return (
+      <OriginStockText
+        itemId={itemId}
+        storeId={fromStoreId}
+        typedQuantity={typedLine?.quantity ?? ''}
+      />
+    );
   }
 
   return (
@@ -121,7 +122,7 @@ const TransferForm = observer(function TransferForm({ transfer }) {
         storeId={fromStoreId}
         addTitle={t('items.addItem')}
         emptyMessage={t('transfers.noLines')}
-        getHint={describeStock}
+        getHint={renderStockText}
       />
     </FormScreen>
   );
