@@ -61,6 +61,7 @@ async def run_api_process(log_level="critical", process_options=None, **environm
             run_module("uvicorn", *arguments, environment=environment, **options),
             AsyncClient(base_url=base_url, timeout=TIMEOUT_SECONDS) as client,
         ):
+            await client.get("/region-options")  # Waits for the process to start.
             yield client
 
 

@@ -11,8 +11,8 @@ export function ProgressBar({ label, completedCount, totalCount }) {
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
+      aria-valuemax={totalCount}
+      aria-valuenow={completedCount}
       color="track"
       style={styles.bar}
     >
