@@ -30,6 +30,14 @@ class ApiServer:
         children = self.process.children()
         return [child for child in children if "--multiprocessing-fork" in child.cmdline()]
 
+    def find_worker_pid(self, client_port: int) -> int:
+        return next(
+            worker.pid
+            for worker in self.list_workers()
+            for connection in worker.net_connections()
+            if connection.raddr and connection.raddr.port == client_port
+        )
+
     def get_peak_worker_mebibytes(self) -> float:
         """Return the largest resident size that any worker has had. Linux only."""
         paths = [Path(f"/proc/{worker.pid}/status") for worker in self.list_workers()]

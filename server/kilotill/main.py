@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -23,6 +24,8 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     configure_logging()
     settings = get_settings()
     app.state.engine = create_pooled_engine(settings.database_url)
+    # A full collection would otherwise scan every imported module, in the middle of a request.
+    gc.freeze()
     async with run_event_bus(settings.redis_url) as event_bus:
         app.state.event_bus = event_bus
         yield
