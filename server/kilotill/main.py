@@ -17,6 +17,8 @@ from kilotill.events.bus import run_event_bus
 from kilotill.routers import ROUTERS
 
 MAX_BODY_BYTES = 5 * 2**20
+# With the default of 700, a large batch spends much of its time on rescanning its own rows.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 @asynccontextmanager
@@ -26,6 +28,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     app.state.engine = create_pooled_engine(settings.database_url)
     # A full collection would otherwise scan every imported module, in the middle of a request.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     async with run_event_bus(settings.redis_url) as event_bus:
         app.state.event_bus = event_bus
         yield

@@ -23,8 +23,7 @@ async def get_catalog(
     if_none_match: Annotated[str | None, Header(max_length=200)] = None,
 ) -> Response:
     store = await get_store(db, business_id=seller.business_id, store_id=query.store_id)
-    catalog = await service.get_catalog(db, store=store, time_zone=seller.business.time_zone)
-    body = catalog.model_dump_json()
+    body = await service.get_catalog_json(db, store=store, time_zone=seller.business.time_zone)
     # The tag is weak, so that it survives compression by a proxy.
     headers = {"ETag": f'W/"{hash_text(body)}"', "Cache-Control": "no-store"}
     if if_none_match == headers["ETag"]:

@@ -4,7 +4,7 @@ The SQL does not depend on the number of rows, so it is prepared once, and the i
 tables can share one statement as CTEs. Column defaults do not apply: a missing key is NULL.
 """
 
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable, Mapping, Sequence
 
 from pydantic_core import to_json
 from sqlalchemy import Text, bindparam, cast, func, literal_column, select
@@ -26,8 +26,9 @@ def encode_rows(rows: Iterable[Mapping[str, object]]) -> str:
     return to_json(list(rows)).decode()
 
 
-def encode_records(records: Iterable[Base]) -> str:
+def encode_records(records: Sequence[Base]) -> str:
+    """Encode one or more records of one model."""
+    names = set(records[0].__table__.columns.keys())
     return encode_rows(
-        {name: value for name, value in vars(record).items() if name in record.__table__.columns}
-        for record in records
+        {name: value for name, value in vars(record).items() if name in names} for record in records
     )
