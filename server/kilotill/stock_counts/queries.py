@@ -111,8 +111,14 @@ async def list_count_lines(
 def _select_count_items(columns: Bundle[Any], count: StockCount) -> Select[Any]:
     """Select the counted items, and those of the category that the store sells or has stock of."""
     is_in_scope = and_(Item.active, or_(IS_SOLD_HERE, STOCK_QUANTITY != 0))
+    is_candidate = Item.business_id == count.business_id
     if count.category_id:
         is_in_scope &= Item.category_id == count.category_id
+        # A condition on items alone lets PostgreSQL discard other categories before the joins.
+        counted_ids = (
+            select(StockCountLine.item_id).filter_by(stock_count_id=count.id).correlate(None)
+        )
+        is_candidate &= or_(Item.category_id == count.category_id, Item.id.in_(counted_ids))
     return (
         select(columns)
         .select_from(Item)
@@ -121,5 +127,5 @@ def _select_count_items(columns: Bundle[Any], count: StockCount) -> Select[Any]:
             StockCountLine,
             and_(StockCountLine.item_id == Item.id, StockCountLine.stock_count_id == count.id),
         )
-        .where(Item.business_id == count.business_id, or_(IS_COUNTED, is_in_scope))
+        .where(is_candidate, or_(IS_COUNTED, is_in_scope))
     )
