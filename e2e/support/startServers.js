@@ -10,9 +10,8 @@ const { PORTS } = require('./addresses');
 
 const VITE_OPTIONS = { root: 'dev/preview', logLevel: 'error' };
 
-function configureEnvironment() {
+function configureEnvironment(name) {
   loadDevelopmentEnvironment();
-  const name = `kilotill_e2e_${PORTS.API_PORT}`;
   const databaseUrl = new URL(process.env.DATABASE_URL);
   databaseUrl.pathname = name;
   Object.assign(process.env, PORTS, {
@@ -22,20 +21,23 @@ function configureEnvironment() {
   });
 }
 
-function prepareDatabase() {
-  // Tests register their own businesses; only the screenshots show the demo data.
-  const options = process.argv.includes('--project=screenshots')
-    ? ['--reset']
-    : ['--reset', '--empty'];
+function runPythonModule(...command) {
   return promisify(execFile)('poetry', [
     '-P',
     'server',
     'run',
     'python',
     '-m',
-    'dev.prepare_database',
-    ...options,
+    ...command,
   ]);
+}
+
+function prepareDatabase() {
+  // Tests register their own businesses; only the screenshots show the demo data.
+  const options = process.argv.includes('--project=screenshots')
+    ? []
+    : ['--empty'];
+  return runPythonModule('dev.prepare_database', ...options);
 }
 
 function startServerProcess(...command) {
@@ -57,7 +59,8 @@ function waitUntilHealthy(port) {
 }
 
 module.exports = async function startServers() {
-  configureEnvironment();
+  const runName = `kilotill_e2e_${Date.now()}`;
+  configureEnvironment(runName);
   const vite = await import('vite');
   await Promise.all([prepareDatabase(), vite.build(VITE_OPTIONS)]);
 
@@ -88,5 +91,6 @@ module.exports = async function startServers() {
       processes.map(child => child.kill() && once(child, 'exit')),
     );
     await preview.close();
+    await runPythonModule('dev.drop_database', runName);
   };
 };
