@@ -15,6 +15,9 @@ import psutil
 
 WORKER_COUNT = 2
 START_TIMEOUT_SECONDS = 90
+# Uvicorn waits this long for a worker that dies during a health check before it replaces the
+# worker, so the value must stay well below START_TIMEOUT_SECONDS.
+HEALTH_CHECK_TIMEOUT_SECONDS = 15
 
 
 @dataclass(frozen=True)
@@ -71,7 +74,7 @@ def run_api_server(database_url: str) -> Iterator[ApiServer]:
         f"--port={port}",
         f"--workers={WORKER_COUNT}",
         "--timeout-keep-alive=600",
-        f"--timeout-worker-healthcheck={START_TIMEOUT_SECONDS}",
+        f"--timeout-worker-healthcheck={HEALTH_CHECK_TIMEOUT_SECONDS}",
         "--log-level=warning",
     ]
     process = psutil.Popen(
