@@ -2,9 +2,9 @@ import logins from '../../dev/logins.json';
 import { registerShop } from '../support/api';
 import { expect } from '../support/fixtures';
 import { presentCode } from '../support/labels';
+import { openFromMore } from '../support/navigation';
 import { defineCaptures, matchPrefix } from './defineCaptures';
-
-const MORE_TAB = /^(More|Más)$/;
+import { failRequests, stallRequests } from './loadStates';
 
 defineCaptures('bulk prices and labels', async ({ phone, t, capture }) => {
   async function decreaseByPercent(percent) {
@@ -16,8 +16,7 @@ defineCaptures('bulk prices and labels', async ({ phone, t, capture }) => {
   }
 
   await phone.signIn(logins.owner);
-  await phone.tapTab(MORE_TAB);
-  await phone.tapButton(matchPrefix(t('prices.title')));
+  await openFromMore(phone, matchPrefix(t('prices.title')));
   await capture('bulk-prices');
   await phone.tapButton(matchPrefix(t('labels.chooseItems')));
   await capture('bulk-prices-categories');
@@ -58,8 +57,7 @@ defineCaptures('bulk prices and labels', async ({ phone, t, capture }) => {
 
 defineCaptures('scanning and scale labels', async ({ phone, t, capture }) => {
   await phone.signIn(logins.owner, '/?camera=blocked');
-  await phone.tapTab(MORE_TAB);
-  await phone.tapButton(t('settings.title'));
+  await openFromMore(phone, t('settings.title'));
   await phone.tapButton(matchPrefix(t('settings.scaleLabels')));
   await capture('label-layouts');
   await phone.tapButton(matchPrefix(t('labels.layouts.titles.weight')));
@@ -106,8 +104,7 @@ defineCaptures('labels of a new shop', async ({ phone, t, capture }) => {
   await phone.tapButton(t('common.close'));
   await phone.tapButton(t('common.discard'));
 
-  await phone.tapTab(MORE_TAB);
-  await phone.tapButton(t('settings.title'));
+  await openFromMore(phone, t('settings.title'));
   await phone.tapButton(matchPrefix(t('settings.scaleLabels')));
   await capture('label-layouts-empty');
   await phone.tapButton(t('common.back'));
@@ -130,14 +127,13 @@ defineCaptures(
   async ({ phone, t, capture }) => {
     const previewUrl = '**/api/price-changes/preview';
     await phone.signIn(logins.owner);
-    await phone.tapTab(MORE_TAB);
-    await phone.tapButton(matchPrefix(t('prices.title')));
-    await phone.page.route(previewUrl, () => {});
+    await openFromMore(phone, matchPrefix(t('prices.title')));
+    await stallRequests(phone, previewUrl);
     await phone.tapButton(matchPrefix(t('labels.chooseItems')));
     await phone.chooseOption('Beef');
     await capture('bulk-prices-loading', { isLoading: true });
 
-    await phone.page.route(previewUrl, route => route.fulfill({ status: 500 }));
+    await failRequests(phone, previewUrl);
     await phone.tapButton(t('prices.increase'));
     await capture('bulk-prices-error');
 

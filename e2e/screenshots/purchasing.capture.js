@@ -8,14 +8,9 @@ import {
   createSupplier,
   receiveDelivery,
 } from '../support/purchasing';
-import { openFromMore } from '../support/navigation';
+import { goBack, openFromMore } from '../support/navigation';
 import { defineCaptures, matchPrefix } from './defineCaptures';
-
-async function goBack({ phone, t }, screenCount = 1) {
-  for (let index = 0; index < screenCount; index += 1) {
-    await phone.tapButton(t('common.back'));
-  }
-}
+import { failRequests, stallRequests } from './loadStates';
 
 defineCaptures('suppliers and invoices', async ({ phone, t, capture }) => {
   await phone.signIn(logins.owner);
@@ -33,15 +28,15 @@ defineCaptures('suppliers and invoices', async ({ phone, t, capture }) => {
   await phone.tapButton(t('treasury.directions.supplierPayment.save'));
   await expect(phone.getText(/4000[.,]00/)).toBeVisible();
   await capture('invoice-payment-refused');
-  await goBack({ phone, t });
+  await goBack(phone);
   await phone.tapButton(t('common.discard'));
-  await goBack({ phone, t }, 3);
+  await goBack(phone, 3);
 
   await phone.tapButton(matchPrefix(t('settings.menu.purchases')));
   await capture('delivery-notes');
   await phone.tapTab(t('purchasing.tabs.invoices'));
   await capture('invoices');
-  await goBack({ phone, t });
+  await goBack(phone);
   await phone.tapButton(t('settings.menu.delivery'));
   await phone.tapButton(matchPrefix(`${t('purchasing.supplier')}:`));
   await phone.chooseOption('Sierra Meats');
@@ -55,7 +50,7 @@ defineCaptures('first delivery and invoice', async ({ phone, t, capture }) => {
   await phone.signIn((await registerShop()).login);
   await openFromMore(phone, matchPrefix(t('settings.menu.purchases')));
   await capture('delivery-notes-empty');
-  await goBack({ phone, t });
+  await goBack(phone);
   await phone.tapButton(matchPrefix(t('settings.menu.suppliers')));
   await capture('suppliers-empty');
   await phone.tapButton(t('purchasing.addSupplier'));
@@ -106,7 +101,7 @@ defineCaptures('customers and treasury', async ({ phone, t, capture }) => {
   await capture('customer');
   await phone.tapButton(matchPrefix(t('customers.statement')));
   await capture('customer-statement');
-  await goBack({ phone, t });
+  await goBack(phone);
   await phone.tapTab(t('customers.tabs.collections'));
   await phone
     .getButton(matchPrefix(t('treasury.methods.cash')))
@@ -117,7 +112,7 @@ defineCaptures('customers and treasury', async ({ phone, t, capture }) => {
   await expect(phone.getText(t('treasury.refundQuestion'))).toBeVisible();
   await capture('collection-reversal');
   await phone.tapButton(t('common.close'));
-  await goBack({ phone, t }, 3);
+  await goBack(phone, 3);
 
   await phone.tapButton(matchPrefix(t('settings.menu.treasury')));
   await phone.tapButton(matchPrefix(`${t('common.date')}:`));
@@ -139,7 +134,7 @@ defineCaptures('first customer', async ({ phone, t, capture }) => {
   await phone.signIn((await registerShop()).login);
   await openFromMore(phone, matchPrefix(t('settings.menu.treasury')));
   await capture('treasury-empty');
-  await goBack({ phone, t });
+  await goBack(phone);
   await phone.tapButton(matchPrefix(t('settings.menu.customers')));
   await capture('customers-empty');
   await phone.tapButton(t('customers.addCustomer'));
@@ -167,10 +162,7 @@ const SCREENS = [
   { menuKey: 'customers', listName: 'customers', recordName: 'customer' },
   { menuKey: 'treasury', listName: 'treasury', recordName: 'collection' },
 ];
-const ROUTE_HANDLERS = {
-  loading: () => {},
-  error: route => route.fulfill({ status: 500 }),
-};
+const INTERCEPTORS = { loading: stallRequests, error: failRequests };
 
 /** Signs in to a new shop that has one record in each of `SCREENS`. */
 async function signInWithRecords(phone) {
@@ -182,18 +174,18 @@ async function signInWithRecords(phone) {
   await phone.signIn(shop.login);
 }
 
-for (const [state, handleRoute] of Object.entries(ROUTE_HANDLERS)) {
+for (const [state, interceptRequests] of Object.entries(INTERCEPTORS)) {
   const options = { isLoading: state === 'loading' };
 
   defineCaptures(
     `purchasing lists: ${state}`,
     async ({ phone, t, capture }) => {
-      await phone.page.route(LIST_URL, handleRoute);
+      await interceptRequests(phone, LIST_URL);
       await signInWithRecords(phone);
       for (const { menuKey, listName } of SCREENS) {
         await openFromMore(phone, matchPrefix(t(`settings.menu.${menuKey}`)));
         await capture(`${listName}-${state}`, options);
-        await goBack({ phone, t });
+        await goBack(phone);
       }
     },
   );
@@ -201,7 +193,7 @@ for (const [state, handleRoute] of Object.entries(ROUTE_HANDLERS)) {
   defineCaptures(
     `purchasing records: ${state}`,
     async ({ phone, t, capture }) => {
-      await phone.page.route(RECORD_URL, handleRoute);
+      await interceptRequests(phone, RECORD_URL);
       await signInWithRecords(phone);
       for (const { menuKey, recordName } of SCREENS) {
         await openFromMore(
@@ -210,7 +202,7 @@ for (const [state, handleRoute] of Object.entries(ROUTE_HANDLERS)) {
           /^(Sierra Meats|Casa Paco)/,
         );
         await capture(`${recordName}-${state}`, options);
-        await goBack({ phone, t }, 2);
+        await goBack(phone, 2);
       }
     },
   );
@@ -230,14 +222,14 @@ defineCaptures('purchasing offline', async ({ phone, t, capture }) => {
   await phone.tapButton(t('treasury.directions.supplierPayment.save'));
   await expect(phone.getText(t('common.unreachable'))).toBeVisible();
   await capture('payment-form-offline');
-  await goBack({ phone, t });
+  await goBack(phone);
   await phone.tapButton(t('common.discard'));
   await capture('invoice-offline');
-  await goBack({ phone, t });
+  await goBack(phone);
   await capture('supplier-offline');
   await phone.tapTab(t('purchasing.tabs.payments'));
   await capture('supplier-payments-offline');
-  await goBack({ phone, t }, 2);
+  await goBack(phone, 2);
   await phone.tapButton(matchPrefix(t('settings.menu.treasury')));
   await capture('treasury-offline');
 });

@@ -7,6 +7,7 @@ import {
   getPastDay,
   syncPastSales,
 } from '../support/reports';
+import { signInAndOpenFromMore } from '../support/navigation';
 import { defineCaptures, matchPrefix } from './defineCaptures';
 
 const EMPLOYEE_NAMES = [
@@ -17,9 +18,7 @@ const EMPLOYEE_NAMES = [
 ];
 
 async function openReports({ phone, t }, login) {
-  await phone.signIn(login);
-  await phone.tapTab(/^(More|Más)$/);
-  await phone.tapButton(t('settings.menu.reports'));
+  await signInAndOpenFromMore(phone, login, t('settings.menu.reports'));
 }
 
 async function chooseRange({ phone, t }, range) {

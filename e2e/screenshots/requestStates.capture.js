@@ -1,6 +1,7 @@
 import { createSale, openTill, registerShop } from '../support/api';
 import { expect } from '../support/fixtures';
 import { defineCaptures, matchPrefix } from './defineCaptures';
+import { captureLoadStates } from './loadStates';
 
 /** Each screen's request, and the tab and buttons that lead to it from the Dashboard. */
 function listScreens(t) {
@@ -40,26 +41,16 @@ async function registerTradingShop() {
 }
 
 for (const name of Object.keys(listScreens(String))) {
-  defineCaptures(
-    `${name} loading and failing`,
-    async ({ phone, t, capture }) => {
-      const screen = listScreens(t)[name];
-      let failRequests;
-      const failure = new Promise(resolve => {
-        failRequests = resolve;
-      });
-      await phone.page.route(`**/api/${screen.path}`, async route => {
-        await failure;
-        await route.fulfill({ status: 500 });
-      });
-
-      await openScreen(phone, await registerTradingShop(), screen);
-      await capture(`${name}-loading`, { isLoading: true });
-      failRequests();
-      await expect(phone.getButton(t('common.retry'))).toBeVisible();
-      await capture(`${name}-error`);
-    },
-  );
+  defineCaptures(`${name} loading and failing`, async context => {
+    const screen = listScreens(context.t)[name];
+    const shop = await registerTradingShop();
+    await captureLoadStates(context, {
+      name,
+      urlPattern: `**/api/${screen.path}`,
+      openScreen: () => openScreen(context.phone, shop, screen),
+      hasOfflineState: false,
+    });
+  });
 }
 
 defineCaptures(

@@ -2,7 +2,9 @@ import logins from '../../dev/logins.json';
 import { registerShop } from '../support/api';
 import { expect } from '../support/fixtures';
 import { openUploadPage, sendTickets, uploadFile } from '../support/scales';
+import { signInAndOpenFromMore } from '../support/navigation';
 import { defineCaptures, matchPrefix } from './defineCaptures';
+import { captureLoadStates } from './loadStates';
 
 const ITEM_LINES = [
   'Name;Category;Unit;Price;PLU;Barcode;Stock;Supplier',
@@ -20,14 +22,12 @@ const TICKET_LINES = [
   '01/02/2026,10:41,950,420,16.90,7.10,Front',
 ];
 
-async function openMenuEntry(phone, login, title) {
-  await phone.signIn(login);
-  await phone.tapTab(/^(More|Más)$/);
-  await phone.tapButton(matchPrefix(title));
-}
-
 defineCaptures('scales', async ({ phone, t, capture }) => {
-  await openMenuEntry(phone, logins.owner, t('scales.title'));
+  await signInAndOpenFromMore(
+    phone,
+    logins.owner,
+    matchPrefix(t('scales.title')),
+  );
   await capture('scales');
   await phone.tapButton(matchPrefix(t('scales.paymentPoint')));
   await phone.tapButton(t('common.save'));
@@ -51,7 +51,11 @@ defineCaptures('scales', async ({ phone, t, capture }) => {
 });
 
 defineCaptures('new scales', async ({ phone, t, capture }) => {
-  await openMenuEntry(phone, (await registerShop()).login, t('scales.title'));
+  await signInAndOpenFromMore(
+    phone,
+    (await registerShop()).login,
+    matchPrefix(t('scales.title')),
+  );
   await capture('scales-empty');
   await phone.tapButton(matchPrefix(t('scales.unmatchedTickets')));
   await capture('unmatched-empty');
@@ -72,7 +76,11 @@ defineCaptures('new scales', async ({ phone, t, capture }) => {
 defineCaptures('imports', async ({ phone, t, capture }) => {
   const shop = await registerShop();
   const { page } = phone;
-  await openMenuEntry(phone, shop.login, t('imports.title'));
+  await signInAndOpenFromMore(
+    phone,
+    shop.login,
+    matchPrefix(t('imports.title')),
+  );
   await capture('imports-empty');
   await phone.tapButton(t('imports.upload'));
   await capture('imports-link');
@@ -152,25 +160,16 @@ defineCaptures('imports', async ({ phone, t, capture }) => {
   await capture('upload-page');
 });
 
-defineCaptures('scales loading and failing', async ({ phone, t, capture }) => {
+defineCaptures('scales loading and failing', async context => {
+  const { phone, t } = context;
   /** Opens the screen behind `buttonName` while `path` hangs and then fails, and retries. */
-  async function captureRequestStates(name, path, buttonName) {
-    const pattern = `**/api/${path}`;
-    let failRequests;
-    const failure = new Promise(resolve => {
-      failRequests = resolve;
+  function captureRequestStates(name, path, buttonName) {
+    return captureLoadStates(context, {
+      name,
+      urlPattern: `**/api/${path}`,
+      openScreen: () => phone.tapButton(matchPrefix(buttonName)),
+      hasOfflineState: false,
     });
-    await phone.page.route(pattern, async route => {
-      await failure;
-      await route.fulfill({ status: 500 });
-    });
-    await phone.tapButton(matchPrefix(buttonName));
-    await capture(`${name}-loading`, { isLoading: true });
-    failRequests();
-    await expect(phone.getButton(t('common.retry'))).toBeVisible();
-    await capture(`${name}-error`);
-    await phone.page.unroute(pattern);
-    await phone.tapButton(t('common.retry'));
   }
 
   await phone.signIn((await registerShop()).login);
@@ -194,7 +193,11 @@ defineCaptures('scales loading and failing', async ({ phone, t, capture }) => {
 defineCaptures('scales offline', async ({ phone, t, capture }) => {
   const shop = await registerShop();
   await sendTickets(shop, { plu: 950 });
-  await openMenuEntry(phone, shop.login, t('scales.title'));
+  await signInAndOpenFromMore(
+    phone,
+    shop.login,
+    matchPrefix(t('scales.title')),
+  );
   await phone.tapButton(matchPrefix(t('scales.unmatchedTickets')));
   await expect(phone.getButton(/^PLU 950/)).toBeVisible();
   await phone.setOffline(true);

@@ -7,14 +7,8 @@ import {
   readCode,
   tapNextMonthDays,
 } from '../support/staff';
-import { openFromMore } from '../support/navigation';
+import { goBack, openFromMore } from '../support/navigation';
 import { defineCaptures, matchPrefix } from './defineCaptures';
-
-async function goBack(phone, t, screenCount = 1) {
-  for (let index = 0; index < screenCount; index += 1) {
-    await phone.tapButton(t('common.back'));
-  }
-}
 
 defineCaptures('staff as an owner', async ({ phone, t, capture }) => {
   await phone.signIn(logins.owner);
@@ -27,7 +21,7 @@ defineCaptures('staff as an owner', async ({ phone, t, capture }) => {
   await phone.tapButton(t('timeEntries.editEntry'));
   await phone.tapButton(t('common.save'));
   await capture('time-entry-form-invalid');
-  await goBack(phone, t, 2);
+  await goBack(phone, 2);
   await phone.tapTab(t('employees.tabs.weeks'));
   await capture('employee-weeks');
   await phone.tapTab(t('employees.tabs.leave'));
@@ -37,14 +31,14 @@ defineCaptures('staff as an owner', async ({ phone, t, capture }) => {
   await phone.tapButton(t('employees.disable'));
   await capture('employee-disable');
   await phone.tapButton(t('common.cancel'));
-  await goBack(phone, t, 3);
+  await goBack(phone, 3);
 
   await phone.tapButton(matchPrefix(t('settings.menu.leaveRequests')));
   await phone.tapTab(t('leave.filters.all'));
   await capture('leave-requests');
   await phone.tapButton(t('leave.teamCalendar'));
   await capture('team-calendar');
-  await goBack(phone, t);
+  await goBack(phone);
   await phone.tapButton(new RegExp(`^Lucía.*${t('leave.statuses.pending')}`));
   await capture('leave-decision');
 });
@@ -56,7 +50,7 @@ defineCaptures('staff as an employee', async ({ phone, t, capture }) => {
   await capture('time-history');
   await phone.tapButton(new RegExp(t('timeEntries.editedBy', { name: 'Ana' })));
   await capture('time-entry-edited');
-  await goBack(phone, t, 2);
+  await goBack(phone, 2);
   await phone.tapTab(t('leave.title'));
   await capture('my-leave');
   await phone.tapButton(new RegExp(t('leave.statuses.rejected')));
@@ -75,11 +69,11 @@ defineCaptures('staff codes', async ({ phone, t, capture }) => {
   await phone.tapButton(t('auth.createRecoveryCode'));
   await readCode(phone);
   await capture('recovery-code-created');
-  await goBack(phone, t, 2);
+  await goBack(phone, 2);
 
   await phone.tapButton(matchPrefix(t('settings.menu.leaveRequests')));
   await capture('leave-requests-empty');
-  await goBack(phone, t);
+  await goBack(phone);
   await phone.tapButton(matchPrefix(t('employees.title')));
   await capture('employees-empty');
   await phone.tapButton(t('employees.invite'));
@@ -89,7 +83,7 @@ defineCaptures('staff codes', async ({ phone, t, capture }) => {
   await phone.tapButton(t('employees.createInviteCode'));
   await readCode(phone);
   await capture('employee-invited');
-  await goBack(phone, t);
+  await goBack(phone);
 
   await createEmployee(business);
   await phone.tapButton(/^Lucía/);
@@ -106,7 +100,7 @@ defineCaptures('new employee', async ({ phone, t, capture }) => {
   await phone.tapButton(t('auth.forgotPassword'));
   await phone.tapButton(t('auth.saveAndSignIn'));
   await capture('forgot-password-invalid');
-  await goBack(phone, t);
+  await goBack(phone);
   await phone.tapTab(t('auth.methods.invite'));
   const { email, password } = generateLogin();
   await phone.fillFields({
@@ -124,7 +118,7 @@ defineCaptures('new employee', async ({ phone, t, capture }) => {
   await capture('leave-form-invalid');
   await tapNextMonthDays(phone, [10, 16]);
   await capture('leave-form');
-  await goBack(phone, t);
+  await goBack(phone);
   await phone.tapButton(t('common.discard'));
 
   await phone.tapTab(t('timeEntries.myTime'));

@@ -2,42 +2,9 @@
 import { registerShop } from '../support/api';
 import { expect } from '../support/fixtures';
 import { addSideOfBeef, tapSheetButtons } from '../support/stock';
+import { signInAndOpenFromMore } from '../support/navigation';
 import { defineCaptures, matchPrefix } from './defineCaptures';
-
-async function openMore({ phone }, login) {
-  await phone.signIn(login);
-  await phone.tapTab(/^(More|Más)$/);
-}
-
-/**
- * Captures what `openScreen` shows while requests matching `urlPattern` are pending, then failing,
- * then unreachable. Ends with the screen loaded.
- */
-async function captureLoadStates(context, { name, urlPattern, openScreen }) {
-  const { phone, t, capture } = context;
-  let failRequests;
-  const failure = new Promise(resolve => {
-    failRequests = resolve;
-  });
-  await phone.page.route(urlPattern, route =>
-    failure.then(() => route.fulfill({ status: 500 })),
-  );
-  await openScreen();
-  await capture(`${name}-loading`, { isLoading: true });
-
-  failRequests();
-  await expect(phone.getText(t('common.loadFailed'))).toBeVisible();
-  await capture(`${name}-error`);
-
-  await phone.setOffline(true);
-  await phone.page.unroute(urlPattern);
-  await phone.tapButton(t('common.retry'));
-  await expect(phone.getText(t('common.noConnection'))).toBeVisible();
-  await capture(`${name}-offline`);
-
-  await phone.setOffline(false);
-  await expect(phone.getText(t('common.noConnection'))).toBeHidden();
-}
+import { captureLoadStates, failRequests } from './loadStates';
 
 defineCaptures('cutting states', async context => {
   const { phone, t, capture } = context;
@@ -49,7 +16,7 @@ defineCaptures('cutting states', async context => {
     quantity: '30',
     lines: [{ itemId: ribeye.id, quantity: '20' }],
   });
-  await openMore(context, shop.login);
+  await signInAndOpenFromMore(phone, shop.login);
   await captureLoadStates(context, {
     name: 'cuttings',
     urlPattern: '**/api/cuttings?*',
@@ -66,9 +33,7 @@ defineCaptures('cutting states', async context => {
     openScreen: () => phone.tapButton(t('cutting.cutAgain')),
   });
 
-  await phone.page.route('**/api/cuttings/preview', route =>
-    route.fulfill({ status: 500 }),
-  );
+  await failRequests(phone, '**/api/cuttings/preview');
   await phone.fillFields({
     [t('cutting.inputWeight', { name: 'Side of beef' })]: '30',
     Ribeye: '20',
@@ -90,7 +55,7 @@ defineCaptures('waste states', async context => {
     quantity: '0.750',
     reason: 'trim',
   });
-  await openMore(context, shop.login);
+  await signInAndOpenFromMore(phone, shop.login);
   await captureLoadStates(context, {
     name: 'waste',
     urlPattern: /\/api\/waste/,
@@ -119,7 +84,7 @@ defineCaptures('count states', async context => {
     storeId: shop.store.id,
     categoryId: shop.category.id,
   });
-  await openMore(context, shop.login);
+  await signInAndOpenFromMore(phone, shop.login);
   await captureLoadStates(context, {
     name: 'counts',
     urlPattern: '**/api/stock-counts?*',

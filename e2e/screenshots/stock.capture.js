@@ -3,6 +3,7 @@ import { registerShop } from '../support/api';
 import { expect } from '../support/fixtures';
 import { addSideOfBeef, addStock, tapSheetButtons } from '../support/stock';
 import { defineCaptures, matchPrefix } from './defineCaptures';
+import { failRequests, stallRequests } from './loadStates';
 
 async function openItemsTab({ phone, t }, login, tab) {
   await phone.signIn(login);
@@ -167,11 +168,11 @@ defineCaptures('first waste and count', async context => {
 defineCaptures('stock loading, failing and offline', async context => {
   const { phone, t, capture } = context;
   const stockUrl = /\/api\/(stock|transfers)/;
-  await phone.page.route(stockUrl, () => {});
+  await stallRequests(phone, stockUrl);
   await openItemsTab(context, logins.owner, 'stock');
   await capture('stock-loading', { isLoading: true });
 
-  await phone.page.route(stockUrl, route => route.fulfill({ status: 500 }));
+  await failRequests(phone, stockUrl);
   await phone.page.reload();
   await phone.tapTab(t('items.title'));
   await phone.tapTab(t('stock.tabs.transfers'));

@@ -16,18 +16,20 @@ function recordProblems(page, problems) {
   });
 }
 
+/** Provides a signed-out phone. Its test fails if the app logs an error or a warning. */
+async function providePhone(page, provide) {
+  const problems = [];
+  recordProblems(page, problems);
+  await provide(new Phone(page));
+  expect(problems).toEqual([]);
+}
+
 export const test = base.extend({
-  /** A signed-out phone. Its test fails if the app logs an error or a warning. */
-  phone: async ({ page }, provide) => {
-    const problems = [];
-    recordProblems(page, problems);
-    await provide(new Phone(page));
-    expect(problems).toEqual([]);
-  },
+  phone: ({ page }, provide) => providePhone(page, provide),
 
   secondPhone: async ({ browser }, provide) => {
     const context = await browser.newContext();
-    await provide(new Phone(await context.newPage()));
+    await providePhone(await context.newPage(), provide);
     await context.close();
   },
 

@@ -56,8 +56,6 @@ export function createCollection({ api }, customer, fields) {
   });
 }
 
-/** Opens More, then taps each of `buttonNames` in turn. */
-
 /** Lets the server commit the next `method` request to `urlPattern`, and drops its response. */
 export async function dropNextResponse({ page }, method, urlPattern) {
   let isDropped = false;

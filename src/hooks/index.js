@@ -14,6 +14,7 @@ export { useNow } from './useNow';
 export { usePriceText } from './usePriceText';
 export { useQuery } from './useQuery';
 export { useRefreshControl } from './useRefreshControl';
+export { useRowLimit } from './useRowLimit';
 export { useShareCsv } from './useShareCsv';
 export { useShareView } from './useShareView';
 export { useTheme } from './useTheme';

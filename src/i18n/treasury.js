@@ -80,7 +80,6 @@ export const treasury = {
         refundYesHelp: 'It goes into the open till.',
       },
     },
-    showMore: 'Show more ({{hiddenCount}})',
     exceedsTill:
       'This till should hold only {{amount}}. Check the amount and where the cash comes from.',
     duplicateName: '{{name}} is already on your list.',
@@ -168,7 +167,6 @@ export const treasury = {
         refundYesHelp: 'Entra en la caja abierta.',
       },
     },
-    showMore: 'Ver más ({{hiddenCount}})',
     exceedsTill:
       'En esta caja solo debería haber {{amount}}. Revisa el importe y de dónde sale el efectivo.',
     duplicateName: '{{name}} ya está en tu lista.',

@@ -3,15 +3,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
-import { Button, ListCard, ListRow, Row, SearchField } from '../../components';
-import { useAppStore, useDisclosure } from '../../hooks';
+import {
+  Button,
+  ListCard,
+  ListRow,
+  Row,
+  SearchField,
+  ShowMoreButton,
+} from '../../components';
+import { useAppStore, useDisclosure, useRowLimit } from '../../hooks';
 import {
   buildItemLine,
   searchLines,
 } from '../../models/purchasing/purchaseLines';
 import { ItemPickerSheet } from '../items/ItemPickerSheet';
-import { ShowMoreButton } from '../parties/ShowMoreButton';
-import { useRowLimit } from '../parties/useRowLimit';
 import { InvoiceLineSheet } from './InvoiceLineSheet';
 import { LinesHeader } from './LinesHeader';
 import { PurchaseLineRow } from './PurchaseLineRow';

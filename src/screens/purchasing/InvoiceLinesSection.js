@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { SectionHeader } from '../../components';
+import { ExpandableListCard, SectionHeader } from '../../components';
 import { useAction, useDevice, useFormatter, usePriceText } from '../../hooks';
 import { joinDetails } from '../../utils/text';
-import { ExpandableListCard } from '../parties/ExpandableListCard';
 import { PurchaseLineRow } from './PurchaseLineRow';
 
 /** The lines of an invoice that is too long for one image. They are shared as text. */

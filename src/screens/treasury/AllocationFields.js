@@ -4,12 +4,14 @@ import { InfoCircleIcon } from '../../assets/icons';
 import {
   Badge,
   Card,
+  ExpandableListCard,
   ListRow,
   Notice,
   SectionHeader,
+  ShowMoreButton,
   SwitchField,
 } from '../../components';
-import { useDayText, useFormatter } from '../../hooks';
+import { useDayText, useFormatter, useRowLimit } from '../../hooks';
 import {
   allocateOldestFirst,
   calculateRemainder,
@@ -19,9 +21,6 @@ import { parseDecimal } from '../../utils/decimalInput';
 import { getSign, subtractMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import { AmountField } from '../parties/AmountField';
-import { ExpandableListCard } from '../parties/ExpandableListCard';
-import { ShowMoreButton } from '../parties/ShowMoreButton';
-import { useRowLimit } from '../parties/useRowLimit';
 
 /** Shows what a payment settles, and lets the user choose the amounts instead. */
 export function AllocationFields({ form, direction, documents }) {

@@ -9,6 +9,7 @@ import {
 } from '../../assets/icons';
 import {
   Button,
+  ExpandableListCard,
   IconTile,
   ListCard,
   ListRow,
@@ -28,7 +29,6 @@ import {
   useQuery,
 } from '../../hooks';
 import { getSign } from '../../utils/money';
-import { ExpandableListCard } from '../parties/ExpandableListCard';
 import { ReversePaymentSheet } from './ReversePaymentSheet';
 
 export const PaymentDetailScreen = observer(function PaymentDetailScreen({

@@ -1,6 +1,6 @@
-import { ListCard } from '../../components';
-import { ShowMoreButton } from './ShowMoreButton';
-import { useRowLimit } from './useRowLimit';
+import { useRowLimit } from '../../hooks';
+import { ShowMoreButton } from '../controls/ShowMoreButton';
+import { ListCard } from './Card';
 
 /** A `ListCard` for up to hundreds of `rows`, of which it renders more on request. */
 export function ExpandableListCard({ rows, renderRow }) {

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { LinkButton } from '../../components';
+import { LinkButton } from './LinkButton';
 
 export function ShowMoreButton({ rowLimit: { hiddenCount, showMore } }) {
   const { t } = useTranslation();
 
   return (
     <LinkButton
-      title={t('treasury.showMore', { hiddenCount })}
+      title={t('common.showMore', { hiddenCount })}
       onPress={showMore}
     />
   );
