@@ -1,15 +1,16 @@
 from typing import TypeVar
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from pydantic import Field
+from sqlalchemy import BigInteger, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.core.errors import ClientIdReusedError
-from kilotill.core.models import IdempotentRecord
+from kilotill.core.models import IdempotentRecord, OptionalIdempotentRecord
 from kilotill.core.schemas import Schema
 from kilotill.core.text import hash_text
 
-RecordT = TypeVar("RecordT", bound=IdempotentRecord)
+RecordT = TypeVar("RecordT", bound=IdempotentRecord | OptionalIdempotentRecord)
 
 
 class IdempotentRequest(Schema):
@@ -22,6 +23,18 @@ class IdempotentRequest(Schema):
         """
         body = self.model_dump_json(exclude_defaults=True)
         return hash_text(" ".join([body, *map(str, context_ids)]))
+
+
+class OptionalIdempotentRequest(IdempotentRequest):
+    client_id: UUID = Field(
+        default_factory=uuid4, description="Without it, every request creates a record."
+    )
+
+
+async def lock_client_id(db: AsyncSession, *, client_id: UUID) -> None:
+    """Serialise the repeats of a request that has no row to lock, until the transaction ends."""
+    lock_key = int.from_bytes(client_id.bytes[:8], signed=True)
+    await db.execute(select(func.pg_advisory_xact_lock(cast(lock_key, BigInteger))))
 
 
 async def find_repeated_record(

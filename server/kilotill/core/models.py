@@ -81,3 +81,12 @@ class IdempotentRecord(BusinessRecord):
 
     client_id: Mapped[UUID] = mapped_column(sort_order=-1)
     request_hash: Mapped[str] = mapped_column(sort_order=-1)
+
+
+class OptionalIdempotentRecord(BusinessRecord):
+    """An `IdempotentRecord` whose table also has rows that no `IdempotentRequest` created."""
+
+    __abstract__ = True
+
+    client_id: Mapped[UUID | None] = mapped_column(sort_order=-1)
+    request_hash: Mapped[str | None] = mapped_column(sort_order=-1)

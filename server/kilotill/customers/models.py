@@ -1,15 +1,18 @@
 from decimal import Decimal
 
-from sqlalchemy import Index
+from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kilotill.core.models import MoneyColumn, NamedRecord
+from kilotill.core.models import MoneyColumn, NamedRecord, OptionalIdempotentRecord
 from kilotill.core.money import ZERO, round_money
 
 
-class Customer(NamedRecord):
+class Customer(NamedRecord, OptionalIdempotentRecord):
     __tablename__ = "customers"
-    __table_args__ = (Index(None, "business_id", "search_name", "id"),)
+    __table_args__ = (
+        Index(None, "business_id", "search_name", "id"),
+        UniqueConstraint("business_id", "client_id"),
+    )
 
     tax_id: Mapped[str | None]
     phone: Mapped[str | None]

@@ -4,13 +4,14 @@ from uuid import UUID
 
 from pydantic import Field
 
+from kilotill.core.idempotency import OptionalIdempotentRequest
 from kilotill.core.inputs import AmountInput, CodeInput, NameInput
 from kilotill.core.parties import PhoneInput
 from kilotill.core.schemas import OMITTED, Money, PatchSchema, Schema
 from kilotill.payments.models import PaymentMethod
 
 
-class CustomerCreate(Schema):
+class CustomerCreate(OptionalIdempotentRequest):
     name: NameInput
     tax_id: CodeInput | None = None
     phone: PhoneInput | None = None
@@ -27,6 +28,7 @@ class CustomerUpdate(PatchSchema):
 
 class CustomerResponse(Schema):
     id: UUID
+    client_id: UUID | None
     business_id: UUID
     name: str
     tax_id: str | None

@@ -4,6 +4,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.core.database import get_record
+from kilotill.core.idempotency import find_repeated_record, lock_client_id
 from kilotill.core.pagination import RecordPage, fetch_page
 from kilotill.core.parties import PartyListQuery, build_words_condition
 from kilotill.customers.accounts import add_customer_event, lock_customer
@@ -40,7 +41,16 @@ async def summarize_customers(db: AsyncSession, *, business_id: UUID) -> Custome
 
 
 async def create_customer(db: AsyncSession, *, business_id: UUID, body: CustomerCreate) -> Customer:
-    customer = Customer(business_id=business_id, **body.model_dump(by_alias=False))
+    await lock_client_id(db, client_id=body.client_id)
+    request_hash = body.calculate_hash()
+    if repeated_customer := await find_repeated_record(
+        db, Customer, business_id=business_id, client_id=body.client_id, request_hash=request_hash
+    ):
+        return repeated_customer
+
+    customer = Customer(
+        business_id=business_id, request_hash=request_hash, **body.model_dump(by_alias=False)
+    )
     db.add(customer)
     await db.flush()
     add_customer_event(db, "customer.created", customer=customer)

@@ -2,12 +2,12 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kilotill.businesses.models import Business
 from kilotill.core.dates import get_now
-from kilotill.core.models import BusinessRecord, MoneyColumn
+from kilotill.core.models import MoneyColumn, OptionalIdempotentRecord
 from kilotill.core.money import ZERO
 
 
@@ -22,10 +22,10 @@ class MemberStatus(StrEnum):
     DISABLED = "disabled"
 
 
-class Member(BusinessRecord):
+class Member(OptionalIdempotentRecord):
     __tablename__ = "members"
     __table_args__ = (
-        Index(None, "business_id"),
+        UniqueConstraint("business_id", "client_id"),
         Index(
             "uq_members_invite_code",
             "invite_code",

@@ -52,6 +52,7 @@ def _build_response(
     has_valid_code = member.invite_expires_at is not None and member.invite_expires_at > get_now()
     return OwnerMemberResponse(
         **dict(MemberResponse.model_validate(member)),
+        client_id=member.client_id,
         hourly_cost=member.hourly_cost,
         email=email,
         invite_code=member.invite_code if has_valid_code else None,

@@ -2,6 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
+from kilotill.core.idempotency import OptionalIdempotentRequest
 from kilotill.core.inputs import CostInput, NameInput
 from kilotill.core.money import ZERO
 from kilotill.core.schemas import OMITTED, Money, PatchSchema, Schema
@@ -9,7 +10,7 @@ from kilotill.members.models import MemberRole, MemberStatus
 from kilotill.time_entries.schemas import OpenEntryResponse
 
 
-class MemberCreate(Schema):
+class MemberCreate(OptionalIdempotentRequest):
     name: NameInput
     role: MemberRole
     can_sell: bool
@@ -36,6 +37,7 @@ class MemberResponse(Schema):
 
 
 class OwnerMemberResponse(MemberResponse):
+    client_id: UUID | None
     hourly_cost: Money
     email: str | None
     invite_code: str | None

@@ -10,6 +10,7 @@ from kilotill.auth.service import add_access_changed_event, revoke_sign_ins
 from kilotill.core.database import get_record
 from kilotill.core.dates import get_now
 from kilotill.core.errors import ForbiddenError, NotFoundError
+from kilotill.core.idempotency import find_repeated_record, lock_client_id
 from kilotill.events.schemas import Event
 from kilotill.events.service import add_event
 from kilotill.members import errors
@@ -38,8 +39,23 @@ async def get_member_for_update(db: AsyncSession, *, business_id: UUID, member_i
 
 
 async def invite_member(db: AsyncSession, *, owner: Member, body: MemberCreate) -> Member:
+    """Create an invited member. A repeat returns that member as is, and issues no new code."""
+    await lock_client_id(db, client_id=body.client_id)
+    request_hash = body.calculate_hash()
+    if repeated_member := await find_repeated_record(
+        db,
+        Member,
+        business_id=owner.business_id,
+        client_id=body.client_id,
+        request_hash=request_hash,
+    ):
+        return repeated_member
+
     member = Member(
-        business=owner.business, status=MemberStatus.INVITED, **body.model_dump(by_alias=False)
+        business=owner.business,
+        status=MemberStatus.INVITED,
+        request_hash=request_hash,
+        **body.model_dump(by_alias=False),
     )
     _assign_invite_code(member)
     db.add(member)

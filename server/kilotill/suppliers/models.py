@@ -2,7 +2,7 @@ import datetime as dt
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import (
     Mapped,
     declared_attr,
@@ -18,6 +18,7 @@ from kilotill.core.models import (
     IdempotentRecord,
     MoneyColumn,
     NamedRecord,
+    OptionalIdempotentRecord,
     QuantityColumn,
     TaxRateColumn,
 )
@@ -25,12 +26,13 @@ from kilotill.core.money import ZERO
 from kilotill.core.text import normalize_search_text
 
 
-class Supplier(NamedRecord):
+class Supplier(NamedRecord, OptionalIdempotentRecord):
     """A supplier's lock guards their balance, delivery notes, invoices and payments."""
 
     __tablename__ = "suppliers"
     __table_args__ = (
         Index(None, "business_id", "search_name", "id"),
+        UniqueConstraint("business_id", "client_id"),
         CheckConstraint("balance >= 0", name="balance_not_negative"),
     )
 

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from kilotill.core.idempotency import OptionalIdempotentRequest
 from kilotill.core.inputs import CodeInput, DateRangeQuery, NameInput, NoteInput, SearchInput
 from kilotill.core.parties import PhoneInput
 from kilotill.core.schemas import OMITTED, Money, PatchSchema, Quantity, Schema, TaxRate
@@ -11,7 +12,7 @@ from kilotill.core.schemas import OMITTED, Money, PatchSchema, Quantity, Schema,
 TermsDaysInput = Annotated[int, Field(ge=0, le=365)]
 
 
-class SupplierCreate(Schema):
+class SupplierCreate(OptionalIdempotentRequest):
     name: NameInput
     tax_id: CodeInput | None = None
     contact_name: NameInput | None = None
@@ -32,6 +33,7 @@ class SupplierUpdate(PatchSchema):
 
 class SupplierResponse(Schema):
     id: UUID
+    client_id: UUID | None
     business_id: UUID
     name: str
     tax_id: str | None

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.businesses.models import Business
 from kilotill.core.errors import NotFoundError
+from kilotill.core.idempotency import find_repeated_record, lock_client_id
 from kilotill.core.models import BusinessRecord
 from kilotill.events.schemas import Event
 from kilotill.events.service import add_event
@@ -34,7 +35,16 @@ def check_supplier_active(supplier: Supplier) -> None:
 async def create_supplier(
     db: AsyncSession, *, business: Business, body: SupplierCreate
 ) -> Supplier:
-    supplier = Supplier(business_id=business.id, **body.model_dump(by_alias=False))
+    await lock_client_id(db, client_id=body.client_id)
+    request_hash = body.calculate_hash()
+    if repeated_supplier := await find_repeated_record(
+        db, Supplier, business_id=business.id, client_id=body.client_id, request_hash=request_hash
+    ):
+        return await get_supplier(db, business=business, supplier_id=repeated_supplier.id)
+
+    supplier = Supplier(
+        business_id=business.id, request_hash=request_hash, **body.model_dump(by_alias=False)
+    )
     db.add(supplier)
     await db.flush()
     add_owner_event(db, "supplier.created", record=supplier)
