@@ -1,17 +1,22 @@
 """Confirming and undoing bulk price changes.
 
-Both lock every store first. That serialises a business's changes, so that client ids and "the
-latest change" are checked reliably even when two changes share no item.
+An advisory lock serialises a business's changes, so that client ids and "the latest change" are
+checked reliably even when two changes share no item. No store is locked, and a sale takes no item
+lock, so counters keep selling at the committed prices.
 """
 
+from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import insert, select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
+from kilotill.core.bulk import build_bulk_insert, encode_rows
 from kilotill.core.dates import get_now
 from kilotill.core.errors import NotFoundError
 from kilotill.core.idempotency import find_repeated_record
+from kilotill.core.locks import acquire_advisory_lock
 from kilotill.events.schemas import Event
 from kilotill.events.service import add_event
 from kilotill.items.errors import ItemArchivedError
@@ -22,7 +27,9 @@ from kilotill.price_changes import errors
 from kilotill.price_changes.models import PriceChange, PriceChangeLine
 from kilotill.price_changes.queries import find_undoable_id, get_price_change
 from kilotill.price_changes.schemas import PriceChangeCreate, PriceLineInput
-from kilotill.stores.service import lock_all_stores
+
+LOCK_NAME = "price changes"
+INSERT_LINES = build_bulk_insert(PriceChangeLine, "lines")
 
 
 async def create_price_change(
@@ -31,7 +38,7 @@ async def create_price_change(
     """Apply all of the previewed prices, or none if an item has changed since the preview."""
     business_id = member.business_id
     request_hash = body.calculate_hash()
-    await lock_all_stores(db, business_id=business_id)
+    await acquire_advisory_lock(db, business_id=business_id, name=LOCK_NAME)
     if repeated := await find_repeated_record(
         db,
         PriceChange,
@@ -49,8 +56,6 @@ async def create_price_change(
     if not changed_lines:
         raise errors.NoPriceChangedError(line_count=len(body.lines))
 
-    for line in changed_lines:
-        items[line.item_id].price = line.new_price
     change = PriceChange(
         business_id=business_id,
         client_id=body.client_id,
@@ -61,10 +66,9 @@ async def create_price_change(
     )
     db.add(change)
     await db.flush()
-    await db.execute(
-        insert(PriceChangeLine),
-        [{"price_change_id": change.id, **dict(line)} for line in changed_lines],
-    )
+    rows = encode_rows({"price_change_id": change.id, **dict(line)} for line in changed_lines)
+    await db.execute(INSERT_LINES, {"lines": rows})
+    await _set_item_prices(db, change=change, price_column=PriceChangeLine.new_price)
     _add_events(db, "priceChange.created", change=change)
     return change
 
@@ -74,7 +78,7 @@ async def undo_price_change(
 ) -> PriceChange:
     """Restore all of the change's old prices, or none if an item has been repriced since."""
     business_id = member.business_id
-    await lock_all_stores(db, business_id=business_id)
+    await acquire_advisory_lock(db, business_id=business_id, name=LOCK_NAME)
     change = await get_price_change(db, business_id=business_id, price_change_id=price_change_id)
     if change.undone_at:
         raise errors.PriceChangeAlreadyUndoneError(price_change_id=change.id)
@@ -91,8 +95,7 @@ async def undo_price_change(
                 name=item.name, new_price=line.new_price, item_price=item.price
             )
 
-    for line in lines:
-        items[line.item_id].price = line.old_price
+    await _set_item_prices(db, change=change, price_column=PriceChangeLine.old_price)
     change.undone_by = member.id
     change.undone_at = get_now()
     await db.flush()
@@ -105,6 +108,18 @@ async def _lock_items_by_id(
 ) -> dict[UUID, Item]:
     items = await lock_items(db, business_id=business_id, condition=Item.id.in_(item_ids))
     return {item.id: item for item in items}
+
+
+async def _set_item_prices(
+    db: AsyncSession, *, change: PriceChange, price_column: InstrumentedAttribute[Decimal]
+) -> None:
+    """Copy `price_column` of the change's lines to their items. Loaded items are not refreshed."""
+    await db.execute(
+        update(Item)
+        .where(PriceChangeLine.price_change_id == change.id, PriceChangeLine.item_id == Item.id)
+        .values(price=price_column)
+        .execution_options(synchronize_session=False)
+    )
 
 
 def _check_previewed_line(line: PriceLineInput, *, item: Item | None, index: int) -> None:
