@@ -1,5 +1,6 @@
 import asyncio
 
+import pytest
 from sqlalchemy import func, select
 
 from kilotill.auth.models import AuthUser, RefreshToken
@@ -19,9 +20,30 @@ async def count_refresh_tokens(client):
         )
 
 
-async def test_worker_runs_the_scheduled_purge_of_expired_tokens(app):
-    from kilotill.worker import app as celery_app  # Reads the test settings on import.
+@pytest.fixture
+def celery_app(app):
+    from kilotill import worker  # Reads the test settings on import.
 
+    return worker.app
+
+
+async def test_every_scheduled_task_is_registered_and_succeeds(celery_app):
+    states = {}
+    for name, entry in celery_app.conf.beat_schedule.items():
+        # A task starts an event loop of its own.
+        result = await asyncio.to_thread(celery_app.tasks[entry["task"]].apply, throw=True)
+        states[name] = result.state
+
+    assert states == {
+        "log_discrepancies": "SUCCESS",
+        "notify_overdue_entries": "SUCCESS",
+        "purge_expired_imports": "SUCCESS",
+        "purge_expired_tokens": "SUCCESS",
+        "resume_stalled_imports": "SUCCESS",
+    }
+
+
+async def test_worker_runs_the_scheduled_purge_of_expired_tokens(app, celery_app):
     with set_clock("2020-01-01T00:00:00Z"):
         client = await register_owner(app)
     task_name = celery_app.conf.beat_schedule["purge_expired_tokens"]["task"]
