@@ -19,9 +19,7 @@ export async function startFakeServer() {
 /** Signs in as the `owner` or the `employee` and waits until the app can work offline. */
 export async function signInAs({ auth, catalog, clock }, role) {
   await auth.signIn(logins[role]);
-  await when(() =>
-    Boolean(catalog.data && (clock.data ?? clock.lastQueuedEntry)),
-  );
+  await when(() => Boolean(catalog.data && clock.summary));
 }
 
 /** Returns `{ server, serverUrl, appStore, storage, restartApp }`, signed in. */

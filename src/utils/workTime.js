@@ -4,7 +4,12 @@ import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 
 import { MAX_COUNTED_SHIFT_MINUTES } from '../constants/limits';
-import { convertToTimeZone, getLocalDay, serializeDay } from './dates';
+import {
+  convertToTimeZone,
+  getLocalDay,
+  getPeriodRange,
+  serializeDay,
+} from './dates';
 
 // A wall time is `{ day, time }`: what the business's calendar and clock (`HH:mm`) show.
 
@@ -46,16 +51,22 @@ export function isOverdue(openEntry, now) {
   );
 }
 
-/** Adds the open entry of the server's `summary` to the day and week in which it started. */
-export function addRunningMinutes(summary, now, timeZone) {
-  const { openEntry, date, weekStart, todayMinutes, weekMinutes } = summary;
-  if (!openEntry || isOverdue(openEntry, now)) {
-    return { todayMinutes, weekMinutes };
+/**
+ * Returns the minutes worked up to `now`, from a `summary` that may be old or undefined. Its open
+ * entry counts in the day and week in which it started.
+ */
+export function calculateTotals(summary, now, timeZone) {
+  const date = getLocalDay(now, timeZone);
+  const weekStart = getPeriodRange('week', date).from;
+  let todayMinutes = summary?.date === date ? summary.todayMinutes : 0;
+  let weekMinutes = summary?.weekStart === weekStart ? summary.weekMinutes : 0;
+
+  const openEntry = summary?.openEntry;
+  if (openEntry && !isOverdue(openEntry, now)) {
+    const minutes = Math.max(0, differenceInMinutes(now, openEntry.clockIn));
+    const startDay = getLocalDay(openEntry.clockIn, timeZone);
+    todayMinutes += startDay === date ? minutes : 0;
+    weekMinutes += startDay >= weekStart ? minutes : 0;
   }
-  const minutes = Math.max(0, differenceInMinutes(now, openEntry.clockIn));
-  const startDay = getLocalDay(openEntry.clockIn, timeZone);
-  return {
-    todayMinutes: todayMinutes + (startDay === date ? minutes : 0),
-    weekMinutes: weekMinutes + (startDay >= weekStart ? minutes : 0),
-  };
+  return { date, weekStart, todayMinutes, weekMinutes };
 }

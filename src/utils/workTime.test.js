@@ -1,6 +1,6 @@
 import {
-  addRunningMinutes,
   buildInstant,
+  calculateTotals,
   changeWallTime,
   formatDuration,
   getWallTime,
@@ -68,7 +68,9 @@ test.each([
       weekMinutes: 600,
     };
 
-    expect(addRunningMinutes(summary, '2024-01-17T06:00:00Z', BERLIN)).toEqual({
+    expect(calculateTotals(summary, '2024-01-17T06:00:00Z', BERLIN)).toEqual({
+      date: '2024-01-17',
+      weekStart: '2024-01-15',
       todayMinutes,
       weekMinutes,
     });

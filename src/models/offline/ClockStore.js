@@ -1,14 +1,21 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { reaction } from 'mobx';
 import { flow, getEnv, getRoot, types } from 'mobx-state-tree';
 import { v4 as generateUuid } from 'uuid';
 
-import {
-  LIVE_ENTRY_TIMEOUT_MS,
-  MAX_COUNTED_SHIFT_MINUTES,
-} from '../../constants/limits';
+import { LIVE_ENTRY_TIMEOUT_MS } from '../../constants/limits';
 import { getClockSummary } from '../../services/api/clock';
-import { getLocalDay, getPeriodRange } from '../../utils/dates';
+import { calculateTotals } from '../../utils/workTime';
+
+/** Returns `summary` after a clock entry. Applying the same entry again changes nothing. */
+function applyEntry(summary, { type, deviceTime, payload }, timeZone) {
+  return {
+    ...calculateTotals(summary, deviceTime, timeZone),
+    openEntry:
+      type === 'clockIn'
+        ? { storeId: payload.storeId, clockIn: deviceTime }
+        : null,
+  };
+}
 
 /** The member's own clock. It is stored on the phone and changed there first, so it works offline. */
 export const ClockStore = types
@@ -24,34 +31,20 @@ export const ClockStore = types
       );
     },
 
-    /** The queue decides while it holds a clock entry, because it is stored before `data` is. */
-    get openEntry() {
+    /** Includes the last queued entry, because the queue is stored before `data` is. */
+    get summary() {
       const entry = self.lastQueuedEntry;
-      if (!entry) {
-        return self.data?.openEntry ?? null;
-      }
-      return entry.type === 'clockIn'
-        ? { storeId: entry.payload.storeId, clockIn: entry.deviceTime }
-        : null;
+      return entry
+        ? applyEntry(self.data, entry, getRoot(self).profile.timeZone)
+        : self.data;
     },
 
-    /** Returns the minutes worked up to `now`. An entry belongs to the day on which it started. */
-    getTotals(now) {
-      const { timeZone } = getRoot(self).profile;
-      const date = getLocalDay(now, timeZone);
-      const weekStart = getPeriodRange('week', date).from;
-      let todayMinutes = self.data?.date === date ? self.data.todayMinutes : 0;
-      let weekMinutes =
-        self.data?.weekStart === weekStart ? self.data.weekMinutes : 0;
+    get openEntry() {
+      return self.summary?.openEntry ?? null;
+    },
 
-      const clockIn = self.data?.openEntry?.clockIn;
-      const runningMinutes = clockIn ? differenceInMinutes(now, clockIn) : 0;
-      if (runningMinutes > 0 && runningMinutes <= MAX_COUNTED_SHIFT_MINUTES) {
-        const startDay = getLocalDay(clockIn, timeZone);
-        todayMinutes += startDay === date ? runningMinutes : 0;
-        weekMinutes += startDay >= weekStart ? runningMinutes : 0;
-      }
-      return { date, weekStart, todayMinutes, weekMinutes };
+    getTotals(now) {
+      return calculateTotals(self.summary, now, getRoot(self).profile.timeZone);
     },
   }))
   .actions(self => {
@@ -76,15 +69,15 @@ export const ClockStore = types
     });
 
     const submitEntry = flow(function* (type, storeId) {
-      const now = new Date();
-      const openEntry =
-        type === 'clockIn' ? { storeId, clockIn: now.toISOString() } : null;
-      const data = { ...self.getTotals(now), openEntry };
-      changeCount += 1;
-      yield getRoot(self).sync.submitEntry(
-        { type, payload: { clientId: generateUuid(), storeId } },
-        { timeoutMs: LIVE_ENTRY_TIMEOUT_MS },
+      const { profile, sync } = getRoot(self);
+      const entry = { type, payload: { clientId: generateUuid(), storeId } };
+      const data = applyEntry(
+        self.summary,
+        { ...entry, deviceTime: new Date().toISOString() },
+        profile.timeZone,
       );
+      changeCount += 1;
+      yield sync.submitEntry(entry, { timeoutMs: LIVE_ENTRY_TIMEOUT_MS });
       self.data = data;
     });
 
@@ -96,6 +89,8 @@ export const ClockStore = types
 
       watchChanges() {
         const { changes } = getRoot(self);
+        // The app may have been closed between storing an entry and storing `data`.
+        self.data = self.summary;
         return reaction(
           () => !self.lastQueuedEntry && changes.getRevision(['timeEntry']),
           () => self.load(),

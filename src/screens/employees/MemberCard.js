@@ -15,7 +15,7 @@ import {
 } from '../../components';
 import { useAppStore, useFormatter, useNow } from '../../hooks';
 import { getSign } from '../../utils/money';
-import { addRunningMinutes } from '../../utils/workTime';
+import { calculateTotals } from '../../utils/workTime';
 import { ClockStatusBadge } from '../time-entries/ClockStatusBadge';
 import { HourTotals } from '../time-entries/HourTotals';
 
@@ -82,7 +82,7 @@ export const MemberCard = observer(function MemberCard({
         <>
           <Divider />
           <HourTotals
-            totals={addRunningMinutes(summary, now, profile.timeZone)}
+            totals={calculateTotals(summary, now, profile.timeZone)}
           />
         </>
       )}

@@ -39,7 +39,7 @@ export const MyTimeScreen = observer(function MyTimeScreen({ navigation }) {
       >
         <RefreshErrorNotice result={{ error: clock.error, load: clock.load }} />
         {/* A failed load must not prevent clocking in: the entry can wait in the queue. */}
-        {clock.data || clock.error || clock.lastQueuedEntry ? (
+        {clock.summary || clock.error ? (
           <ClockCard />
         ) : (
           <Skeleton>
