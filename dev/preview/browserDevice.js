@@ -53,6 +53,7 @@ export const browserDevice = {
   openUrl: async url => window.open(url, '_blank', 'noopener'),
   playScanVibration: () => navigator.vibrate?.(60),
   requestCamera,
+  requestLocalNetworkAccess: async () => true,
   shareCsv: async ({ bytes, fileName }) =>
     downloadFile(URL.createObjectURL(new Blob([bytes])), `${fileName}.csv`),
   shareText: async text =>

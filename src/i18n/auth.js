@@ -18,6 +18,8 @@ export const auth = {
     serverNotHttps: 'Enter a secure address that starts with https://.',
     serverNotFound:
       'No Kilotill server answered at that address. Check it and your connection.',
+    localNetworkDenied:
+      "No Kilotill server answered at that address. If it is on this network, allow Nearby devices for Kilotill in your phone's settings.",
     connect: 'Connect',
     changeServer: 'Server: {{address}}',
     signOut: 'Sign out',
@@ -68,6 +70,8 @@ export const auth = {
     serverNotHttps: 'Introduce una dirección segura que empiece por https://.',
     serverNotFound:
       'Ningún servidor de Kilotill responde en esa dirección. Revísala y comprueba tu conexión.',
+    localNetworkDenied:
+      'Ningún servidor de Kilotill responde en esa dirección. Si está en esta red, permite Dispositivos cercanos para Kilotill en los ajustes del móvil.',
     connect: 'Conectar',
     changeServer: 'Servidor: {{address}}',
     signOut: 'Cerrar sesión',

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen, TextField } from '../../components';
-import { useAppForm, useAppStore } from '../../hooks';
+import { useAppForm, useAppStore, useDevice } from '../../hooks';
 import { parseServerUrl } from '../../utils/serverUrl';
 import { BrandHeader } from './BrandHeader';
 import { LanguageLink } from './LanguageLink';
@@ -12,6 +12,7 @@ export const ServerAddressScreen = observer(function ServerAddressScreen({
   navigation,
 }) {
   const { t } = useTranslation();
+  const device = useDevice();
   const { preferences } = useAppStore();
   const form = useAppForm({
     defaultValues: { address: preferences.serverUrl ?? '' },
@@ -19,8 +20,16 @@ export const ServerAddressScreen = observer(function ServerAddressScreen({
       const url = parseServerUrl(address);
       if (url === preferences.serverUrl) {
         navigation.goBack();
-      } else if (!(await preferences.chooseServer(url))) {
-        form.setError('address', { message: t('auth.serverNotFound') });
+        return;
+      }
+      // A host name does not show whether the server is local, and a blocked request only times out.
+      const hasLocalAccess = await device.requestLocalNetworkAccess();
+      if (!(await preferences.chooseServer(url))) {
+        form.setError('address', {
+          message: hasLocalAccess
+            ? t('auth.serverNotFound')
+            : t('auth.localNetworkDenied'),
+        });
       }
     },
   });

@@ -7,8 +7,12 @@ import {
   typeText,
 } from '../../../dev/testing/renderApp';
 
-async function enterAddress(address) {
-  const { storage } = await renderApp({ isSignedIn: false, serverUrl: null });
+async function enterAddress(address, { hasLocalAccess = true } = {}) {
+  const { storage } = await renderApp({
+    isSignedIn: false,
+    serverUrl: null,
+    device: { requestLocalNetworkAccess: async () => hasLocalAccess },
+  });
   await typeText('Server address', address);
   await pressControl('Connect');
   return storage;
@@ -33,6 +37,22 @@ test('an address where another service answers is refused', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(
     /No Kilotill server/,
   );
+});
+
+test('a failure names the local network permission if it was refused', async () => {
+  mockApi({ 'GET /health': () => ({ status: 'ok' }) });
+
+  await enterAddress('shop.example.com', { hasLocalAccess: false });
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Nearby devices/);
+});
+
+test('a server on the internet needs no local network permission', async () => {
+  mockApi();
+
+  await enterAddress('shop.example.com', { hasLocalAccess: false });
+
+  expect(await screen.findByText('Server: shop.example.com')).toBeOnTheScreen();
 });
 
 test('the address is asked for only once', async () => {

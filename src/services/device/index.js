@@ -2,6 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { Linking } from 'react-native';
 
 import { BarcodeCamera, playScanVibration, requestCamera } from './camera';
+import { requestLocalNetworkAccess } from './localNetwork';
 import { shareCsv, shareImage, shareImages, shareText } from './share';
 import { captureView, getCaptureScale } from './viewCapture';
 
@@ -15,6 +16,7 @@ export const device = {
   openUrl: url => Linking.openURL(url),
   playScanVibration,
   requestCamera,
+  requestLocalNetworkAccess,
   shareCsv,
   shareImage,
   shareImages,
