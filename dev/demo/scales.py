@@ -6,12 +6,13 @@ from decimal import Decimal
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.shop import TIME_ZONE, DaySimulation, DemoShop, TradingDay
+from kilotill.businesses.models import Business
 from kilotill.core.dates import get_local_date
 from kilotill.core.money import calculate_line_total
 from kilotill.items.models import ItemUnit
-from kilotill.scales.identity import build_ticket_records
 from kilotill.scales.ingestion import ingest_tickets
 from kilotill.scales.keys import create_key
+from kilotill.scales.records import build_ticket_records
 from kilotill.scales.schemas import ScaleKeyCreate, ScaleTicketInput
 
 DAY_COUNT = 10
@@ -24,6 +25,7 @@ PRICE_DIFFERENCE = Decimal("1.40")
 
 async def set_up_scales(db: AsyncSession, shop: DemoShop) -> DaySimulation:
     store = shop.stores[0]
+    business = await db.get_one(Business, store.business_id)
     key_body = ScaleKeyCreate(store_id=store.id, name="Counter scales")
     key, _ = await create_key(db, member=shop.owner, body=key_body)
     items = [item for item in shop.items if item.plu and item.unit is ItemUnit.KG]
@@ -61,7 +63,7 @@ async def set_up_scales(db: AsyncSession, shop: DemoShop) -> DaySimulation:
             for index, offer in enumerate(offers)
         }
         records = build_ticket_records(tickets, time_zone=TIME_ZONE)
-        await ingest_tickets(db, business_id=store.business_id, records=records)
+        await ingest_tickets(db, business=business, records=records)
         key.last_used_at = records[-1].at
 
     return simulate_day

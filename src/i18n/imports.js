@@ -138,6 +138,7 @@ export const imports = {
       ticketNumber: 'Ticket number',
       storeId: 'Store',
       voided: 'Voided (yes or no)',
+      refund: 'Type, if it marks refunds',
     },
   },
   es: {
@@ -279,6 +280,7 @@ export const imports = {
       ticketNumber: 'Número de ticket',
       storeId: 'Tienda',
       voided: 'Anulado (sí o no)',
+      refund: 'Tipo, si marca las devoluciones',
     },
   },
 };

@@ -58,6 +58,9 @@ ALIASES = {
         "nº de ticket, ticket, tique, tiquet, nº tiquet",
         ImportField.STORE: "store id, store, shop, tienda",
         ImportField.VOIDED: "voided, void, cancelled, canceled, anulado, anulada, cancelado",
+        ImportField.REFUND: "refund, refunded, return, returned, devolución, devuelto, abono, "
+        "transaction type, ticket type, receipt type, tipo de operación, tipo de ticket, "
+        "operación, type, tipo",
     },
 }
 TICKET_FIGURES = (ImportField.WEIGHT, ImportField.PRICE, ImportField.TOTAL)

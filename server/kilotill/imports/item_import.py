@@ -22,8 +22,8 @@ from kilotill.imports.item_matching import (
 from kilotill.imports.item_planning import load_planner
 from kilotill.imports.item_records import ItemRecord, fill_variant_rows, read_item_record
 from kilotill.imports.mapping import MappingResolver
-from kilotill.imports.models import ImportJob, ImportRow, RowAction
-from kilotill.imports.outcomes import RowOutcome
+from kilotill.imports.models import ImportJob, RowAction
+from kilotill.imports.outcomes import PlannedRow, RowOutcome
 from kilotill.imports.row_errors import RowError
 from kilotill.imports.row_reader import MAX_QUOTED_LENGTH, RowReader
 from kilotill.imports.schemas import ImportField, ImportMapping
@@ -93,7 +93,7 @@ async def preview_rows(
 
 
 async def apply_rows(
-    db: AsyncSession, *, job: ImportJob, rows: Sequence[ImportRow]
+    db: AsyncSession, *, job: ImportJob, rows: Sequence[PlannedRow]
 ) -> list[RowOutcome]:
     """Apply one chunk, planned again under lock because the catalogue may have changed."""
     business = await db.get_one(Business, job.business_id)

@@ -1,10 +1,18 @@
 from dataclasses import dataclass, field
-from typing import Any
+from typing import Any, NamedTuple
 
 from kilotill.core.errors import AppError
 from kilotill.core.translation import Translation
 from kilotill.imports.models import RowAction
 from kilotill.imports.row_errors import RowError
+
+
+class PlannedRow(NamedTuple):
+    """The columns of a previewed `ImportRow` that applying it needs."""
+
+    row_number: int
+    action: RowAction
+    record: dict[str, Any]
 
 
 @dataclass(kw_only=True)

@@ -4,9 +4,10 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, delete, func, insert, select
+from sqlalchemy import Select, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kilotill.core.bulk import build_bulk_insert, encode_rows
 from kilotill.core.dates import get_now
 from kilotill.core.errors import AppError
 from kilotill.imports import item_import, ticket_import
@@ -21,7 +22,7 @@ from kilotill.imports.models import (
     SavedMapping,
     UploadLink,
 )
-from kilotill.imports.outcomes import RowOutcome, describe_error
+from kilotill.imports.outcomes import PlannedRow, RowOutcome, describe_error
 from kilotill.imports.row_reader import MAX_QUOTED_LENGTH
 from kilotill.imports.schemas import ImportMapping
 from kilotill.imports.service import add_import_event
@@ -36,6 +37,7 @@ MIN_CHUNK_SIZE = 50
 TARGET_STEP_SECONDS = 0.3
 RETENTION_PERIOD = timedelta(days=30)
 SAMPLE_ROW_COUNT = 20
+INSERT_ROWS = build_bulk_insert(ImportRow, "rows")
 
 
 async def start_attempt(db: AsyncSession, *, job_id: UUID) -> bool:
@@ -130,10 +132,8 @@ async def _build_preview(db: AsyncSession, job: ImportJob) -> None:
 
     await db.execute(delete(ImportRow).where(ImportRow.job_id == job.id))
     for chunk in split_into_chunks(outcomes):
-        await db.execute(
-            insert(ImportRow).execution_options(render_nulls=True),
-            [{"job_id": job.id, **vars(outcome)} for outcome in chunk],
-        )
+        rows = ({"job_id": job.id, **vars(outcome)} for outcome in chunk)
+        await db.execute(INSERT_ROWS, {"rows": encode_rows(rows)})
     job.columns = _describe_columns(table, resolver.mapping, job.kind)
     job.mapping = resolver.mapping.model_dump(mode="json")
     job.question_messages = resolver.questions
@@ -144,25 +144,30 @@ async def _build_preview(db: AsyncSession, job: ImportJob) -> None:
 
 async def _apply_chunk(db: AsyncSession, job: ImportJob, chunk_size: int) -> None:
     end_index = min(job.applied_count + chunk_size, job.applicable_count)
-    rows = list(
-        await db.scalars(
-            select(ImportRow)
-            .where(
-                ImportRow.job_id == job.id,
-                ImportRow.apply_index.between(job.applied_count, end_index - 1),
-            )
-            .order_by(ImportRow.apply_index)
+    result = await db.execute(
+        select(ImportRow.row_number, ImportRow.action, ImportRow.record)
+        .where(
+            ImportRow.job_id == job.id,
+            ImportRow.apply_index.between(job.applied_count, end_index - 1),
         )
+        .order_by(ImportRow.apply_index)
     )
+    rows = [PlannedRow(*row) for row in result]
     outcomes = await IMPORTERS[job.kind].apply_rows(db, job=job, rows=rows)
-    for row, outcome in zip(rows, outcomes, strict=True):
-        if row.action is not outcome.action:
-            row.action = outcome.action
-            row.messages = outcome.messages
-            row.has_warning = outcome.has_warning
+    if changed_rows := [
+        {
+            "job_id": job.id,
+            "row_number": row.row_number,
+            "action": outcome.action,
+            "messages": outcome.messages,
+            "has_warning": outcome.has_warning,
+        }
+        for row, outcome in zip(rows, outcomes, strict=True)
+        if row.action is not outcome.action
+    ]:
+        await db.execute(update(ImportRow), changed_rows)
     job.applied_count = end_index
     if end_index == job.applicable_count:
-        await db.flush()
         job.row_counts = await _count_rows(db, job)
         job.status = ImportStatus.APPLIED
 

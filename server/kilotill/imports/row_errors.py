@@ -58,8 +58,16 @@ INVALID_TIME = Translation(
     es="El ticket necesita una hora, como 10:30.",
 )
 FUTURE_DATE = Translation(
-    en="This reads as {date}, which is in the future.",
-    es="Se lee como {date}, que es una fecha futura.",
+    en="This reads as {date}, which is in the future. Check the order of day and month, or "
+    "correct the date and the scale's clock.",
+    es="Se lee como {date}, que es una fecha futura. Revisa el orden de día y mes, o corrige la "
+    "fecha y el reloj de la balanza.",
+)
+REFUND = Translation(
+    en="Refunds aren't imported. Find the original sale in Sales and void it. If only a part was "
+    "returned, take the cash out in Cash and adjust the stock.",
+    es="Las devoluciones no se importan. Busca la venta original en Ventas y anúlala. Si solo se "
+    "devolvió una parte, saca el efectivo en Caja y ajusta el stock.",
 )
 UNKNOWN_UNIT = Translation(en="Write kg or unit.", es="Escribe kg o unidad.")
 UNKNOWN_ANSWER = Translation(en="Write Y or N.", es="Escribe S o N.")

@@ -49,6 +49,7 @@ class ImportField(StrEnum):
     TICKET_NUMBER = "ticketNumber"
     STORE = "storeId"
     VOIDED = "voided"
+    REFUND = "refund"
 
 
 class ImportMapping(Schema):

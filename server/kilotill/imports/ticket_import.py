@@ -1,27 +1,28 @@
 import re
 from collections.abc import Sequence
-from datetime import timedelta
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.businesses.models import Business
-from kilotill.core.dates import get_local_date, get_now
+from kilotill.core.dates import get_now
 from kilotill.core.errors import AppError
 from kilotill.core.money import calculate_line_total
 from kilotill.core.translation import Translation
-from kilotill.imports import ticket_overlap
 from kilotill.imports.cells import Cell, normalize_keyword
 from kilotill.imports.mapping import MappingResolver
-from kilotill.imports.models import ImportJob, ImportRow, RowAction
-from kilotill.imports.outcomes import RowOutcome
+from kilotill.imports.models import ImportJob, RowAction
+from kilotill.imports.outcomes import PlannedRow, RowOutcome
 from kilotill.imports.row_errors import RowError
 from kilotill.imports.row_reader import RowReader
 from kilotill.imports.schemas import ImportField
 from kilotill.imports.ticket_records import TicketFile
-from kilotill.scales.identity import TicketRecord, build_ticket_records
-from kilotill.scales.ingestion import TicketOutcome, ingest_tickets, plan_tickets
+from kilotill.scales.clocks import get_latest_ticket_date
+from kilotill.scales.identity import StoredTicket, build_minute_key
+from kilotill.scales.ingestion import TicketOutcome, TicketPlan, ingest_tickets, plan_tickets
 from kilotill.scales.models import ScaleTicketStatus
+from kilotill.scales.posting import PluItem
+from kilotill.scales.records import TicketRecord, build_ticket_records, normalize_reference
 from kilotill.scales.schemas import ScaleTicketInput
 from kilotill.scales.terminals import list_latest_tickets
 from kilotill.stores.models import Store
@@ -48,6 +49,10 @@ TOTAL_MISMATCH = Translation(
     en="Weight × price is {formula_total}, not {total}. The sale goes to Review.",
     es="Peso × precio da {formula_total}, no {total}. La venta irá a Revisión.",
 )
+WEIGHED_UNIT_ITEM = Translation(
+    en="{name} goes by the unit, but this weighs {weight} kg, so it waits in unmatched tickets.",
+    es="{name} va por unidades, pero esto pesa {weight} kg, así que queda en tickets sin asignar.",
+)
 HOLD_REASONS = {
     ScaleTicketStatus.UNMATCHED: Translation(
         en="No item has this PLU, so it waits in unmatched tickets.",
@@ -73,7 +78,7 @@ async def preview_rows(
     ticket_file = TicketFile(
         store=store,
         other_store_cells=await _find_other_store_cells(db, store=store, readers=readers),
-        latest_date=get_local_date(get_now(), business.time_zone) + timedelta(days=1),
+        latest_date=get_latest_ticket_date(get_now(), business.time_zone),
     )
     tickets, outcomes = _read_rows(ticket_file, readers)
 
@@ -86,16 +91,11 @@ async def preview_rows(
         return []
 
     records = build_ticket_records(tickets, time_zone=business.time_zone)
-    stored_tickets = await ticket_overlap.list_overlapping_tickets(db, store=store, records=records)
-    ticket_overlap.assign_stored_times(records, stored_tickets)
-    other_refs = ticket_overlap.find_other_terminal_refs(
-        records, stored_tickets, known_refs=known_refs
-    )
-    plan = await plan_tickets(
-        db, business_id=business.id, stores={store.id: store}, records=records
-    )
-    for index, (record, result) in enumerate(zip(records, plan.outcomes, strict=True)):
-        outcome = _describe_result(record, result)
+    plan = await plan_tickets(db, business=business, stores={store.id: store}, records=records)
+    other_refs = _find_other_terminal_refs(records, plan.similar_tickets, known_refs=known_refs)
+    for index, (record, outcome) in enumerate(
+        zip(records, _describe_plan(records, plan), strict=True)
+    ):
         other_ref = other_refs.get(record.source_index)
         if other_ref is not None and outcome.action in (RowAction.CREATE, RowAction.HOLD):
             outcome.add_warning(OTHER_TERMINAL if other_ref else UNNAMED_TERMINAL, name=other_ref)
@@ -106,26 +106,11 @@ async def preview_rows(
 
 
 async def apply_rows(
-    db: AsyncSession, *, job: ImportJob, rows: Sequence[ImportRow]
+    db: AsyncSession, *, job: ImportJob, rows: Sequence[PlannedRow]
 ) -> list[RowOutcome]:
-    if job.applied_count == 0:
-        await _refresh_stored_times(db, job=job)
+    business = await db.get_one(Business, job.business_id)
     records = [TicketRecord.model_validate(row.record) for row in rows]
-    results = await ingest_tickets(db, business_id=job.business_id, records=records)
-    return list(map(_describe_result, records, results))
-
-
-async def _refresh_stored_times(db: AsyncSession, *, job: ImportJob) -> None:
-    """Repeat `assign_stored_times` for the whole file, against tickets stored since its preview."""
-    statement = select(ImportRow).where(ImportRow.job_id == job.id, ImportRow.apply_index >= 0)
-    rows = list(await db.scalars(statement.order_by(ImportRow.apply_index)))
-    records = [TicketRecord.model_validate(row.record) for row in rows]
-    store = await db.get_one(Store, job.store_id)
-    if tickets := await ticket_overlap.list_overlapping_tickets(db, store=store, records=records):
-        ticket_overlap.assign_stored_times(records, tickets)
-        for row, record in zip(rows, records, strict=True):
-            row.record = record.model_dump(mode="json")
-        await db.flush()
+    return _describe_plan(records, await ingest_tickets(db, business=business, records=records))
 
 
 def _read_rows(
@@ -162,18 +147,47 @@ async def _find_other_store_cells(
     return {cell for cell, keyword in keywords.items() if keyword not in own_keywords}
 
 
-def _describe_result(record: TicketRecord, result: TicketOutcome) -> RowOutcome:
+def _find_other_terminal_refs(
+    records: Sequence[TicketRecord], tickets: Sequence[StoredTicket], *, known_refs: Sequence[str]
+) -> dict[int, str]:
+    """Return the terminal of an equal ticket, by `source_index`, for records of a new terminal.
+
+    A scale's export can name the terminal differently from its integration.
+    """
+    known_keys = set(map(normalize_reference, known_refs))
+    refs_by_key = {build_minute_key(ticket): ticket.terminal_ref for ticket in tickets}
+    return {
+        record.source_index: refs_by_key[key]
+        for record in records
+        if (key := build_minute_key(record)) in refs_by_key
+        and normalize_reference(record.terminal_ref) not in known_keys
+    }
+
+
+def _describe_plan(records: Sequence[TicketRecord], plan: TicketPlan) -> list[RowOutcome]:
+    return [
+        _describe_result(record, result, plan.items_by_plu.get(record.plu))
+        for record, result in zip(records, plan.outcomes, strict=True)
+    ]
+
+
+def _describe_result(
+    record: TicketRecord, result: TicketOutcome, item: PluItem | None
+) -> RowOutcome:
     outcome = RowOutcome(row_number=record.source_index, title=f"PLU {record.plu}")
     if result is None:
         outcome.add_message(DUPLICATE)
     elif isinstance(result, AppError):
         outcome.set_error(result)
-    elif result.item and result.status is ScaleTicketStatus.MATCHED:
+    elif item and result.status is ScaleTicketStatus.MATCHED:
         outcome.action = RowAction.CREATE
-        outcome.title = result.item.name
+        outcome.title = item.name
         formula_total = calculate_line_total(record.weight_kg, record.price)
         if formula_total != record.total:
             outcome.add_warning(TOTAL_MISMATCH, formula_total=formula_total, total=record.total)
+    elif item and result.status is ScaleTicketStatus.UNMATCHED:
+        outcome.action = RowAction.HOLD
+        outcome.add_message(WEIGHED_UNIT_ITEM, name=item.name, weight=record.weight_kg)
     else:
         outcome.action = RowAction.HOLD
         outcome.add_message(HOLD_REASONS[result.status])

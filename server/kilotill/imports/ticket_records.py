@@ -1,13 +1,14 @@
 """Reads the rows of a ticket file as the records that `POST /scale/tickets` takes."""
 
+import re
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
 
 from kilotill.imports import row_errors
-from kilotill.imports.cells import Cell
+from kilotill.imports.cells import Cell, normalize_keyword, split_words
 from kilotill.imports.dates import read_dates, read_time, split_instant
-from kilotill.imports.row_reader import RowReader
+from kilotill.imports.row_reader import BOOLEANS, RowReader
 from kilotill.imports.schemas import ImportField
 from kilotill.scales.schemas import ScaleTicketInput
 from kilotill.stores.models import Store
@@ -16,6 +17,10 @@ METHODS = {
     **dict.fromkeys(["cash", "efectivo", "contado", "metalico"], "cash"),
     **dict.fromkeys(["card", "creditcard", "debitcard", "tarjeta", "visa", "mastercard"], "card"),
 }
+SIGNED_FIELDS = (ImportField.TOTAL, ImportField.WEIGHT, ImportField.COUNT, ImportField.PRICE)
+# "-9.00", "€ -9.00", "(9.00)" or "9.00-", but not "-0.00".
+NEGATIVE_NUMBER = re.compile(r"(?=.*[1-9])(\D{0,4}[-−(]\D{0,4}\d.*|\d.*[-−])")
+REFUND_WORDS = {"refund", "refunded", "return", "returned", "devolucion", "devuelto", "abono"}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -30,6 +35,7 @@ class TicketFile:
             raise reader.build_error(
                 ImportField.STORE, row_errors.OTHER_STORE, store_name=self.store.name
             )
+        _check_not_refund(reader)
         price = reader.read_money(ImportField.PRICE)
         total = reader.read_money(ImportField.TOTAL)
         terminal_ref = reader.read_code(ImportField.TERMINAL) or reader.mapping.default_terminal_ref
@@ -67,6 +73,18 @@ class TicketFile:
         if time_of_day is None:
             raise reader.build_error(time_field, row_errors.INVALID_TIME)
         return datetime.combine(day, time_of_day)
+
+
+def _check_not_refund(reader: RowReader) -> None:
+    """Refuse a row that has a negative figure, or that a type or refund column marks."""
+    for field in SIGNED_FIELDS:
+        if NEGATIVE_NUMBER.fullmatch(str(reader.get_cell(field))):
+            raise reader.build_error(field, row_errors.REFUND)
+    if marker := reader.get_cell(ImportField.REFUND):
+        is_yes = BOOLEANS.get(normalize_keyword(marker), False)
+        words = split_words(reader.get_header(ImportField.REFUND) if is_yes else marker)
+        if REFUND_WORDS.intersection(words):
+            raise reader.build_error(ImportField.REFUND, row_errors.REFUND)
 
 
 def _read_weight(

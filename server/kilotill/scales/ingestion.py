@@ -2,140 +2,115 @@
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from uuid import UUID, uuid5
+from datetime import datetime
+from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, cast, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kilotill.businesses.models import Business
+from kilotill.core.bulk import build_bulk_insert, encode_rows
+from kilotill.core.dates import get_day_end, get_now
 from kilotill.core.errors import AppError, NotFoundError
-from kilotill.items.models import Item, ItemUnit
-from kilotill.items.service import check_quantity_unit
+from kilotill.items.models import ItemUnit
 from kilotill.sales.errors import WeightTooLargeError
 from kilotill.sales.lines import MAX_WEIGHT
-from kilotill.scales import posting
-from kilotill.scales.identity import TicketRecord, TicketRegistry, normalize_reference
+from kilotill.scales import clocks, posting
+from kilotill.scales.identity import StoredTicket, TicketRegistry, list_similar_tickets
 from kilotill.scales.models import LatestScaleTicket, ScaleTicket, ScaleTicketStatus
+from kilotill.scales.posting import NewTicket, PluItem
+from kilotill.scales.records import TicketRecord, normalize_reference
 from kilotill.stores.models import Store
 from kilotill.stores.service import lock_stores
 
-_INSERT_LATEST = insert(LatestScaleTicket)
-UPSERT_LATEST = _INSERT_LATEST.on_conflict_do_update(
+_INSERT_LATEST = build_bulk_insert(LatestScaleTicket, "latest_tickets")
+INSERT_TICKETS = _INSERT_LATEST.on_conflict_do_update(
     constraint="pk_latest_scale_tickets",
     set_={"ticket_id": _INSERT_LATEST.excluded.ticket_id, "at": _INSERT_LATEST.excluded.at},
     where=LatestScaleTicket.at <= _INSERT_LATEST.excluded.at,
-)
-
-
-@dataclass(frozen=True, kw_only=True)
-class NewTicket:
-    record: TicketRecord
-    occurrence_index: int
-    status: ScaleTicketStatus
-    item: Item | None
-
+).add_cte(build_bulk_insert(ScaleTicket, "tickets").cte())
 
 # `None` stands for a duplicate.
 TicketOutcome = NewTicket | AppError | None
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, kw_only=True)
 class TicketPlan:
     outcomes: list[TicketOutcome]
-    assigned_numbers: dict[UUID, str]
+    items_by_plu: dict[int, PluItem]
+    similar_tickets: list[StoredTicket]
+    completed_tickets: list[StoredTicket]
 
 
 async def plan_tickets(
     db: AsyncSession,
     *,
-    business_id: UUID,
+    business: Business,
     stores: Mapping[UUID, Store],
     records: Sequence[TicketRecord],
 ) -> TicketPlan:
-    """Return what storing each of `records` would do. It writes nothing."""
+    """Return what storing each of `records`, all of one batch, would do. It writes nothing."""
     items = await posting.get_items_by_plu(
-        db, business_id=business_id, plus={record.plu for record in records}
+        db, business_id=business.id, plus={record.plu for record in records}
     )
-    # A fingerprint derives from its store's id, which scopes this query to the business.
-    fingerprints = [record.fingerprint for record in records if record.store_id in stores]
-    registry = TicketRegistry(
-        await db.execute(
-            select(ScaleTicket.id, ScaleTicket.fingerprint, ScaleTicket.ticket_number).where(
-                ScaleTicket.fingerprint == any_(cast(fingerprints, ARRAY(Uuid)))
-            )
-        )
+    similar_tickets = await list_similar_tickets(
+        db, records=[record for record in records if record.store_id in stores]
+    )
+    registry = TicketRegistry(records, similar_tickets)
+    now = get_now()
+    future_start = get_day_end(
+        clocks.get_latest_ticket_date(now, business.time_zone), business.time_zone
     )
     outcomes: list[TicketOutcome] = []
     for record in records:
-        try:
+        store, item = stores.get(record.store_id), items.get(record.plu)
+        if store is None:
+            outcomes.append(NotFoundError(field="storeId", store_id=record.store_id))
+        elif registry.claim_stored_ticket(record):
+            outcomes.append(None)
+        elif item and item.unit is ItemUnit.KG and record.weight_kg > MAX_WEIGHT:
             outcomes.append(
-                _plan_ticket(record, registry, stores.get(record.store_id), items.get(record.plu))
+                WeightTooLargeError(field="weightKg", name=item.name, max_weight=MAX_WEIGHT)
             )
-        except AppError as error:
-            outcomes.append(error)
-    return TicketPlan(outcomes, registry.assigned_numbers)
+        else:
+            ticket_id = registry.add_new_ticket(record)
+            outcomes.append(_build_ticket(ticket_id, record, store, item, now, future_start))
+    return TicketPlan(
+        outcomes=outcomes,
+        items_by_plu=items,
+        similar_tickets=similar_tickets,
+        completed_tickets=registry.completed_tickets,
+    )
 
 
 async def ingest_tickets(
-    db: AsyncSession, *, business_id: UUID, records: Sequence[TicketRecord]
-) -> list[TicketOutcome]:
-    """Store one chunk of `records` with their sales, and return an outcome per record."""
+    db: AsyncSession, *, business: Business, records: Sequence[TicketRecord]
+) -> TicketPlan:
+    """Store one chunk of `records` with their sales, and return what was done."""
     stores = await lock_stores(
-        db, business_id=business_id, store_ids={record.store_id for record in records}
+        db, business_id=business.id, store_ids={record.store_id for record in records}
     )
-    plan = await plan_tickets(db, business_id=business_id, stores=stores, records=records)
-    if plan.assigned_numbers:
-        await db.execute(
-            update(ScaleTicket),
-            [
-                {"id": ticket_id, "ticket_number": ticket_number}
-                for ticket_id, ticket_number in plan.assigned_numbers.items()
-            ],
-        )
-
-    tickets, matched_tickets = [], []
-    for outcome in plan.outcomes:
-        if isinstance(outcome, NewTicket):
-            ticket = _build_ticket(outcome, business_id=business_id)
-            tickets.append(ticket)
-            stores[ticket.store_id].uses_scale_tickets = True
-            if outcome.item and outcome.status is ScaleTicketStatus.MATCHED:
-                matched_tickets.append((ticket, outcome.item.id))
-    if tickets:
-        # `record_sales` reloads the stores, which would discard their unflushed change.
-        await db.flush()
-        await posting.record_ticket_sales(db, business_id=business_id, tickets=matched_tickets)
-        await _save_tickets(db, business_id=business_id, tickets=tickets)
-    return plan.outcomes
+    plan = await plan_tickets(db, business=business, stores=stores, records=records)
+    if plan.completed_tickets:
+        await _save_completed_tickets(db, tickets=plan.completed_tickets)
+    if tickets := [outcome for outcome in plan.outcomes if isinstance(outcome, NewTicket)]:
+        await _save_new_tickets(db, business=business, stores=stores, tickets=tickets)
+    return plan
 
 
-def _plan_ticket(
-    record: TicketRecord, registry: TicketRegistry, store: Store | None, item: Item | None
-) -> NewTicket | None:
-    if store is None:
-        raise NotFoundError(field="storeId", store_id=record.store_id)
-    if registry.claim_stored_ticket(record):
-        return None
-    if item:
-        check_quantity_unit(item, quantity=record.weight_kg, field="weightKg")
-        if item.unit is ItemUnit.KG and record.weight_kg > MAX_WEIGHT:
-            raise WeightTooLargeError(field="weightKg", name=item.name, max_weight=MAX_WEIGHT)
+def _build_ticket(
+    ticket_id: UUID,
+    record: TicketRecord,
+    store: Store,
+    item: PluItem | None,
+    now: datetime,
+    future_start: datetime,
+) -> NewTicket:
+    item_id = item.id if item and posting.fits_unit(record.weight_kg, item.unit) else None
     return NewTicket(
-        record=record,
-        occurrence_index=registry.add_ticket(record.fingerprint, record.ticket_number),
-        status=posting.choose_ticket_status(store, has_item=item is not None),
-        item=item,
-    )
-
-
-def _build_ticket(new_ticket: NewTicket, *, business_id: UUID) -> ScaleTicket:
-    record = new_ticket.record
-    return ScaleTicket(
-        id=uuid5(record.fingerprint, str(new_ticket.occurrence_index)),
-        business_id=business_id,
+        id=ticket_id,
+        business_id=store.business_id,
         store_id=record.store_id,
-        fingerprint=record.fingerprint,
-        occurrence_index=new_ticket.occurrence_index,
         terminal_ref=record.terminal_ref,
         ticket_number=record.ticket_number,
         plu=record.plu,
@@ -144,36 +119,71 @@ def _build_ticket(new_ticket: NewTicket, *, business_id: UUID) -> ScaleTicket:
         total=record.total,
         method=record.method,
         at=record.at,
-        status=new_ticket.status,
-        item_id=new_ticket.item.id if new_ticket.item else None,
+        time_precision=record.time_precision,
+        has_future_date=record.at >= future_start,
+        received_at=now,
+        status=posting.choose_ticket_status(store, has_item=item_id is not None),
+        item_id=item_id,
     )
 
 
-async def _save_tickets(
-    db: AsyncSession, *, business_id: UUID, tickets: Sequence[ScaleTicket]
+async def _save_completed_tickets(db: AsyncSession, *, tickets: Sequence[StoredTicket]) -> None:
+    names = ("id", "at", "time_precision", "ticket_number")
+    rows = [{name: getattr(ticket, name) for name in names} for ticket in tickets]
+    await db.execute(update(ScaleTicket), rows)
+
+
+async def _save_new_tickets(
+    db: AsyncSession,
+    *,
+    business: Business,
+    stores: Mapping[UUID, Store],
+    tickets: Sequence[NewTicket],
 ) -> None:
-    """Insert `tickets`, which are in time order, and note the latest per terminal and PLU."""
-    db.add_all(tickets)
+    store_ids = {ticket.store_id for ticket in tickets}
+    for store_id in store_ids:
+        stores[store_id].uses_scale_tickets = True
+    # `record_sales` reloads the stores, which would discard their unflushed change.
     await db.flush()
+    matched_tickets = [
+        (ticket, ticket.item_id)
+        for ticket in tickets
+        if ticket.item_id and ticket.status is ScaleTicketStatus.MATCHED
+    ]
+    await posting.record_ticket_sales(db, business_id=business.id, tickets=matched_tickets)
+    await db.execute(
+        INSERT_TICKETS,
+        {
+            "tickets": encode_rows(map(vars, tickets)),
+            "latest_tickets": encode_rows(_build_latest_rows(tickets)),
+        },
+    )
+    if future_tickets := [
+        ticket
+        for ticket in tickets
+        if ticket.has_future_date and ticket.status is not ScaleTicketStatus.KEPT
+    ]:
+        await clocks.report_future_tickets(
+            db, business=business, stores=stores, tickets=future_tickets
+        )
+    posting.add_ticket_events(
+        db, "scaleTicket.created", business_id=business.id, store_ids=store_ids
+    )
+
+
+def _build_latest_rows(tickets: Sequence[NewTicket]) -> list[dict[str, object]]:
     latest_tickets = {
         (ticket.store_id, normalize_reference(ticket.terminal_ref), ticket.plu): ticket
-        for ticket in tickets
+        for ticket in sorted(tickets, key=lambda ticket: ticket.at)
     }
-    await db.execute(
-        UPSERT_LATEST,
-        [
-            {
-                "store_id": store_id,
-                "terminal_key": terminal_key,
-                "plu": plu,
-                "ticket_id": ticket.id,
-                # A scale with a wrong clock must not hide the tickets that follow its correction.
-                "at": min(ticket.at, ticket.received_at),
-            }
-            for (store_id, terminal_key, plu), ticket in latest_tickets.items()
-        ],
-    )
-    store_ids = {ticket.store_id for ticket in tickets}
-    posting.add_ticket_events(
-        db, "scaleTicket.created", business_id=business_id, store_ids=store_ids
-    )
+    return [
+        {
+            "store_id": store_id,
+            "terminal_key": terminal_key,
+            "plu": plu,
+            "ticket_id": ticket.id,
+            # A scale with a wrong clock must not hide the tickets that follow its correction.
+            "at": min(ticket.at, ticket.received_at),
+        }
+        for (store_id, terminal_key, plu), ticket in latest_tickets.items()
+    ]

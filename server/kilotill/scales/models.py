@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kilotill.core.dates import get_now
@@ -18,6 +18,12 @@ class ScaleTicketStatus(StrEnum):
     HELD = "held"
     # The payment point is the counter, so the scanned label is the sale.
     KEPT = "kept"
+
+
+class TimePrecision(StrEnum):
+    MINUTE = "minute"
+    SECOND = "second"
+    MICROSECOND = "microsecond"
 
 
 class ScaleKey(BusinessRecord):
@@ -40,15 +46,13 @@ class ScaleTicket(BusinessRecord):
 
     __tablename__ = "scale_tickets"
     __table_args__ = (
-        UniqueConstraint("fingerprint", "occurrence_index"),
+        Index(None, "store_id", "plu", "weight_kg", "at"),
         Index(None, "business_id", "at", "id"),
         Index(None, "business_id", "status", "plu", postgresql_where=text("sale_id IS NULL")),
         CheckConstraint("(status = 'matched') = (sale_id IS NOT NULL)", name="matched_has_sale"),
     )
 
     store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))
-    fingerprint: Mapped[UUID]
-    occurrence_index: Mapped[int]
     terminal_ref: Mapped[str]
     ticket_number: Mapped[str | None]
     plu: Mapped[int]
@@ -57,7 +61,10 @@ class ScaleTicket(BusinessRecord):
     total: Mapped[MoneyColumn]
     method: Mapped[SaleMethod | None]
     at: Mapped[datetime]
-    received_at: Mapped[datetime] = mapped_column(default=get_now)
+    time_precision: Mapped[TimePrecision] = mapped_column(server_default=TimePrecision.MINUTE)
+    # The scale's clock was set to a later day, so the sale is at `received_at`.
+    has_future_date: Mapped[bool] = mapped_column(server_default=false())
+    received_at: Mapped[datetime]
     status: Mapped[ScaleTicketStatus]
     item_id: Mapped[UUID | None] = mapped_column(ForeignKey("items.id"))
     sale_id: Mapped[UUID | None] = mapped_column(ForeignKey("sales.id"))

@@ -90,6 +90,7 @@ async def list_unmatched_groups(
 ) -> RecordPage[Any]:
     """List the unmatched tickets of every store by PLU, since a PLU names one item in all."""
     newest_first = (ScaleTicket.at.desc(), ScaleTicket.id)
+    is_weighed = ScaleTicket.weight_kg % 1 != 0
     group = Bundle[Any](
         "group",
         ScaleTicket.plu,
@@ -104,6 +105,8 @@ async def list_unmatched_groups(
         func.max(ScaleTicket.at).label("latest_at"),
         Item.id.label("item_id"),
         Item.name.label("item_name"),
+        Item.unit.label("item_unit"),
+        func.count().filter(is_weighed).label("weighed_ticket_count"),
     )
     statement = (
         select(group)

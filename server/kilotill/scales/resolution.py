@@ -10,7 +10,6 @@ from kilotill.core.errors import AppError
 from kilotill.events.schemas import Audience, Event
 from kilotill.events.service import add_event
 from kilotill.items.errors import ItemArchivedError
-from kilotill.items.models import ItemUnit
 from kilotill.items.schemas import ItemUpdate
 from kilotill.items.service import get_item, update_item
 from kilotill.members.models import Member
@@ -38,7 +37,7 @@ async def match_ticket(
         raise TicketAlreadyResolvedError(ticket_id=ticket_id, status=ticket.status)
     if not item.active:
         raise ItemArchivedError(field="itemId", name=item.name)
-    if item.unit is ItemUnit.UNIT and ticket.weight_kg % 1:
+    if not posting.fits_unit(ticket.weight_kg, item.unit):
         raise WeighedTicketError(name=item.name, weight=ticket.weight_kg)
 
     if body.save_plu:

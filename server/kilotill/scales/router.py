@@ -12,7 +12,6 @@ from kilotill.core.pagination import Page, PageQuery
 from kilotill.scales import keys, queries, resolution, schemas, terminals
 from kilotill.scales.batches import BatchReport
 from kilotill.scales.dependencies import CurrentTicketSender
-from kilotill.scales.identity import build_ticket_records
 from kilotill.scales.ingestion import ingest_tickets
 from kilotill.scales.posting import split_into_chunks
 from kilotill.scales.schemas import ScaleKeyResponse, ScaleTicketResponse
@@ -39,11 +38,12 @@ async def send_scale_tickets(
 ) -> schemas.ScaleTicketBatchResponse:
     """Record tickets in chunks of 500. After any failure, send the whole batch again."""
     report = BatchReport(language)
-    tickets = report.validate_records(body, key_store_id=sender.key_store_id)
-    records = build_ticket_records(tickets, time_zone=sender.business.time_zone)
+    records = report.read_records(
+        body, key_store_id=sender.key_store_id, time_zone=sender.business.time_zone
+    )
     for chunk in split_into_chunks(records):
-        outcomes = await ingest_tickets(db, business_id=sender.business.id, records=chunk)
-        report.add_outcomes(chunk, outcomes)
+        plan = await ingest_tickets(db, business=sender.business, records=chunk)
+        report.add_outcomes(chunk, plan.outcomes)
         await _commit_chunk(db)
     return report.build_response()
 

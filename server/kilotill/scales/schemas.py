@@ -59,6 +59,9 @@ class ScaleTicketBatchResponse(Schema):
     duplicate_count: int
     held_count: int = Field(description="Waiting for the owner to choose the payment point.")
     kept_count: int = Field(description="Stored without a sale: customers pay at the counter.")
+    future_count: int = Field(
+        description="New tickets dated after today. Their sales are at the time of arrival."
+    )
     errors: list[ScaleTicketError]
 
 
@@ -113,8 +116,10 @@ class UnmatchedPluResponse(Schema):
     latest_ticket_id: UUID
     latest_price: Money
     latest_at: datetime
-    item_id: UUID | None = Field(description="The item that has been given this PLU since.")
+    item_id: UUID | None = Field(description="The item that has this PLU now.")
     item_name: str | None
+    item_unit: ItemUnit | None
+    weighed_ticket_count: int = Field(description="Tickets that no item sold by the unit can take.")
 
 
 class HeldStoreResponse(Schema):

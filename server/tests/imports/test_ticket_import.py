@@ -150,6 +150,44 @@ async def test_unit_item_keeps_its_count_in_a_file_of_grams(ticket_importer):
     assert [row["record"]["weightKg"] for row in rows] == ["0.750", "3.000"]
 
 
+async def test_weighed_row_of_a_unit_item_is_held_with_its_cause(ticket_importer):
+    job = await ticket_importer.import_file(f"{HEADER}\n{ROW.replace('101', '105')}")
+
+    assert get_row_counts(job) == {"hold": 1}
+    assert await ticket_importer.list_messages(job) == [
+        "Burger goes by the unit, but this weighs 0.750 kg, so it waits in unmatched tickets."
+    ]
+
+
+@pytest.mark.parametrize(
+    ("header", "cells"),
+    [
+        ("Type", "-0.750,12.00,-9.00,"),
+        ("Type", "-0.750,12.00,9.00,"),
+        ("Type", "0.750,12.00,(9.00),"),
+        ("Type", "0.750,12.00,9.00-,"),
+        ("Type", "0.750,12.00,€-9.00,"),
+        ("Type", "0.750,12.00,9.00,Refund"),
+        ("Tipo de operación", "0.750,12.00,9.00,DEVOLUCIÓN"),
+        ("Refund", "0.750,12.00,9.00,Y"),
+    ],
+)
+async def test_refund_row_says_what_to_do(ticket_importer, header, cells):
+    job = await ticket_importer.preview_file(
+        f"Date,PLU,Weight,Price,Total,{header}\n2026-03-14 10:30,101,{cells}"
+    )
+
+    [message] = await ticket_importer.list_messages(job)
+    assert "Refunds aren't imported. Find the original sale in Sales and void it." in message
+
+
+@pytest.mark.parametrize(("header", "cell"), [("Type", "Sale"), ("Tipo", "1"), ("Refund", "N")])
+async def test_row_that_is_not_marked_as_a_refund_is_a_sale(ticket_importer, header, cell):
+    job = await ticket_importer.preview_file(f"{HEADER},{header}\n{ROW},{cell}")
+
+    assert get_row_counts(job) == {"create": 1}
+
+
 async def test_preview_classifies_rows_and_writes_nothing(owner_client, ticket_importer, store):
     await send_tickets(owner_client, build_ticket(store))
     rows = [ROW, ROW, ROW.replace("101", "900"), ROW.replace("9.00", "8.00"), "Total,,,,35.00,"]

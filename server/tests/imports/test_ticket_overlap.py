@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from tests.support.imports import get_row_counts
@@ -22,6 +24,8 @@ def build_file(*tickets, terminal_ref="Scale 1"):
         (["10:30:00;"], ["10:30:00;", "10:30:15;"], 2),
         (["10:30:15;"], ["10:30:00;", "10:31:20;"], 3),
         (["10:30:15;"], ["10:31;"], 2),
+        (["10:30:00;", "10:31:20;"], ["10:30:15;"], 3),
+        (["10:30;1", "10:30;2"], ["10:30:10;", "10:30:15;1"], 2),
     ],
 )
 async def test_ticket_counts_once_with_and_without_its_seconds(
@@ -31,6 +35,35 @@ async def test_ticket_counts_once_with_and_without_its_seconds(
         await ticket_importer.import_file(build_file(*tickets))
 
     assert len(await list_sale_totals(owner_client)) == expected_count
+
+
+@pytest.mark.parametrize(
+    ("times", "expected_count"),
+    [(["10:30:15"], 1), (["10:30:00"], 1), (["10:30:15.250"], 1), (["10:30:15", "10:30:40"], 2)],
+)
+@pytest.mark.parametrize("is_file_first", [True, False])
+async def test_file_without_seconds_and_api_with_seconds_count_once(
+    owner_client, ticket_importer, store, times, expected_count, is_file_first
+):
+    if is_file_first:
+        await ticket_importer.import_file(build_file("10:30;"))
+    for time in times:
+        await send_tickets(owner_client, build_ticket(store, at=f"2026-03-14T{time}"))
+    await ticket_importer.import_file(build_file("10:30;"))
+
+    assert len(await list_sale_totals(owner_client)) == expected_count
+
+
+async def test_two_versions_of_a_file_confirmed_at_once_add_each_ticket_once(ticket_importer):
+    minutes = [f"{hour:02}:{minute:02}" for hour in range(8, 18) for minute in range(60)]
+    jobs = [
+        await ticket_importer.preview_file(build_file(*(minute + suffix for minute in minutes)))
+        for suffix in (":15;", ";")
+    ]
+
+    jobs = await asyncio.gather(*map(ticket_importer.confirm_job, jobs))
+
+    assert sum(job["rowCounts"]["create"] for job in jobs) == 600
 
 
 async def test_stored_ticket_under_a_new_terminal_name_is_a_warning(

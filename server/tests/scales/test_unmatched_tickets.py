@@ -47,6 +47,26 @@ async def test_plu_of_an_archived_item_is_unknown(owner_client, store, item):
     }
 
 
+async def test_weighed_ticket_of_a_unit_item_waits_with_its_cause(owner_client, store):
+    await create_item(owner_client, name="Burger", unit="unit", plu=105)
+
+    body = await send_tickets(owner_client, build_ticket(store, plu=105))
+
+    [group] = await get_results(owner_client, "/scale/unmatched-plus")
+    assert (get_counts(body), body["errors"]) == ({"unmatchedCount": 1}, [])
+    assert (group["itemUnit"], group["weighedTicketCount"], group["total"]) == ("unit", 1, "9.00")
+
+
+async def test_weighed_ticket_of_a_unit_item_can_be_sold_as_another_item(owner_client, store, item):
+    await create_item(owner_client, name="Burger", unit="unit", plu=105)
+    await send_tickets(owner_client, build_ticket(store, plu=105))
+    [ticket] = await list_tickets(owner_client)
+
+    await post_json(owner_client, f"/scale/tickets/{ticket['id']}/match", itemId=item["id"])
+
+    assert await list_sale_totals(owner_client) == ["9.00"]
+
+
 @pytest.mark.usefixtures("ticket_path")
 async def test_unmatched_tickets_are_grouped_by_plu(owner_client):
     await create_item(owner_client, name="Liver", plu=901)

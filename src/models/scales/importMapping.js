@@ -30,6 +30,7 @@ export const OPTIONAL_FIELDS = {
     'ticketNumber',
     'storeId',
     'voided',
+    'refund',
   ],
 };
 export const SETTINGS = {
