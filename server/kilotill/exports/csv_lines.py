@@ -1,4 +1,4 @@
-"""The SQL equivalent of `format_csv_rows`.
+"""CSV lines that open correctly in a spreadsheet set to the user's language.
 
 A year of tickets has millions of cells. Formatting them in Python would occupy the API process for
 seconds, so PostgreSQL returns finished lines.
@@ -22,9 +22,11 @@ from sqlalchemy import (
     func,
 )
 
-from kilotill.core.csv_export import DELIMITERS, FORMULA_PREFIXES, TEXT_MARKER
+from kilotill.core.csv_export import FORMULA_PREFIXES, TEXT_MARKER
 from kilotill.core.translation import Language
 from kilotill.exports.texts import ENUM_NAMES
+
+DELIMITERS = {"en": ",", "es": ";"}
 
 
 def build_csv_line(

@@ -27,10 +27,10 @@ def build_stock_value_export(scope: ReportScope) -> ExportTable:
     value = func.greatest(quantity, 0) * Item.cost
     columns: list[ExportColumn] = [
         (texts.STORE, Store.name),
-        (Translation(en="Category", es="Categoría"), Category.name),
+        (texts.CATEGORY, Category.name),
         (Translation(en="Item", es="Artículo"), Item.name),
         (Translation(en="Quantity", es="Cantidad"), quantity),
-        (Translation(en="Unit", es="Unidad"), Item.unit),
+        (texts.UNIT, Item.unit),
         (Translation(en="Cost with tax", es="Coste con impuestos"), Item.cost),
         (texts.TAX_RATE, func.trim_scale(Item.tax_rate, type_=Numeric)),
         (

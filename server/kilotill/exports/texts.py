@@ -17,6 +17,11 @@ TAX_ID = Translation(en="Tax ID", es="NIF")
 TAX_RATE = Translation(en="Tax rate (%)", es="Tipo de impuesto (%)")
 BASE = Translation(en="Base", es="Base imponible")
 TAX = Translation(en="Tax", es="Cuota")
+NAME = Translation(en="Name", es="Nombre")
+CATEGORY = Translation(en="Category", es="Categoría")
+UNIT = Translation(en="Unit", es="Unidad")
+PRICE = Translation(en="Price", es="Precio")
+PLU = Translation(en="PLU", es="PLU")
 TOTAL = Translation(en="Total", es="Total")
 
 

@@ -57,7 +57,7 @@ def build_payment_export(scope: ReportScope) -> ExportTable:
     columns: list[ExportColumn] = [
         (texts.DATE, Payment.date),
         (Translation(en="Type", es="Tipo"), Payment.direction),
-        (Translation(en="Name", es="Nombre"), func.coalesce(Customer.name, Supplier.name)),
+        (texts.NAME, func.coalesce(Customer.name, Supplier.name)),
         (texts.TAX_ID, func.coalesce(Customer.tax_id, Supplier.tax_id)),
         (texts.METHOD, Payment.method),
         (Translation(en="Till", es="Caja"), Store.name),

@@ -1,13 +1,14 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks, Form, Query, Response
+from fastapi import APIRouter, BackgroundTasks, Form, Query
+from fastapi.responses import StreamingResponse
 
 from kilotill.auth.dependencies import CurrentOwner
-from kilotill.core.csv_export import CSV_MEDIA_TYPE
 from kilotill.core.dependencies import Database, RequestLanguage
 from kilotill.core.jobs import is_worker_available
 from kilotill.core.pagination import Page
+from kilotill.exports.writer import CSV_RESPONSES, CsvWriter
 from kilotill.imports import item_export, links, schemas, service, upload_router
 from kilotill.imports.scheduling import schedule_processing
 from kilotill.imports.schemas import ImportResponse, build_import_response
@@ -60,16 +61,12 @@ async def create_upload_link(
     return schemas.UploadLinkResponse(path=path, expires_at=link.expires_at)
 
 
-@router.get("/item-export", response_class=Response, responses={200: {"content": {"text/csv": {}}}})
+@router.get("/item-export", response_class=StreamingResponse, responses=CSV_RESPONSES)
 async def export_items(
-    db: Database,
-    owner: CurrentOwner,
-    language: RequestLanguage,
-    query: Annotated[StoreQuery, Query()],
-) -> Response:
+    db: Database, writer: CsvWriter, owner: CurrentOwner, query: Annotated[StoreQuery, Query()]
+) -> StreamingResponse:
     store = await get_store(db, business_id=owner.business_id, store_id=query.store_id)
-    text = await item_export.export_items(db, store=store, language=language)
-    return Response(text, media_type=CSV_MEDIA_TYPE)
+    return await writer.build_response(item_export.build_item_export(store), file_name="items")
 
 
 @router.get("/{import_id}")

@@ -1,19 +1,21 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Body, Query, Response
+from fastapi import APIRouter, Body, Query
+from fastapi.responses import StreamingResponse
 from pydantic import SkipValidation
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.auth.dependencies import CurrentOwner
-from kilotill.core.csv_export import CSV_MEDIA_TYPE
 from kilotill.core.dependencies import Database, RequestLanguage
 from kilotill.core.pagination import Page, PageQuery
+from kilotill.exports.writer import CSV_RESPONSES, CsvWriter
 from kilotill.scales import keys, queries, resolution, schemas, terminals
 from kilotill.scales.batches import BatchReport
 from kilotill.scales.dependencies import CurrentTicketSender
 from kilotill.scales.ingestion import ingest_tickets
 from kilotill.scales.posting import split_into_chunks
+from kilotill.scales.price_list import build_price_list
 from kilotill.scales.schemas import ScaleKeyResponse, ScaleTicketResponse
 from kilotill.stores.schemas import StoreQuery, StoreResponse
 from kilotill.stores.service import get_store
@@ -142,12 +144,9 @@ async def list_scale_price_differences(
     return Page[schemas.ScalePriceDifference].model_validate(page)
 
 
-@router.get("/price-list", response_class=Response, responses={200: {"content": {"text/csv": {}}}})
-async def export_scale_price_list(
-    db: Database, owner: CurrentOwner, language: RequestLanguage
-) -> Response:
-    text = await terminals.export_price_list(db, business_id=owner.business_id, language=language)
-    return Response(text, media_type=CSV_MEDIA_TYPE)
+@router.get("/price-list", response_class=StreamingResponse, responses=CSV_RESPONSES)
+async def export_scale_price_list(writer: CsvWriter, owner: CurrentOwner) -> StreamingResponse:
+    return await writer.build_response(build_price_list(owner.business_id), file_name="price-list")
 
 
 @router.post("/keys", status_code=201)

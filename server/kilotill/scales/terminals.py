@@ -1,18 +1,15 @@
-"""What each of a store's scales last sent, and the prices that they should charge."""
+"""What each of a store's scales last sent, and where its prices differ from the items'."""
 
 from datetime import timedelta
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import Select, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
-from kilotill.core.csv_export import BYTE_ORDER_MARK, format_csv_rows
 from kilotill.core.pagination import PageQuery, RecordPage, fetch_page
-from kilotill.core.translation import Language
-from kilotill.items.models import Item, ItemUnit
+from kilotill.items.models import Item
 from kilotill.scales.models import LatestScaleTicket, ScaleTicket
 from kilotill.scales.queries import ITEM_HAS_TICKET_PLU
 from kilotill.stores.models import Store
@@ -20,15 +17,6 @@ from kilotill.stores.models import Store
 MAX_TERMINAL_COUNT = 50
 # Measured back from the store's newest ticket, so that a retired scale drops out.
 PRICE_COMPARISON_PERIOD = timedelta(days=30)
-
-PRICE_LIST_HEADERS = {
-    "en": ["PLU", "Name", "Unit", "Price"],
-    "es": ["PLU", "Nombre", "Unidad", "Precio"],
-}
-UNIT_NAMES = {
-    "en": {ItemUnit.KG: "kg", ItemUnit.UNIT: "unit"},
-    "es": {ItemUnit.KG: "kg", ItemUnit.UNIT: "unidad"},
-}
 
 
 async def list_latest_tickets(db: AsyncSession, *, store: Store) -> list[ScaleTicket]:
@@ -57,16 +45,6 @@ async def list_price_differences(
 
 async def count_price_differences(db: AsyncSession, *, store: Store) -> int:
     return await db.scalar(_select_differences(store).with_only_columns(func.count())) or 0
-
-
-async def export_price_list(db: AsyncSession, *, business_id: UUID, language: Language) -> str:
-    items = await db.execute(
-        select(Item.plu, Item.name, Item.unit, Item.price)
-        .where(Item.business_id == business_id, Item.active, Item.plu.is_not(None))
-        .order_by(Item.plu)
-    )
-    rows = [(plu, name, UNIT_NAMES[language][unit], price) for plu, name, unit, price in items]
-    return BYTE_ORDER_MARK + format_csv_rows([PRICE_LIST_HEADERS[language], *rows], language)
 
 
 def _select_differences(store: Store) -> Select[Any]:

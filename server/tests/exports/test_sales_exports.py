@@ -78,7 +78,7 @@ async def test_export_of_several_chunks_has_every_row_in_order(
     owner_client, store, item, monkeypatch
 ):
     monkeypatch.setattr("kilotill.exports.writer.CHUNK_ROW_COUNT", 2)
-    monkeypatch.setattr("kilotill.exports.router.CHUNK_BYTES", 50)
+    monkeypatch.setattr("kilotill.exports.writer.CHUNK_BYTES", 50)
     bodies = [build_sale(store=store, item=item) for _ in range(5)]
     await record_past_sales(owner_client, bodies=bodies, occurred_at=INSTANT)
 
