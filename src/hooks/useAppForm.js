@@ -46,6 +46,7 @@ export function useAppForm({ onSubmit, ...options }) {
 
   return {
     ...form,
+    clientId,
     mountedFieldNames,
     submitError,
     isDirty: form.formState.isDirty,

@@ -2,6 +2,7 @@ import { getEnv, types } from 'mobx-state-tree';
 
 import * as membersApi from '../../services/api/members';
 import { getProfile } from '../../services/api/profile';
+import { createOrUpdateRecord } from '../core/createOrUpdate';
 import { defineQuery } from '../core/queries';
 
 // A member includes their open time entry.
@@ -16,7 +17,12 @@ export const EmployeeStore = types
   .actions(self => {
     const { http } = getEnv(self);
     return {
-      inviteMember: body => membersApi.inviteMember(http, body),
+      inviteMember: body =>
+        createOrUpdateRecord(http, body, {
+          createRecord: membersApi.inviteMember,
+          listRecords: membersApi.listMembers,
+          updateRecord: membersApi.updateMember,
+        }),
       updateMember: (memberId, body) =>
         membersApi.updateMember(http, memberId, body),
       reissueInviteCode: memberId =>

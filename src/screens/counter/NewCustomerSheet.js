@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet, MoneyField, showToast, TextField } from '../../components';
+import { FormSheet, MoneyField, showToast } from '../../components';
 import { useAppForm, useAppStore } from '../../hooks';
 import { parseDecimal } from '../../utils/decimalInput';
+import { PartyNameField } from '../parties/PartyNameField';
 
 /** Creates a customer with only what an account sale needs. `onCreated` gets their id. */
 export function NewCustomerSheet({ onCreated, onClose }) {
@@ -10,8 +11,9 @@ export function NewCustomerSheet({ onCreated, onClose }) {
   const { customers } = useAppStore();
   const form = useAppForm({
     defaultValues: { name: '', creditLimit: '' },
-    async onSubmit({ name, creditLimit }) {
+    async onSubmit({ name, creditLimit }, { clientId }) {
       const customer = await customers.createCustomer({
+        clientId,
         name,
         creditLimit: parseDecimal(creditLimit),
       });
@@ -23,11 +25,9 @@ export function NewCustomerSheet({ onCreated, onClose }) {
 
   return (
     <FormSheet form={form} title={t('counter.newCustomer')} onClose={onClose}>
-      <TextField
+      <PartyNameField
         form={form}
-        name="name"
-        label={t('common.name')}
-        autoCapitalize="words"
+        activeQuery={customers.activeCustomers}
         autoFocus
         nextName="creditLimit"
       />

@@ -57,7 +57,7 @@ function CustomerForm({ customer }) {
 
   const form = useAppForm({
     values: savedValues,
-    async onSubmit(values) {
+    async onSubmit(values, { clientId }) {
       const body = buildCustomerBody(values);
       if (customer) {
         await customers.updateCustomer(
@@ -66,7 +66,7 @@ function CustomerForm({ customer }) {
         );
         navigation.goBack();
       } else {
-        const { id } = await customers.createCustomer(body);
+        const { id } = await customers.createCustomer({ ...body, clientId });
         navigation.replace(ROUTES.CUSTOMER_DETAIL, { customerId: id });
       }
       showToast(t('common.recordSaved', { name: body.name.trim() }));

@@ -53,7 +53,7 @@ function EmployeeForm({ member }) {
   };
   const form = useAppForm({
     values: savedValues,
-    async onSubmit(values) {
+    async onSubmit(values, { clientId }) {
       const body = buildBody(values);
       if (member) {
         await employees.updateMember(
@@ -63,7 +63,7 @@ function EmployeeForm({ member }) {
         showToast(t('common.saved'));
         navigation.goBack();
       } else {
-        const { id } = await employees.inviteMember(body);
+        const { id } = await employees.inviteMember({ ...body, clientId });
         showToast(t('employees.codeCreated'));
         navigation.replace(ROUTES.EMPLOYEE_DETAIL, { memberId: id });
       }

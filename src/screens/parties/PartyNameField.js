@@ -12,9 +12,13 @@ import { normalizeSearchText } from '../../utils/text';
 export const PartyNameField = observer(function PartyNameField({
   form,
   activeQuery,
+  ...inputProps
 }) {
   const { t } = useTranslation();
-  const parties = useQuery(activeQuery).data ?? [];
+  // After a lost response, the list includes the record that this form created.
+  const parties = (useQuery(activeQuery).data ?? []).filter(
+    party => party.clientId !== form.clientId,
+  );
 
   function validateName(text) {
     const matchesText = name =>
@@ -35,6 +39,7 @@ export const PartyNameField = observer(function PartyNameField({
       autoCapitalize="words"
       validate={validateName}
       nextName="taxId"
+      {...inputProps}
     />
   );
 });

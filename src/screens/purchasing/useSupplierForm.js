@@ -33,14 +33,14 @@ export function useSupplierForm({ supplier, onSaved }) {
 
   return useAppForm({
     values: savedValues,
-    async onSubmit(values) {
+    async onSubmit(values, { clientId }) {
       const body = buildSupplierBody(values);
       const savedSupplier = supplier
         ? await purchasing.updateSupplier(
             supplier.id,
             pickChanges(body, buildSupplierBody(savedValues)),
           )
-        : await purchasing.createSupplier(body);
+        : await purchasing.createSupplier({ ...body, clientId });
       showToast(t('common.recordSaved', { name: savedSupplier.name }));
       onSaved(savedSupplier);
     },
