@@ -114,7 +114,7 @@ test('an outdated price updates the cart and says why', async ({
   await phone.tapButton('Complete sale');
 
   await expect(phone.getByRole('alert')).toContainText(
-    'The price of Mince is now 14.00',
+    'The price of Mince is now €14.00',
   );
   await expect(phone.getByRole('group', 'Total to pay: €10.50')).toBeVisible();
 });

@@ -51,7 +51,7 @@ test('a fixed cut of chosen items warns about the cost and can be undone', async
 
   await typeChange(phone, 'Fixed amount', '12', 'Decrease');
   await expect(phone.getByRole('alert')).toHaveText(
-    'Mince would go from 12.00 to 0.00. A price must be at least 0.01.',
+    'Mince would go from €12.00 to €0.00. A price must be at least €0.01.',
   );
   await expect(phone.getButton('Update prices')).toBeDisabled();
 
@@ -105,7 +105,7 @@ test('a price edited after the preview refuses the change and reloads the previe
 
   await phone.tapButton('Update 2 prices');
 
-  await expect(phone.getText(/^Mince is now 20.00, not 12.00/)).toBeVisible();
+  await expect(phone.getText(/^Mince is now €20.00, not €12.00/)).toBeVisible();
   await expect(phone.getText('€20.00 → €22.00')).toBeVisible();
   expect(await getPrices(shop)).toEqual({ Mince: '20.00', Burger: '2.21' });
 });

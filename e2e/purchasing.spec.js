@@ -72,7 +72,7 @@ test('check 5: an invoice is paid in parts and refuses an overpayment', async ({
   await phone.tapButton('Record payment');
   await submitPayment(phone, '50');
   await expect(
-    phone.getText("You owe Sierra Meats 40.00, so you can't pay 50.00."),
+    phone.getText("You owe Sierra Meats €40.00, so you can't pay €50.00."),
   ).toBeVisible();
   await expect(phone.getField('Amount')).toHaveValue('50');
 

@@ -54,7 +54,7 @@ test('a supplier payment goes to the chosen invoice and keeps the form when refu
 
   await phone.fillFields({ Amount: '20', 'Invoice F-2': '25' });
   await phone.tapButton('Save payment');
-  await expect(phone.getText(/^You have allocated 25.00/)).toBeVisible();
+  await expect(phone.getText(/^You have allocated €25.00/)).toBeVisible();
   await phone.fillFields({ Amount: '25' });
   await phone.tapButton('Save payment');
 

@@ -1,3 +1,4 @@
+import vectors from '../../test-vectors/money.json';
 import { createFormatter } from './formatter';
 
 function buildFormatter(options) {
@@ -15,6 +16,13 @@ test.each([
 ])('money follows the language %s', (language, expected) => {
   expect(buildFormatter({ language }).formatMoney('12840.60')).toBe(expected);
 });
+
+test.each(vectors.formattedAmounts)(
+  '$amount $currency in $language matches the server',
+  ({ amount, expected, ...options }) => {
+    expect(buildFormatter(options).formatMoney(amount)).toBe(expected);
+  },
+);
 
 test('every currency shows two decimals', () => {
   expect(buildFormatter({ currency: 'JPY' }).formatMoney('500.00')).toBe(

@@ -5,6 +5,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from kilotill.auth.service import get_signed_in_member
 from kilotill.auth.tokens import AccessClaims, decode_access_token
+from kilotill.core.currency import set_message_currency
 from kilotill.core.dependencies import Database
 from kilotill.core.errors import ForbiddenError, NotAuthenticatedError
 from kilotill.members.models import Member
@@ -24,7 +25,9 @@ CurrentClaims = Annotated[AccessClaims, Depends(require_claims)]
 
 
 async def require_member(claims: CurrentClaims, db: Database) -> Member:
-    return await get_signed_in_member(db, claims=claims)
+    member = await get_signed_in_member(db, claims=claims)
+    set_message_currency(member.business.currency)
+    return member
 
 
 CurrentMember = Annotated[Member, Depends(require_member)]

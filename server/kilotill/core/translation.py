@@ -2,10 +2,13 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from string import Formatter
 from typing import Literal, get_args
 
 from babel.dates import format_date
 from babel.numbers import get_decimal_symbol
+
+from kilotill.core.currency import format_money
 
 Language = Literal["en", "es"]
 
@@ -17,25 +20,32 @@ def parse_language(accept_language: str) -> Language:
 
 @dataclass(frozen=True)
 class Translation:
-    """A user-facing `str.format` template in each supported language."""
+    """A user-facing `str.format` template in each supported language.
+
+    A placeholder such as `{total:money}` is shown in the business's currency.
+    """
 
     en: str
     es: str
 
     def format_text(self, language: Language, parameters: Mapping[str, object]) -> str:
         template = self.es if language == "es" else self.en
-        return template.format_map(
-            {name: _format_parameter(value, language) for name, value in parameters.items()}
-        )
+        return _ParameterFormatter(language).vformat(template, (), parameters)
 
     def format_texts(self, **parameters: object) -> dict[str, str]:
         """Return the text by language, for storing."""
         return {language: self.format_text(language, parameters) for language in get_args(Language)}
 
 
-def _format_parameter(value: object, language: Language) -> str:
-    if isinstance(value, Decimal):
-        return f"{value:f}".replace(".", get_decimal_symbol(language))
-    if isinstance(value, date):
-        return format_date(value, "d MMM y", locale=language)
-    return str(value)
+class _ParameterFormatter(Formatter):
+    def __init__(self, language: Language) -> None:
+        self.language = language
+
+    def format_field(self, value: object, format_spec: str) -> str:
+        if format_spec == "money" and isinstance(value, Decimal):
+            return format_money(value, self.language)
+        if isinstance(value, Decimal):
+            return f"{value:f}".replace(".", get_decimal_symbol(self.language))
+        if isinstance(value, date):
+            return format_date(value, "d MMM y", locale=self.language)
+        return str(value)

@@ -15,6 +15,7 @@ class CreditLimitExceededError(AppError):
     code = "credit_limit_exceeded"
     field = "customerId"
     user_message = Translation(
-        en="{name} has {available_credit} of credit left, and this sale is {total}.",
-        es="A {name} le quedan {available_credit} de crédito y esta venta es de {total}.",
+        en="{name} has {available_credit:money} of credit left, and this sale is {total:money}.",
+        es="A {name} le quedan {available_credit:money} de crédito y esta venta "
+        "es de {total:money}.",
     )

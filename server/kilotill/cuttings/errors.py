@@ -30,8 +30,8 @@ class CutsExceedInputError(AppError):
 class CutCostTooHighError(AppError):
     code = "cut_cost_too_high"
     user_message = Translation(
-        en="{name} would cost {cost} per kg. Check the weights.",
-        es="{name} costaría {cost} por kg. Revisa los pesos.",
+        en="{name} would cost {cost:money} per kg. Check the weights.",
+        es="{name} costaría {cost:money} por kg. Revisa los pesos.",
     )
 
 

@@ -7,7 +7,9 @@ from uuid import UUID
 from sqlalchemy import Select, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kilotill.businesses.models import Business
 from kilotill.core.bulk import build_bulk_insert, encode_rows
+from kilotill.core.currency import set_message_currency
 from kilotill.core.dates import get_now
 from kilotill.core.errors import AppError
 from kilotill.imports import item_import, ticket_import
@@ -57,6 +59,8 @@ async def run_next_step(db: AsyncSession, *, job_id: UUID, chunk_size: int = CHU
     job = await db.scalar(_select_for_processing(job_id, skip_locked=False))
     if job is None:
         return False
+    business = await db.get_one(Business, job.business_id)
+    set_message_currency(business.currency)
     if job.confirmed_at:
         await _apply_chunk(db, job, chunk_size)
     else:

@@ -46,8 +46,8 @@ UNNAMED_TERMINAL = Translation(
     "balanza o contará dos veces.",
 )
 TOTAL_MISMATCH = Translation(
-    en="Weight × price is {formula_total}, not {total}. The sale goes to Review.",
-    es="Peso × precio da {formula_total}, no {total}. La venta irá a Revisión.",
+    en="Weight × price is {formula_total:money}, not {total:money}. The sale goes to Review.",
+    es="Peso × precio da {formula_total:money}, no {total:money}. La venta irá a Revisión.",
 )
 WEIGHED_UNIT_ITEM = Translation(
     en="{name} goes by the unit, but this weighs {weight} kg, so it waits in unmatched tickets.",

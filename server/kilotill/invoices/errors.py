@@ -82,6 +82,6 @@ class InvoiceCancelledError(AppError):
 class InvoiceHasPaymentsError(AppError):
     code = "invoice_has_payments"
     user_message = Translation(
-        en="{paid} of invoice {number} has been paid. Reverse its payments first.",
-        es="Ya se han pagado {paid} de la factura {number}. Revierte primero sus pagos.",
+        en="{paid:money} of invoice {number} has been paid. Reverse its payments first.",
+        es="Ya se han pagado {paid:money} de la factura {number}. Revierte primero sus pagos.",
     )

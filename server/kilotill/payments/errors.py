@@ -6,16 +6,16 @@ class PaymentExceedsBalanceError(AppError):
     code = "payment_exceeds_balance"
     field = "amount"
     user_message = Translation(
-        en="You owe {name} {balance}, so you can't pay {amount}.",
-        es="Debes {balance} a {name}, así que no puedes pagar {amount}.",
+        en="You owe {name} {balance:money}, so you can't pay {amount:money}.",
+        es="Debes {balance:money} a {name}, así que no puedes pagar {amount:money}.",
     )
 
 
 class AllocationExceedsOutstandingError(AppError):
     code = "allocation_exceeds_outstanding"
     user_message = Translation(
-        en="{number} has {outstanding} left to pay, so it can't take {amount}.",
-        es="A {number} le quedan {outstanding} por pagar, así que no admite {amount}.",
+        en="{number} has {outstanding:money} left to pay, so it can't take {amount:money}.",
+        es="A {number} le quedan {outstanding:money} por pagar, así que no admite {amount:money}.",
     )
 
 
@@ -23,8 +23,8 @@ class AllocationsExceedAmountError(AppError):
     code = "allocations_exceed_amount"
     field = "amount"
     user_message = Translation(
-        en="You have allocated {allocated}, which is more than the amount, {amount}.",
-        es="Has asignado {allocated}, que es más que el importe, {amount}.",
+        en="You have allocated {allocated:money}, which is more than the amount, {amount:money}.",
+        es="Has asignado {allocated:money}, que es más que el importe, {amount:money}.",
     )
 
 
@@ -46,6 +46,6 @@ class CashSessionNotAllowedError(AppError):
 class PaymentAlreadyReversedError(AppError):
     code = "payment_already_reversed"
     user_message = Translation(
-        en="This payment of {amount} has already been reversed.",
-        es="Este pago de {amount} ya se ha revertido.",
+        en="This payment of {amount:money} has already been reversed.",
+        es="Este pago de {amount:money} ya se ha revertido.",
     )

@@ -30,8 +30,10 @@ class NewPriceTooLowError(AppError):
     code = "new_price_too_low"
     field = "changeValue"
     user_message = Translation(
-        en="{name} would go from {old_price} to {new_price}. A price must be at least {limit}.",
-        es="{name} pasaría de {old_price} a {new_price}. El precio mínimo es {limit}.",
+        en="{name} would go from {old_price:money} to {new_price:money}. "
+        "A price must be at least {limit:money}.",
+        es="{name} pasaría de {old_price:money} a {new_price:money}. "
+        "El precio mínimo es {limit:money}.",
     )
 
 
@@ -39,8 +41,10 @@ class NewPriceTooHighError(AppError):
     code = "new_price_too_high"
     field = "changeValue"
     user_message = Translation(
-        en="{name} would go from {old_price} to {new_price}. A price can't be over {limit}.",
-        es="{name} pasaría de {old_price} a {new_price}. El precio máximo es {limit}.",
+        en="{name} would go from {old_price:money} to {new_price:money}. "
+        "A price can't be over {limit:money}.",
+        es="{name} pasaría de {old_price:money} a {new_price:money}. "
+        "El precio máximo es {limit:money}.",
     )
 
 
@@ -55,8 +59,10 @@ class NoPriceChangedError(AppError):
 class PreviewOutdatedError(AppError):
     code = "preview_outdated"
     user_message = Translation(
-        en="{name} is now {item_price}, not {old_price}. Nothing was changed: check the preview.",
-        es="{name} ahora vale {item_price}, no {old_price}. No se ha cambiado nada: revísalo.",
+        en="{name} is now {item_price:money}, not {old_price:money}. "
+        "Nothing was changed: check the preview.",
+        es="{name} ahora vale {item_price:money}, no {old_price:money}. "
+        "No se ha cambiado nada: revísalo.",
     )
 
 
@@ -78,6 +84,8 @@ class PriceChangeNotLatestError(AppError):
 class ItemRepricedError(AppError):
     code = "item_repriced"
     user_message = Translation(
-        en="This can't be undone: {name} has since gone from {new_price} to {item_price}.",
-        es="No se puede deshacer: {name} ha pasado después de {new_price} a {item_price}.",
+        en="This can't be undone: {name} has since gone from {new_price:money} "
+        "to {item_price:money}.",
+        es="No se puede deshacer: {name} ha pasado después de {new_price:money} "
+        "a {item_price:money}.",
     )

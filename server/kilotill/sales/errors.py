@@ -5,8 +5,8 @@ from kilotill.core.translation import Translation
 class PriceChangedError(AppError):
     code = "price_changed"
     user_message = Translation(
-        en="The price of {name} is now {item_price}, not {line_price}.",
-        es="El precio de {name} ahora es {item_price}, no {line_price}.",
+        en="The price of {name} is now {item_price:money}, not {line_price:money}.",
+        es="El precio de {name} ahora es {item_price:money}, no {line_price:money}.",
     )
 
 

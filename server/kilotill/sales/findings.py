@@ -13,12 +13,14 @@ from kilotill.review.recording import add_review_items
 from kilotill.sales.models import Sale, SaleLine, SaleSource
 
 PRICE_DIFFERENCE = Translation(
-    en="{name} was charged at {line_price}, but its price is {item_price}.",
-    es="{name} se cobró a {line_price}, pero su precio es {item_price}.",
+    en="{name} was charged at {line_price:money}, but its price is {item_price:money}.",
+    es="{name} se cobró a {line_price:money}, pero su precio es {item_price:money}.",
 )
 TOTAL_MISMATCH = Translation(
-    en="The scale charged {line_total} for {name}, but {quantity} × {price} is {formula_total}.",
-    es="La balanza cobró {line_total} por {name}, pero {quantity} × {price} son {formula_total}.",
+    en="The scale charged {line_total:money} for {name}, but {quantity} × "
+    "{price:money} is {formula_total:money}.",
+    es="La balanza cobró {line_total:money} por {name}, pero {quantity} × "
+    "{price:money} son {formula_total:money}.",
 )
 
 

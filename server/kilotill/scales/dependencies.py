@@ -7,6 +7,7 @@ from fastapi.security import APIKeyHeader
 
 from kilotill.auth import dependencies as auth
 from kilotill.businesses.models import Business
+from kilotill.core.currency import set_message_currency
 from kilotill.core.dependencies import Database
 from kilotill.scales.keys import authenticate_key
 
@@ -27,7 +28,9 @@ async def require_ticket_sender(
 ) -> TicketSender:
     if secret:
         key = await authenticate_key(db, secret=secret)
-        return TicketSender(await db.get_one(Business, key.business_id), key.store_id)
+        business = await db.get_one(Business, key.business_id)
+        set_message_currency(business.currency)
+        return TicketSender(business, key.store_id)
     member = await auth.require_member(await auth.require_claims(bearer), db)
     owner = await auth.require_owner(member)
     return TicketSender(owner.business, None)

@@ -15,6 +15,6 @@ class DocumentTotalOutOfRangeError(AppError):
     code = "document_total_out_of_range"
     field = "lines"
     user_message = Translation(
-        en="The lines add up to {total}. The total must be between 0 and {max_total}.",
-        es="Las líneas suman {total}. El total debe estar entre 0 y {max_total}.",
+        en="The lines add up to {total:money}. The total must be between 0 and {max_total:money}.",
+        es="Las líneas suman {total:money}. El total debe estar entre 0 y {max_total:money}.",
     )

@@ -4,6 +4,7 @@ from decimal import Decimal
 import pytest
 
 from dev.environment import ROOT_DIRECTORY
+from kilotill.core.currency import format_money, set_message_currency
 from kilotill.core.money import calculate_line_total
 from tests.support.items import create_item
 from tests.support.sales import build_line, create_sale
@@ -16,6 +17,13 @@ def test_line_total_matches_vector(vector):
     total = calculate_line_total(Decimal(vector["quantity"]), Decimal(vector["price"]))
 
     assert str(total) == vector["expected"]
+
+
+@pytest.mark.parametrize("vector", VECTORS["formattedAmounts"])
+def test_formatted_amount_matches_vector(vector):
+    set_message_currency(vector["currency"])
+
+    assert format_money(Decimal(vector["amount"]), vector["language"]) == vector["expected"]
 
 
 @pytest.mark.parametrize("vector", VECTORS["documents"], ids=lambda vector: vector["name"])

@@ -59,7 +59,9 @@ async def test_blocked_sale_names_the_amounts_and_writes_nothing(
 
     response = await submit_sale(owner_client)
 
-    assert response.json()["message"] == "Casa Paco has 4.00 of credit left, and this sale is 9.00."
+    assert (
+        response.json()["message"] == "Casa Paco has €4.00 of credit left, and this sale is €9.00."
+    )
     assert await get_customer_balance(owner_client, customer=customer) == "96.00"
     assert await get_stock_quantity(owner_client, store=store, item=item) == "-8.000"
 

@@ -61,7 +61,7 @@ async def test_voided_sale_takes_no_collection(owner_client, customer, sell_on_a
         owner_client, party=customer, amount="9", allocations=[build_allocation(sale, "9")]
     )
 
-    assert response.json()["message"] == "#1 has 0.00 left to pay, so it can't take 9.00."
+    assert response.json()["message"] == "#1 has €0.00 left to pay, so it can't take €9.00."
 
 
 async def test_archived_customer_can_settle_their_debt(owner_client, customer, sell_on_account):

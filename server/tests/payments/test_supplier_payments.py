@@ -50,8 +50,8 @@ async def test_status_follows_the_paid_amount(
 @pytest.mark.parametrize(
     ("language", "expected_message"),
     [
-        ("en", "You owe Sierra Meats 40.00, so you can't pay 50.00."),
-        ("es", "Debes 40,00 a Sierra Meats, así que no puedes pagar 50,00."),
+        ("en", "You owe Sierra Meats €40.00, so you can't pay €50.00."),
+        ("es", "Debes 40,00\u00a0€ a Sierra Meats, así que no puedes pagar 50,00\u00a0€."),
     ],
 )
 async def test_overpayment_is_refused_with_its_amounts(

@@ -102,7 +102,7 @@ async def test_one_outdated_price_refuses_the_whole_change(owner_client, item):
     response = await post_price_change(owner_client, *lines)
 
     assert read_error(response) == (422, "preview_outdated")
-    assert response.json()["message"].startswith("Ribeye is now 31.00, not 29.90.")
+    assert response.json()["message"].startswith("Ribeye is now €31.00, not €29.90.")
     assert await get_price(owner_client, item) == "12.00"
     assert await get_results(owner_client, "/price-changes") == []
 

@@ -72,7 +72,7 @@ async def test_price_out_of_range_is_refused_by_name(
     )
 
     assert read_error(response) == (422, expected_code)
-    assert response.json()["message"].startswith("Mince would go from 12.00 to ")
+    assert response.json()["message"].startswith("Mince would go from €12.00 to ")
 
 
 async def test_preview_needs_exactly_one_selection(owner_client, item):

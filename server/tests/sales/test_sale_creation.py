@@ -76,7 +76,7 @@ async def test_outdated_price_is_refused_with_both_prices(owner_client, store, i
     response = await post_sale(owner_client, store=store, lines=[build_line(item, price="11.5")])
 
     assert response.json()["fields"] == {
-        "lines.0.price": "The price of Mince is now 12.00, not 11.50."
+        "lines.0.price": "The price of Mince is now €12.00, not €11.50."
     }
 
 

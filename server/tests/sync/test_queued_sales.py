@@ -126,7 +126,7 @@ async def test_differing_price_goes_to_review(owner_client, item, entry):
     await sync_entries(owner_client, entry)
 
     [review_item] = await list_review_items(owner_client)
-    assert review_item["message"] == "Mince was charged at 12.00, but its price is 13.00."
+    assert review_item["message"] == "Mince was charged at €12.00, but its price is €13.00."
 
 
 async def test_sale_of_a_since_archived_item_is_accepted(owner_client, item, entry):
