@@ -48,8 +48,8 @@ def upgrade() -> None:
         ["store_id", "plu", "weight_kg", "at"],
         unique=False,
     )
-    op.drop_column("scale_tickets", "occurrence_index")
     op.drop_column("scale_tickets", "fingerprint")
+    op.drop_column("scale_tickets", "occurrence_index")
     op.add_column("suppliers", sa.Column("client_id", sa.Uuid(), nullable=True))
     op.add_column("suppliers", sa.Column("request_hash", sa.Text(), nullable=True))
     op.create_unique_constraint(
