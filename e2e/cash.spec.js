@@ -29,7 +29,7 @@ test('a number field keeps a separator while it is typed', async ({
   await expect(field).toHaveValue('12.5');
 });
 
-test("the server's refusal appears under its field and keeps the input", async ({
+test('a third decimal is refused under its field, which keeps the input', async ({
   phone,
 }) => {
   await phone.tapButton('Cash in');

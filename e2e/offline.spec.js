@@ -65,7 +65,7 @@ test("a queued ticket's reference finds it before and after it syncs", async ({
 
   await expect(phone.getButton(/^Burger .* Waiting$/)).toBeVisible();
   await phone.setOffline(false);
-  await expect(phone.getButton(/^Burger .* #1 €2.21$/)).toBeVisible();
+  await expect(phone.getButton(/^Burger .* €2.21 #1$/)).toBeVisible();
 });
 
 test('edits that cannot queue are disabled', async ({ phone }) => {

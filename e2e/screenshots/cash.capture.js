@@ -1,8 +1,10 @@
 import logins from '../../dev/logins.json';
 import { createSale, openTill, registerShop } from '../support/api';
 import { expect } from '../support/fixtures';
+import { signInAndOpenFromMore } from '../support/navigation';
 import { sendTickets } from '../support/scales';
 import { defineCaptures, matchPrefix } from './defineCaptures';
+import { captureLoadStates } from './loadStates';
 
 defineCaptures('cash', async ({ phone, t, capture }) => {
   await phone.signIn(logins.owner);
@@ -81,5 +83,28 @@ defineCaptures(
     await capture('cash-session-adjusted');
     await phone.getText(t('cash.sessionSales')).scrollIntoViewIfNeeded();
     await capture('cash-session-corrections');
+    await phone.getButton(matchPrefix(t('cash.corrections.scaleCard'))).click();
+    await capture('cash-scale-card');
   },
 );
+
+defineCaptures('past sessions loading, failing and offline', async context => {
+  const { phone, t } = context;
+  const shop = await registerShop();
+  const session = await openTill(shop);
+  await shop.api.post(`/cash-sessions/${session.id}/close`, {
+    counted: '50.00',
+  });
+  await signInAndOpenFromMore(phone, shop.login, t('cash.title'));
+  await captureLoadStates(context, {
+    name: 'cash-history',
+    urlPattern: /\/api\/cash-sessions\?.*status=closed/,
+    openScreen: () => phone.tapButton(t('cash.pastSessions')),
+    hasOfflineState: false,
+  });
+  await captureLoadStates(context, {
+    name: 'cash-session',
+    urlPattern: `**/api/cash-sessions/${session.id}`,
+    openScreen: () => phone.tapButton(/\d\d:\d\d – /),
+  });
+});

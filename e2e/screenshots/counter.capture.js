@@ -1,5 +1,5 @@
 import logins from '../../dev/logins.json';
-import { registerShop } from '../support/api';
+import { openTill, registerShop } from '../support/api';
 import { enterMinceLabel, prepareScaleStore } from '../support/counter';
 import { expect } from '../support/fixtures';
 import { defineCaptures, matchPrefix } from './defineCaptures';
@@ -15,12 +15,20 @@ async function addWeight({ phone, t }, name, grams) {
   await phone.tapButton(t('common.add'));
 }
 
+async function fillCart(context) {
+  await addWeight(context, /Mince/, '750');
+  await addWeight(context, /Ribeye/, '420');
+  await context.phone.getButton(/Burger/).dblclick();
+}
+
 defineCaptures('counter', async ({ phone, t, capture }) => {
   await openCounter({ phone, t }, { login: logins.owner });
+  await expect(
+    phone.getButton(t('counter.itemGroups.topSellers')),
+  ).toBeVisible();
+  await capture('counter-top-sellers');
   await phone.tapButton('Beef');
-  await addWeight({ phone, t }, /Mince/, '750');
-  await addWeight({ phone, t }, /Ribeye/, '420');
-  await phone.getButton(/Burger/).dblclick();
+  await fillCart({ phone, t });
   await capture('counter');
   await phone.tapButton(/Sirloin/);
   await phone.tapKeys('640');
@@ -32,6 +40,21 @@ defineCaptures('counter', async ({ phone, t, capture }) => {
   await phone.tapButton(matchPrefix(t('counter.charge')));
   await phone.tapButton(/^€?30/);
   await capture('payment');
+});
+
+// A sale in the demo business would change the figures of other captures.
+defineCaptures('ticket', async ({ phone, t, capture }) => {
+  const shop = await registerShop();
+  await shop.api.patch('/business', {
+    address: 'Plaza del Mercado 4, Segovia',
+    taxId: 'B00000000',
+  });
+  await shop.createItem({ name: 'Ribeye', unit: 'kg', price: '29.90' });
+  await openTill(shop);
+  await openCounter({ phone, t }, shop);
+  await fillCart({ phone, t });
+  await phone.tapButton(matchPrefix(t('counter.charge')));
+  await phone.tapButton(/^€?30/);
   await phone.tapButton(t('counter.completeSale'));
   await expect(phone.getButton(t('counter.newSale'))).toBeVisible();
   await capture('ticket');
@@ -147,4 +170,6 @@ defineCaptures('a large sale offline', async ({ phone, t, capture }) => {
   await capture('sales-offline');
   await phone.tapTab(t('dashboard.tab'));
   await capture('dashboard-offline');
+  await phone.tapTab(t('settings.more'));
+  await capture('more-offline');
 });

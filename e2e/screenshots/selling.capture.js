@@ -28,7 +28,7 @@ defineCaptures('dashboard and sales', async ({ phone, t, capture }) => {
   await capture('sales-no-results');
   await phone.tapButton(t('common.clearSearch'));
   await phone
-    .getButton(new RegExp(`${t('sales.methods.cash')} · #`))
+    .getButton(new RegExp(`· ${t('sales.methods.cash')} `))
     .first()
     .click();
   await capture('sale-detail');
@@ -75,7 +75,7 @@ defineCaptures(
     await phone.signIn(login);
     await phone.tapTab(t('settings.more'));
     await expect(phone.getText(t('cash.tillIsOpen'))).toBeVisible();
-    await capture('more-employee');
+    await capture('more-employee-till');
     await phone.tapButton(matchPrefix(t('cash.countAndClose')));
     await phone.tapButton(t('cash.closeTill'));
     await capture('cash-close-blind-invalid');

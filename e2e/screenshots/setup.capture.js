@@ -1,29 +1,7 @@
 import logins from '../../dev/logins.json';
-import { generateLogin, registerBusiness, registerShop } from '../support/api';
+import { registerBusiness } from '../support/api';
 import { expect } from '../support/fixtures';
 import { defineCaptures, matchPrefix } from './defineCaptures';
-
-defineCaptures('sign-in', async ({ phone, t, capture }) => {
-  await phone.page.goto('/?server=none');
-  await expect(phone.getButton(t('auth.connect'))).toBeVisible();
-  await capture('server-address');
-
-  await phone.page.goto('/');
-  await phone.fillFields({
-    [t('common.email')]: generateLogin().email,
-    [t('common.password')]: 'wrong password',
-  });
-  await phone.tapButton(t('auth.signIn'));
-  await expect(phone.getByRole('alert')).toBeVisible();
-  await capture('sign-in-invalid');
-
-  await phone.tapButton(t('auth.createYourBusiness'));
-  await capture('create-business');
-  await phone.tapButton(t('auth.createBusiness'));
-  await capture('create-business-invalid');
-  await phone.tapButton(matchPrefix(t('settings.currency')));
-  await capture('create-business-currency');
-});
 
 defineCaptures('empty business', async ({ phone, t, capture }) => {
   await phone.signIn((await registerBusiness()).login);
@@ -67,57 +45,4 @@ defineCaptures('items', async ({ phone, t, capture }) => {
   await phone.fillFields({ [t('common.name')]: 'Smoked brisket' });
   await phone.tapButton(t('common.back'));
   await capture('item-form-discard');
-});
-
-defineCaptures('settings', async ({ phone, t, capture }) => {
-  await phone.signIn(logins.owner);
-  await phone.tapTab(t('settings.more'));
-  await capture('more');
-  await phone.tapButton(t('settings.title'));
-  await capture('settings');
-  const titlesByName = {
-    business: t('settings.businessDetails'),
-    stores: t('settings.stores'),
-    taxes: t('settings.taxes'),
-    password: t('settings.changePassword'),
-  };
-  for (const [name, title] of Object.entries(titlesByName)) {
-    await phone.tapButton(matchPrefix(title));
-    await capture(`settings-${name}`);
-    await phone.tapButton(t('common.back'));
-  }
-});
-
-defineCaptures('settings forms', async ({ phone, t, capture }) => {
-  await phone.signIn((await registerShop()).login);
-  await phone.tapTab(t('counter.title'));
-  await phone.tapButton(/Burger/);
-  await phone.tapTab(t('settings.more'));
-  await phone.tapButton(t('settings.title'));
-  const sheetButtonsByName = {
-    profile: /^Ana Ortega/,
-    language: matchPrefix(t('settings.language')),
-    'sign-out': t('auth.signOut'),
-  };
-  for (const [name, buttonName] of Object.entries(sheetButtonsByName)) {
-    await phone.tapButton(buttonName);
-    await capture(`settings-${name}`);
-    await phone.tapButton(t('common.close'));
-  }
-
-  await phone.tapButton(t('settings.changePassword'));
-  await phone.tapButton(t('common.save'));
-  await capture('settings-password-invalid');
-  await phone.tapButton(t('common.back'));
-  await phone.tapButton(matchPrefix(t('settings.stores')));
-  await phone.tapButton(/^Market Hall/);
-  await capture('settings-store-form');
-  await phone.tapButton(t('common.close'));
-  await phone.tapButton(t('common.back'));
-  await phone.tapButton(matchPrefix(t('settings.taxes')));
-  await phone.tapButton(/^10/);
-  await phone.fillFields({ [t('common.taxRate')]: '210' });
-  await phone.tapButton(t('common.save'));
-  await expect(phone.getText(/100/)).toBeVisible();
-  await capture('settings-tax-rate-invalid');
 });

@@ -10,6 +10,7 @@ export { useErrorMessage } from './useErrorMessage';
 export { useField } from './useField';
 export { useFormatter } from './useFormatter';
 export { useIsOffline } from './useIsOffline';
+export { useIsShortScreen } from './useIsShortScreen';
 export { useNow } from './useNow';
 export { usePriceText } from './usePriceText';
 export { useQuery } from './useQuery';

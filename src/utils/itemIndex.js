@@ -1,6 +1,7 @@
 import { generateItemCode, normalizeBarcode } from './barcodes';
 import { createSearchMatcher, normalizeSearchText } from './text';
 
+export const ALL_ITEMS_ID = 'all';
 export const TOP_SELLERS_ID = 'topSellers';
 
 /** Builds the lookups of a catalogue once, so that each keystroke only scans prepared names. */
@@ -38,14 +39,14 @@ export function createItemIndex(items, topSellerIds = []) {
     return exactItem ? [exactItem, ...matches] : matches;
   }
 
-  /** Returns the items of a category, or all items without `categoryId`. */
-  function listItems(categoryId) {
-    if (categoryId === TOP_SELLERS_ID) {
+  /** `groupId` is a category's id, `TOP_SELLERS_ID` or `ALL_ITEMS_ID`, which null also means. */
+  function listItems(groupId) {
+    if (groupId === TOP_SELLERS_ID) {
       return topSellerIds.map(itemId => itemsById.get(itemId));
     }
-    return categoryId
-      ? items.filter(item => item.categoryId === categoryId)
-      : items;
+    return !groupId || groupId === ALL_ITEMS_ID
+      ? items
+      : items.filter(item => item.categoryId === groupId);
   }
 
   return {

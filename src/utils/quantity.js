@@ -1,11 +1,15 @@
 import Big from 'big.js';
 
+import { MAX_UNIT_COUNT, MAX_WEIGHT } from '../constants/limits';
+
 const GRAMS_PER_KG = 1000;
-// 999.999 kg and 99,999 units.
-const SALE_DIGIT_LIMITS = { kg: 6, unit: 5 };
+const SALE_DIGIT_LIMITS = {
+  kg: convertQuantityToDigits(MAX_WEIGHT, 'kg').length,
+  unit: convertQuantityToDigits(MAX_UNIT_COUNT, 'unit').length,
+};
 
 // A delivery or a stock count can exceed a tonne.
-export const STOCK_DIGIT_LIMITS = { kg: 7, unit: 5 };
+export const STOCK_DIGIT_LIMITS = { ...SALE_DIGIT_LIMITS, kg: 7 };
 export const BACKSPACE_KEY = 'backspace';
 
 export function sumQuantities(quantities) {

@@ -1,14 +1,12 @@
 import Big from 'big.js';
 
-import { MAX_UNIT_COUNT } from '../constants/limits';
+import { MAX_UNIT_COUNT, MAX_WEIGHT } from '../constants/limits';
 import { hasValidCheckDigit, isEan13 } from './barcodes';
 import { calculateLineTotal, roundMoney } from './money';
 import { calculateQuantityFromTotal } from './quantity';
 
 // This file reads the EAN-13 codes that scales print. `test-vectors/barcodes.json` keeps it in
 // agreement with the server.
-
-const MAX_WEIGHT = '999.999';
 
 export const LABEL_PREFIXES = [
   '02',

@@ -10,7 +10,7 @@ import { IconTile } from './IconTile';
 
 /**
  * A row of a list: an `icon` or `leading` element, a title over a subtitle, and at the end a
- * `value` over a `badge`, a `trailing` element or a chevron.
+ * `value` over a `valueCaption` and a `badge`, a `trailing` element or a chevron.
  */
 export function ListRow({
   icon,
@@ -21,6 +21,7 @@ export function ListRow({
   subtitle,
   value,
   valueColor,
+  valueCaption,
   isValueStruck = false,
   badge,
   trailing,
@@ -52,6 +53,11 @@ export function ListRow({
               style={isValueStruck && styles.struck}
             >
               {value}
+            </AppText>
+          )}
+          {Boolean(valueCaption) && (
+            <AppText variant="caption" color="muted" align="right">
+              {valueCaption}
             </AppText>
           )}
           {badge}

@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TagCrossIcon } from '../../assets/icons';
 import { radii, sizes } from '../../constants/theme';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { BACKSPACE_KEY } from '../../utils/quantity';
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
@@ -16,11 +17,10 @@ const KEY_ROWS = [
   ['7', '8', '9'],
   ['00', '0', BACKSPACE_KEY],
 ];
-const SHORT_SCREEN_HEIGHT = 720;
 
 export const Keypad = memo(function Keypad({ onKeyPress }) {
   const { t } = useTranslation();
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   return (
     <Column gap="sm">
       {KEY_ROWS.map(keys => (

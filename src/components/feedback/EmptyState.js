@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
 import { Column } from '../base/Stack';
@@ -8,13 +9,18 @@ import { Surface } from '../base/Surface';
 
 /** An icon, a title and one line of help. `children` are the buttons of the next action. */
 export function EmptyState({ icon, tone = 'blue', title, message, children }) {
+  const circleSize = useIsShortScreen() ? 88 : 120;
+
   return (
     <Column gap="sm" align="center" style={styles.container}>
-      <Surface color={`${tone}Tint`} style={styles.circle}>
+      <Surface
+        color={`${tone}Tint`}
+        style={[styles.circle, { width: circleSize, height: circleSize }]}
+      >
         <Icon
           icon={icon}
           color={tone === 'blue' ? 'primary' : tone}
-          size={60}
+          size={circleSize / 2}
           variant="Bulk"
         />
       </Surface>
@@ -39,8 +45,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   circle: {
-    width: 120,
-    height: 120,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: spacing.md,

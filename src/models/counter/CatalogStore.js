@@ -6,7 +6,11 @@ import {
   readCatalog,
   writeCatalog,
 } from '../../services/storage/catalogStorage';
-import { createItemIndex, TOP_SELLERS_ID } from '../../utils/itemIndex';
+import {
+  ALL_ITEMS_ID,
+  createItemIndex,
+  TOP_SELLERS_ID,
+} from '../../utils/itemIndex';
 
 const TOPICS = ['item', 'category', 'cashSession', 'customer'];
 
@@ -19,16 +23,17 @@ export const CatalogStore = types
     itemIndex: createItemIndex([]),
   }))
   .views(self => ({
-    /** The categories that have items, in the counter's order. Top sellers have no name. */
-    get usedCategories() {
+    /** The counter's chips in order: top sellers if any, all items, then each category with items. */
+    get itemGroups() {
       const categoryIds = new Set(
         self.itemIndex.listItems().map(item => item.categoryId),
       );
       const { categories = [], topSellerIds = [] } = self.data ?? {};
-      const usedCategories = categories.filter(({ id }) => categoryIds.has(id));
-      return topSellerIds.length > 0
-        ? [{ id: TOP_SELLERS_ID }, ...usedCategories]
-        : usedCategories;
+      return [
+        ...(topSellerIds.length > 0 ? [{ id: TOP_SELLERS_ID }] : []),
+        { id: ALL_ITEMS_ID },
+        ...categories.filter(({ id }) => categoryIds.has(id)),
+      ];
     },
   }))
   .actions(self => {

@@ -14,7 +14,7 @@ import {
   SectionHeader,
 } from '../../components';
 import { ROUTES } from '../../constants/routes';
-import { useAppStore, useDisclosure, useQuery } from '../../hooks';
+import { useAppStore, useDisclosure, useQuery, useToday } from '../../hooks';
 import { CashSessionRow } from './CashSessionRow';
 import { CloseTillSheet } from './CloseTillSheet';
 import { OpenSessionView } from './OpenSessionView';
@@ -24,6 +24,7 @@ import { UncoveredSalesNotice } from './UncoveredSalesNotice';
 export const CashScreen = observer(function CashScreen({ navigation }) {
   const { t } = useTranslation();
   const { cash, profile } = useAppStore();
+  const today = useToday();
   const store = profile.currentStore;
   const result = useQuery(cash.latestSession, store.id);
   const session = result.data;
@@ -57,7 +58,7 @@ export const CashScreen = observer(function CashScreen({ navigation }) {
       }
     >
       <ScrollContent onRefresh={result.load}>
-        <UncoveredSalesNotice storeId={store.id} day={profile.getToday()} />
+        <UncoveredSalesNotice storeId={store.id} day={today} />
         <QueryView
           result={result}
           skeleton={<ListSkeleton headerHeight={130} rowCount={4} />}

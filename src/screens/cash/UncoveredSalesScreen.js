@@ -10,7 +10,7 @@ import {
   EmptyState,
   ScreenContainer,
 } from '../../components';
-import { useAppStore } from '../../hooks';
+import { useAppStore, useToday } from '../../hooks';
 import { getPeriodRange } from '../../utils/dates';
 import { SaleList } from '../sales/SaleList';
 import { UNCOVERED_SALE_FILTERS } from './UncoveredSalesNotice';
@@ -22,7 +22,7 @@ export const UncoveredSalesScreen = observer(function UncoveredSalesScreen({
   const { storeId, day } = route.params;
   const { t } = useTranslation();
   const { profile } = useAppStore();
-  const today = profile.getToday();
+  const today = useToday();
   const [dates, setDates] = useState(
     day === today
       ? { period: 'today' }

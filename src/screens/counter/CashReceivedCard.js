@@ -14,7 +14,6 @@ import { useAppForm, useDisclosure, useFormatter } from '../../hooks';
 import { parseDecimal } from '../../utils/decimalInput';
 import {
   getSign,
-  hasWholeCents,
   roundMoney,
   subtractMoney,
   suggestCashAmounts,
@@ -93,9 +92,6 @@ function CashAmountSheet({ total, onChange, onClose }) {
   });
 
   function validateAmount(amount) {
-    if (!hasWholeCents(amount)) {
-      return t('common.tooManyDecimals');
-    }
     return (
       getSign(subtractMoney(amount, total)) >= 0 ||
       t('counter.cashTooLow', { total: formatMoney(total) })

@@ -1,9 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
-import { ShopIcon } from '../../assets/icons';
 import {
-  IconButton,
   QueryView,
   Row,
   ScreenContainer,
@@ -11,9 +9,9 @@ import {
   Skeleton,
   SkeletonBlock,
 } from '../../components';
-import { useAppStore, useDisclosure } from '../../hooks';
+import { useAppStore } from '../../hooks';
 import { FirstItemPrompt } from '../items/FirstItemPrompt';
-import { StorePickerSheet } from '../settings/StorePickerSheet';
+import { StoreSwitchButton } from '../settings/StoreSwitchButton';
 import { ChargeBar } from './ChargeBar';
 import { ItemBrowser } from './ItemBrowser';
 import { ParkedCartsButton } from './ParkedCartsButton';
@@ -23,7 +21,6 @@ const SKELETON_ROW_COUNT = 5;
 export const CounterScreen = observer(function CounterScreen() {
   const { t } = useTranslation();
   const { catalog, profile } = useAppStore();
-  const storePicker = useDisclosure();
   const hasSeveralStores = profile.activeStores.length > 1;
   const { data, error, load } = catalog;
 
@@ -32,15 +29,7 @@ export const CounterScreen = observer(function CounterScreen() {
       title={t('counter.title')}
       actions={<ParkedCartsButton />}
       subtitle={hasSeveralStores && profile.currentStore.name}
-      leading={
-        hasSeveralStores && (
-          <IconButton
-            icon={ShopIcon}
-            label={t('settings.changeStore')}
-            onPress={storePicker.open}
-          />
-        )
-      }
+      leading={<StoreSwitchButton />}
     >
       {data?.items.length > 0 ? (
         <ItemBrowser />
@@ -55,7 +44,6 @@ export const CounterScreen = observer(function CounterScreen() {
         </ScrollContent>
       )}
       <ChargeBar />
-      {storePicker.isOpen && <StorePickerSheet onClose={storePicker.close} />}
     </ScreenContainer>
   );
 });

@@ -10,6 +10,7 @@ import {
   Toolbar,
 } from '../../components';
 import { useAppStore } from '../../hooks';
+import { ALL_ITEMS_ID } from '../../utils/itemIndex';
 import { CounterEntrySheets } from '../scanning/CounterEntrySheets';
 import { ScanSearchField } from '../scanning/ScanSearchField';
 import { useCounterEntry } from '../scanning/useCounterEntry';
@@ -19,22 +20,25 @@ import { ItemGrid } from './ItemGrid';
 export const ItemBrowser = observer(function ItemBrowser() {
   const { t } = useTranslation();
   const { catalog } = useAppStore();
-  const { itemIndex, usedCategories } = catalog;
+  const { itemIndex, itemGroups } = catalog;
   const [search, setSearch] = useState('');
-  const [chosenCategoryId, setChosenCategoryId] = useState(null);
+  const [chosenGroupId, setChosenGroupId] = useState(null);
   const searchRef = useRef(null);
   const entry = useCounterEntry({
     onCameraUnavailable: () => searchRef.current?.focus(),
   });
 
   const searchText = search.trim();
-  const category = usedCategories.find(({ id }) => id === chosenCategoryId);
+  const group =
+    itemGroups.find(({ id }) => id === chosenGroupId) ?? itemGroups[0];
+  // A search covers all items.
+  const groupId = searchText ? ALL_ITEMS_ID : group.id;
   const items = useMemo(
     () =>
       searchText
         ? itemIndex.searchItems(searchText)
-        : itemIndex.listItems(category?.id),
-    [itemIndex, searchText, category?.id],
+        : itemIndex.listItems(groupId),
+    [itemIndex, searchText, groupId],
   );
 
   function selectItem(item) {
@@ -51,9 +55,9 @@ export const ItemBrowser = observer(function ItemBrowser() {
     }
   }
 
-  function selectCategory(categoryId) {
+  function selectGroup(id) {
     setSearch('');
-    setChosenCategoryId(categoryId);
+    setChosenGroupId(id);
   }
 
   return (
@@ -68,17 +72,12 @@ export const ItemBrowser = observer(function ItemBrowser() {
           onSubmitEditing={submitSearch}
         />
         <ChipRow>
-          <Chip
-            title={t('common.all')}
-            isSelected={Boolean(searchText) || !category}
-            onPress={() => selectCategory(null)}
-          />
-          {usedCategories.map(({ id, name }) => (
+          {itemGroups.map(({ id, name }) => (
             <Chip
               key={id}
-              title={name ?? t('counter.topSellers')}
-              isSelected={!searchText && id === category?.id}
-              onPress={() => selectCategory(id)}
+              title={name ?? t(`counter.itemGroups.${id}`)}
+              isSelected={id === groupId}
+              onPress={() => selectGroup(id)}
             />
           ))}
         </ChipRow>
@@ -86,7 +85,7 @@ export const ItemBrowser = observer(function ItemBrowser() {
       {items.length > 0 ? (
         <ItemGrid
           items={items}
-          scrollResetKey={searchText || category?.id}
+          scrollResetKey={searchText || groupId}
           onSelect={selectItem}
           onRefresh={catalog.load}
         />

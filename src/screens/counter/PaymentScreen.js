@@ -16,6 +16,7 @@ import {
   useDisclosure,
   useErrorMessage,
   useFormatter,
+  useIsShortScreen,
 } from '../../hooks';
 import { getSign, subtractMoney } from '../../utils/money';
 import { OpenTillSheet } from '../cash/OpenTillSheet';
@@ -33,7 +34,7 @@ import { TotalCard } from './TotalCard';
 import { useIsEntering } from './useIsEntering';
 
 // More lines would push the payment method out of sight, so they are listed after it.
-const MAX_LEADING_LINE_COUNT = 3;
+const MAX_LEADING_LINE_COUNTS = { regular: 3, shortScreen: 1 };
 
 export const PaymentScreen = observer(function PaymentScreen({ navigation }) {
   const { t } = useTranslation();
@@ -45,7 +46,10 @@ export const PaymentScreen = observer(function PaymentScreen({ navigation }) {
   const [typedCash, setTypedCash] = useState(null);
   const [customerId, setCustomerId] = useState(null);
   const [refusalMessage, setRefusalMessage] = useState(null);
-  const [isLongCart] = useState(cart.lines.length > MAX_LEADING_LINE_COUNT);
+  const maxLeadingLineCount = useIsShortScreen()
+    ? MAX_LEADING_LINE_COUNTS.shortScreen
+    : MAX_LEADING_LINE_COUNTS.regular;
+  const [isLongCart] = useState(cart.lines.length > maxLeadingLineCount);
   // Complete sale appears where Add and charge was, so a double tap would record a cash sale.
   const isEntering = useIsEntering();
   const customerSheet = useDisclosure();

@@ -12,7 +12,6 @@ import {
   Row,
 } from '../../components';
 import { useAppStore, useFormatter, useQuery } from '../../hooks';
-import { joinDetails } from '../../utils/text';
 import { SaleRow } from './SaleRow';
 
 /** The sales that match `params`, by day, under their total. */
@@ -49,10 +48,8 @@ export const SaleList = observer(function SaleList({
       renderRow={sale => (
         <SaleRow
           sale={sale}
-          detail={joinDetails(
-            `#${sale.ticketNumber}`,
-            showsStore && profile.getStoreName(sale.storeId),
-          )}
+          showsTicketNumber
+          storeName={showsStore && profile.getStoreName(sale.storeId)}
         />
       )}
     />

@@ -11,8 +11,8 @@ import { SALE_METHODS } from './saleMethods';
 const SCALE_APPEARANCE = { icon: WeightMeterIcon, tone: 'indigo' };
 const MAX_NAMED_ITEM_COUNT = 2;
 
-/** `detail` is appended to the time, seller and method. */
-export function SaleRow({ sale, detail }) {
+/** `storeName` is for a list that mixes stores. */
+export function SaleRow({ sale, showsTicketNumber = false, storeName }) {
   const { t } = useTranslation();
   const { formatMoney, formatTime } = useFormatter();
   const navigation = useNavigation();
@@ -33,9 +33,10 @@ export function SaleRow({ sale, detail }) {
           ? (sale.terminalRef ?? t('sales.scale'))
           : getFirstName(sale.memberName),
         t(`sales.methods.${sale.method}`),
-        detail,
+        storeName,
       )}
       value={formatMoney(sale.total)}
+      valueCaption={showsTicketNumber && `#${sale.ticketNumber}`}
       isValueStruck={isVoided}
       badge={isVoided && <Badge title={t('sales.voided')} tone="danger" />}
       onPress={() => navigation.push(ROUTES.SALE_DETAIL, { saleId: sale.id })}
