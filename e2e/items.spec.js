@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { dropNextResponse } from './support/purchasing';
 
 test.beforeEach(async ({ phone, shop: _shop }) => {
   await phone.tapTab('Items');
@@ -49,6 +50,28 @@ test('an edit keeps a cost that changed while the form was open', async ({
   expect(await shop.api.get(`/items/${shop.mince.id}`)).toMatchObject({
     cost: '8.00',
   });
+});
+
+test('editing a new item after a lost response saves one item and keeps a later cost', async ({
+  phone,
+  shop,
+}) => {
+  await phone.tapButton('Beef');
+  await phone.tapButton('New item');
+  await phone.fillFields({ Name: 'Oxtail', 'Price per kg': '15' });
+  await dropNextResponse(phone, 'POST', '**/api/items');
+  await phone.tapButton('Save item');
+  await expect(phone.getText(/^Can't reach/)).toBeVisible();
+  const [oxtail] = (await shop.api.get('/items?search=oxtail')).results;
+  await shop.api.patch(`/items/${oxtail.id}`, { cost: '8.00' });
+
+  await phone.fillFields({ 'Price per kg': '15.40' });
+  await phone.tapButton('Save item');
+
+  await expect(phone.getButton(/^Oxtail €15.40/)).toBeVisible();
+  expect((await shop.api.get('/items?search=oxtail')).results).toMatchObject([
+    { price: '15.40', cost: '8.00' },
+  ]);
 });
 
 test('a duplicate PLU is refused at its field', async ({ phone }) => {

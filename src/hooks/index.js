@@ -14,6 +14,7 @@ export { useIsShortScreen } from './useIsShortScreen';
 export { useNow } from './useNow';
 export { usePriceText } from './usePriceText';
 export { useQuery } from './useQuery';
+export { useRecordCreation } from './useRecordCreation';
 export { useRefreshControl } from './useRefreshControl';
 export { useRowLimit } from './useRowLimit';
 export { useShareCsv } from './useShareCsv';

@@ -2,7 +2,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import (
     Mapped,
     declared_attr,
@@ -12,7 +12,13 @@ from sqlalchemy.orm import (
     validates,
 )
 
-from kilotill.core.models import MoneyColumn, NamedRecord, QuantityColumn, TaxRateColumn
+from kilotill.core.models import (
+    MoneyColumn,
+    NamedRecord,
+    OptionalIdempotentRecord,
+    QuantityColumn,
+    TaxRateColumn,
+)
 
 
 class ItemUnit(StrEnum):
@@ -20,10 +26,11 @@ class ItemUnit(StrEnum):
     UNIT = "unit"
 
 
-class Item(NamedRecord):
+class Item(NamedRecord, OptionalIdempotentRecord):
     __tablename__ = "items"
     __table_args__ = (
         Index(None, "business_id", "search_name", "id"),
+        UniqueConstraint("business_id", "client_id"),
         Index("uq_items_plu", "business_id", "plu", unique=True, postgresql_where=text("active")),
         Index(
             "uq_items_barcode",

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
+from kilotill.core.idempotency import OptionalIdempotentRequest
 from kilotill.core.inputs import (
     CodeInput,
     CostInput,
@@ -39,10 +40,7 @@ BarcodeInput = Annotated[
 PluInput = Annotated[int, Field(ge=1, le=MAX_PLU)]
 
 
-class ItemCreate(Schema):
-    client_id: UUID | None = Field(
-        None, description="A repeat of this id overwrites the item that it created."
-    )
+class ItemCreate(OptionalIdempotentRequest):
     name: NameInput
     category_id: UUID
     unit: ItemUnit

@@ -1,6 +1,6 @@
 from collections.abc import Collection
 from decimal import Decimal
-from uuid import UUID, uuid5
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, bindparam, exists, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -10,6 +10,7 @@ from kilotill.businesses.models import Business
 from kilotill.categories.models import Category
 from kilotill.categories.service import get_category
 from kilotill.core.database import flush_or_raise, get_record, match_any_id
+from kilotill.core.idempotency import find_repeated_record, lock_client_id
 from kilotill.core.pagination import RecordPage, fetch_page
 from kilotill.core.text import normalize_search_text
 from kilotill.events.schemas import Audience, Event
@@ -105,9 +106,18 @@ def build_search_condition(search: str) -> ColumnElement[bool]:
 
 
 async def create_item(db: AsyncSession, *, business: Business, body: ItemCreate) -> Item:
+    """Create an item. A repeat returns that item as it is now, with any later edits."""
+    await lock_client_id(db, client_id=body.client_id)
+    request_hash = body.calculate_hash()
+    if repeated_item := await find_repeated_record(
+        db, Item, business_id=business.id, client_id=body.client_id, request_hash=request_hash
+    ):
+        return repeated_item
     await get_category(db, business_id=business.id, category_id=body.category_id)
-    item = await _get_or_build_item(db, business_id=business.id, body=body)
-    item.assign_values(body.model_dump(by_alias=False, exclude={"client_id"}))
+
+    item = Item(
+        business_id=business.id, request_hash=request_hash, **body.model_dump(by_alias=False)
+    )
     if body.tax_rate is None:
         item.tax_rate = business.default_tax_rate
     db.add(item)
@@ -143,21 +153,6 @@ def add_item_event(
     add_event(
         db, Event(type=event_type, business_id=business_id, ids=ids, audience=Audience.SELLERS)
     )
-
-
-async def _get_or_build_item(db: AsyncSession, *, business_id: UUID, body: ItemCreate) -> Item:
-    """Return the item that `body.client_id` already created, or a new one without values."""
-    if body.client_id is None:
-        return Item(business_id=business_id)
-    # The store locks make a retry wait until the first request has committed.
-    await lock_all_stores(db, business_id=business_id)
-    item_id = uuid5(business_id, str(body.client_id))
-    item = await db.get(Item, item_id)
-    if item is None:
-        return Item(id=item_id, business_id=business_id)
-    if item.unit is not body.unit:
-        await _check_unit_unlocked(db, item=item)
-    return item
 
 
 async def _check_unit_unlocked(db: AsyncSession, *, item: Item) -> None:

@@ -7,7 +7,7 @@ import {
   PendingFormScreen,
   showToast,
 } from '../../components';
-import { useAppForm, useAppStore, useFormatter, useQuery } from '../../hooks';
+import { useAppForm, useAppStore, useFormatter, useQuery, useRecordCreation } from '../../hooks';
 import { pickChanges } from '../../utils/changes';
 import { ItemFields } from './ItemFields';
 import { buildItemBody, buildItemFormValues } from './itemFormValues';
@@ -44,6 +44,10 @@ const ItemForm = observer(function ItemForm({ item, initialValues, onDone }) {
     ),
     ...initialValues,
   };
+  const saveNewItem = useRecordCreation({
+    createRecord: items.createItem,
+    updateRecord: items.updateItem,
+  });
   const form = useAppForm({
     values: savedValues,
     async onSubmit(values, { clientId }) {
@@ -54,7 +58,7 @@ const ItemForm = observer(function ItemForm({ item, initialValues, onDone }) {
             item.id,
             pickChanges(body, buildItemBody(savedValues)),
           )
-        : await items.createItem({ ...body, clientId });
+        : await saveNewItem({ ...body, clientId });
       showToast(t('common.recordSaved', { name }));
       onDone();
     },

@@ -11,7 +11,7 @@ import {
   showToast,
 } from '../../../components';
 import { ROUTES } from '../../../constants/routes';
-import { useAppStore, useQuery } from '../../../hooks';
+import { useAppStore, useQuery, useRecordCreation } from '../../../hooks';
 import { buildOptions } from '../../../utils/options';
 import { parseQuantityLines } from '../../../utils/stock';
 import { QuantityLines } from '../QuantityLines';
@@ -43,6 +43,10 @@ const TransferForm = observer(function TransferForm({ transfer }) {
   const navigation = useNavigation();
   const { profile, transfers } = useAppStore();
   const { activeStores, currentStore } = profile;
+  const saveNewTransfer = useRecordCreation({
+    createRecord: transfers.createTransfer,
+    updateRecord: transfers.updateTransfer,
+  });
   const form = useLineForm({
     defaultValues: {
       fromStoreId: transfer?.fromStoreId ?? currentStore.id,
@@ -60,7 +64,7 @@ const TransferForm = observer(function TransferForm({ transfer }) {
         await transfers.updateTransfer(transfer.id, body);
         navigation.goBack();
       } else {
-        const { id } = await transfers.createTransfer({ clientId, ...body });
+        const { id } = await saveNewTransfer({ clientId, ...body });
         navigation.replace(ROUTES.TRANSFER, { transferId: id });
       }
       showToast(t('transfers.draftSaved'));

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
 
 import {
   Button,
@@ -33,10 +34,13 @@ export const WasteEntrySheet = observer(function WasteEntrySheet({
   const { formatUnitPrice } = usePriceText();
   const { profile } = useAppStore();
   const [entry, setEntry] = useState({ quantity: '0', isConfirmed: false });
+  // The id outlives the second step, so going back after a lost response cannot record twice.
+  const [clientId] = useState(() => generateUuid());
 
   if (entry.isConfirmed) {
     return (
       <WasteReasonSheet
+        clientId={clientId}
         item={item}
         storeId={storeId}
         quantity={entry.quantity}
@@ -69,14 +73,14 @@ export const WasteEntrySheet = observer(function WasteEntrySheet({
   );
 });
 
-function WasteReasonSheet({ item, storeId, quantity, onSaved, onClose }) {
+function WasteReasonSheet({ clientId, item, storeId, quantity, onSaved, onClose }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { formatStock } = useStockText();
   const { stock } = useAppStore();
   const form = useAppForm({
     defaultValues: { reason: null, note: '' },
-    async onSubmit({ reason, note }, { clientId }) {
+    async onSubmit({ reason, note }) {
       await stock.createWaste({
         clientId,
         storeId,
