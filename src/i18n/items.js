@@ -51,6 +51,12 @@ export const items = {
     deleteCategoryMessage: 'Only a category with no items can be deleted.',
     categoryDeleted: '{{name}} deleted',
     chooseItem: 'Choose an item',
+    noMatchHelp: 'Check the spelling, or add it to your catalogue.',
+    emptyCategory: 'No items in this category',
+    emptyCategoryHelp: 'Add one, or move an item here by editing it.',
+    noArchivedItems: 'No archived items',
+    noArchivedItemsHelp:
+      'Items that you archive wait here until you restore them.',
     importSpreadsheet: 'Import from a spreadsheet',
   },
   es: {
@@ -106,6 +112,12 @@ export const items = {
       'Solo se puede eliminar una categoría sin artículos.',
     categoryDeleted: 'Se ha eliminado {{name}}',
     chooseItem: 'Elige un artículo',
+    noMatchHelp: 'Revisa lo que has escrito o añádelo a tu catálogo.',
+    emptyCategory: 'No hay artículos en esta categoría',
+    emptyCategoryHelp: 'Añade uno, o edita un artículo para moverlo aquí.',
+    noArchivedItems: 'No hay artículos archivados',
+    noArchivedItemsHelp:
+      'Los artículos que archives se quedan aquí hasta que los restaures.',
     importSpreadsheet: 'Importar de una hoja de cálculo',
   },
 };

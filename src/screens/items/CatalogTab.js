@@ -3,11 +3,13 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CategoryIcon } from '../../assets/icons';
+import { ArchiveBoxIcon, BoxAddIcon, CategoryIcon } from '../../assets/icons';
 import {
+  Button,
   Chip,
   ChipRow,
   Column,
+  EmptyState,
   IconButton,
   NoResults,
   PagedList,
@@ -101,10 +103,10 @@ export const CatalogTab = observer(function CatalogTab({
         search={search}
         categories={categories}
         emptyState={
-          search || filter !== ALL_ITEMS ? (
+          search ? (
             <NoResults onClear={clearFilters} />
           ) : (
-            <FirstItemPrompt />
+            <EmptyCatalog filter={filter} />
           )
         }
       />
@@ -138,3 +140,38 @@ const CatalogList = observer(function CatalogList({
     />
   );
 });
+
+function EmptyCatalog({ filter }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  if (filter === ALL_ITEMS) {
+    return <FirstItemPrompt />;
+  }
+  if (filter === ARCHIVED_ITEMS) {
+    return (
+      <EmptyState
+        icon={ArchiveBoxIcon}
+        title={t('items.noArchivedItems')}
+        message={t('items.noArchivedItemsHelp')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={BoxAddIcon}
+      title={t('items.emptyCategory')}
+      message={t('items.emptyCategoryHelp')}
+    >
+      <Button
+        title={t('items.addItem')}
+        requiresConnection
+        onPress={() =>
+          navigation.navigate(ROUTES.ITEM_FORM, {
+            initialValues: { categoryId: filter.categoryId },
+          })
+        }
+      />
+    </EmptyState>
+  );
+}

@@ -7,10 +7,18 @@ import { Button, EmptyState } from '../../components';
 import { ROUTES } from '../../constants/routes';
 import { useAppStore } from '../../hooks';
 
-export const FirstItemPrompt = observer(function FirstItemPrompt() {
+/** `onNavigate` runs before another screen opens, so that a sheet can close. */
+export const FirstItemPrompt = observer(function FirstItemPrompt({
+  onNavigate,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { profile } = useAppStore();
+
+  function openScreen(route, params) {
+    onNavigate?.();
+    navigation.navigate(route, params);
+  }
 
   if (!profile.isOwner) {
     return (
@@ -30,13 +38,13 @@ export const FirstItemPrompt = observer(function FirstItemPrompt() {
       <Button
         title={t('items.addItem')}
         requiresConnection
-        onPress={() => navigation.navigate(ROUTES.ITEM_FORM)}
+        onPress={() => openScreen(ROUTES.ITEM_FORM)}
       />
       <Button
         title={t('items.importSpreadsheet')}
         variant="secondary"
         requiresConnection
-        onPress={() => navigation.navigate(ROUTES.IMPORTS, { kind: 'items' })}
+        onPress={() => openScreen(ROUTES.IMPORTS, { kind: 'items' })}
       />
     </EmptyState>
   );

@@ -7,7 +7,13 @@ import {
   PendingFormScreen,
   showToast,
 } from '../../components';
-import { useAppForm, useAppStore, useFormatter, useQuery, useRecordCreation } from '../../hooks';
+import {
+  useAppForm,
+  useAppStore,
+  useFormatter,
+  useQuery,
+  useRecordCreation,
+} from '../../hooks';
 import { pickChanges } from '../../utils/changes';
 import { ItemFields } from './ItemFields';
 import { buildItemBody, buildItemFormValues } from './itemFormValues';

@@ -1,16 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SearchNormal1Icon } from '../../assets/icons';
 import {
   BottomSheet,
+  Button,
   Divider,
+  EmptyState,
   ListRow,
-  NoResults,
   QueryView,
 } from '../../components';
 import { FREE_SCROLL_POSITION } from '../../constants/layout';
+import { ROUTES } from '../../constants/routes';
 import {
   useAppStore,
   useDebouncedValue,
@@ -19,6 +23,7 @@ import {
   useQuery,
 } from '../../hooks';
 import { ItemLookupField } from '../scanning/ItemLookupField';
+import { FirstItemPrompt } from './FirstItemPrompt';
 
 /**
  * Finds an active item for a document line. `onSelect` gets the owner's view of it, with `cost`
@@ -81,7 +86,11 @@ export const ItemPickerSheet = observer(function ItemPickerSheet({
             keyExtractor={item => item.id}
             ItemSeparatorComponent={Divider}
             ListEmptyComponent={
-              <NoResults onClear={() => setTypedSearch('')} />
+              search ? (
+                <NewItemPrompt search={search} onNavigate={onClose} />
+              ) : (
+                <FirstItemPrompt onNavigate={onClose} />
+              )
             }
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={FREE_SCROLL_POSITION}
@@ -92,3 +101,32 @@ export const ItemPickerSheet = observer(function ItemPickerSheet({
     </BottomSheet>
   );
 });
+
+/** Offers to create the item that `search` did not find. The document's form stays underneath. */
+function NewItemPrompt({ search, onNavigate }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isCode = /^\d+$/.test(search);
+
+  function openItemForm() {
+    onNavigate();
+    navigation.navigate(ROUTES.ITEM_FORM, {
+      initialValues: { name: isCode ? '' : search },
+    });
+  }
+
+  return (
+    <EmptyState
+      icon={SearchNormal1Icon}
+      title={t('common.noResults')}
+      message={t('items.noMatchHelp')}
+    >
+      <Button
+        title={t('items.newItem')}
+        variant="secondary"
+        requiresConnection
+        onPress={openItemForm}
+      />
+    </EmptyState>
+  );
+}

@@ -25,8 +25,8 @@ import {
   useQuery,
 } from '../../hooks';
 import { FirstItemPrompt } from '../items/FirstItemPrompt';
+import { ItemSelectionSheet } from '../items/ItemSelectionSheet';
 import { CopyCountSheet } from './CopyCountSheet';
-import { ItemSelectionSheet } from './ItemSelectionSheet';
 
 export const LabelsScreen = observer(function LabelsScreen({
   navigation,

@@ -11,6 +11,7 @@ import {
   QueryView,
   RefreshErrorNotice,
   ScreenContainer,
+  ScrollContent,
   SectionHeader,
   showToast,
 } from '../../components';
@@ -21,7 +22,9 @@ import {
   useDebouncedValue,
   useQuery,
 } from '../../hooks';
-import { AdjustmentCard } from './AdjustmentCard';
+import { FirstItemPrompt } from '../items/FirstItemPrompt';
+import { useHasNoItems } from '../items/useHasNoItems';
+import { PriceAdjustmentCard } from './PriceAdjustmentCard';
 import { PriceChangeHistory } from './PriceChangeHistory';
 import { PriceLineRow } from './PriceLineRow';
 import { SelectionCard } from './SelectionCard';
@@ -29,6 +32,20 @@ import { SelectionCard } from './SelectionCard';
 export const BulkPricesScreen = observer(function BulkPricesScreen({
   navigation,
 }) {
+  const { t } = useTranslation();
+
+  return useHasNoItems() ? (
+    <ScreenContainer title={t('prices.title')}>
+      <ScrollContent>
+        <FirstItemPrompt />
+      </ScrollContent>
+    </ScreenContainer>
+  ) : (
+    <BulkPriceEditor navigation={navigation} />
+  );
+});
+
+const BulkPriceEditor = observer(function BulkPriceEditor({ navigation }) {
   const { t } = useTranslation();
   const { prices } = useAppStore();
   // One id per visit: after a lost response, a second tap cannot raise the new prices again.
@@ -85,7 +102,10 @@ export const BulkPricesScreen = observer(function BulkPricesScreen({
               previewedItemIds={preview.data?.lines.map(line => line.itemId)}
               onChange={setSelection}
             />
-            <AdjustmentCard adjustment={adjustment} onChange={setAdjustment} />
+            <PriceAdjustmentCard
+              adjustment={adjustment}
+              onChange={setAdjustment}
+            />
             {belowCostCount > 0 && (
               <Notice
                 message={t('prices.belowCostCount', { count: belowCostCount })}

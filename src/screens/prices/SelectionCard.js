@@ -11,7 +11,7 @@ import {
 } from '../../components';
 import { useAppStore, useDisclosure, useQuery } from '../../hooks';
 import { buildOptions } from '../../utils/options';
-import { ItemSelectionSheet } from '../labels/ItemSelectionSheet';
+import { ItemSelectionSheet } from '../items/ItemSelectionSheet';
 
 /** Chooses `{ categoryId }`, `{ itemIds }` or null as the items to reprice. */
 export const SelectionCard = observer(function SelectionCard({

@@ -22,6 +22,8 @@ import {
 import { buildOptions } from '../../../utils/options';
 import { getFirstName, joinDetails } from '../../../utils/text';
 import { combineResults } from '../../../utils/combineResults';
+import { FirstItemPrompt } from '../../items/FirstItemPrompt';
+import { useHasNoItems } from '../../items/useHasNoItems';
 import { StoreSwitchButton } from '../../settings/StoreSwitchButton';
 
 const TONES_BY_STATUS = {
@@ -39,6 +41,7 @@ export const StockCountListScreen = observer(function StockCountListScreen({
   const store = profile.currentStore;
   const list = useQuery(stockCounts.list, { storeId: store.id });
   const categories = useQuery(items.categories);
+  const hasNoItems = useHasNoItems();
   const categorySheet = useDisclosure();
   const openCount = ({ id, status }) =>
     navigation.navigate(
@@ -55,13 +58,15 @@ export const StockCountListScreen = observer(function StockCountListScreen({
       subtitle={store.name}
       actions={<StoreSwitchButton />}
       footer={
-        <Button
-          title={t('counts.start')}
-          isBusy={starting.isRunning}
-          isDisabled={!categories.data}
-          requiresConnection
-          onPress={categorySheet.open}
-        />
+        !hasNoItems && (
+          <Button
+            title={t('counts.start')}
+            isBusy={starting.isRunning}
+            isDisabled={!categories.data}
+            requiresConnection
+            onPress={categorySheet.open}
+          />
+        )
       }
     >
       <PagedList
@@ -71,11 +76,15 @@ export const StockCountListScreen = observer(function StockCountListScreen({
           <StockCountRow count={count} onPress={() => openCount(count)} />
         )}
         emptyState={
-          <EmptyState
-            icon={ClipboardTickIcon}
-            title={t('counts.empty')}
-            message={t('counts.emptyHelp')}
-          />
+          hasNoItems ? (
+            <FirstItemPrompt />
+          ) : (
+            <EmptyState
+              icon={ClipboardTickIcon}
+              title={t('counts.empty')}
+              message={t('counts.emptyHelp')}
+            />
+          )
         }
       />
       {categorySheet.isOpen && (

@@ -28,7 +28,7 @@ import { combineResults } from '../../../utils/combineResults';
 import { useStockText } from '../useStockText';
 import { WasteDetailSheet } from '../waste/WasteDetailSheet';
 import { WasteEntrySheet } from '../waste/WasteEntrySheet';
-import { AdjustmentSheet } from './AdjustmentSheet';
+import { StockAdjustmentSheet } from './StockAdjustmentSheet';
 import { LevelSummary } from './LevelSummary';
 import { MovementRow } from './MovementRow';
 
@@ -133,7 +133,7 @@ export const ItemStockScreen = observer(function ItemStockScreen({
         }
       />
       {adjustmentSheet.isOpen && (
-        <AdjustmentSheet
+        <StockAdjustmentSheet
           item={item}
           level={level}
           onClose={adjustmentSheet.close}

@@ -73,7 +73,14 @@ export const WasteEntrySheet = observer(function WasteEntrySheet({
   );
 });
 
-function WasteReasonSheet({ clientId, item, storeId, quantity, onSaved, onClose }) {
+function WasteReasonSheet({
+  clientId,
+  item,
+  storeId,
+  quantity,
+  onSaved,
+  onClose,
+}) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { formatStock } = useStockText();

@@ -11,7 +11,7 @@ import { hasWholeCents } from '../../utils/money';
  * Takes the exact change and calls `onConfirm` with it as a `Big`. The direction is a separate
  * control, because the decimal keyboard of iOS has no minus key.
  */
-export function AdjustmentSheet({ adjustment, onConfirm, onClose }) {
+export function PriceAdjustmentSheet({ adjustment, onConfirm, onClose }) {
   const { t } = useTranslation();
   const { currencySymbol, formatDecimalInput } = useFormatter();
   const initialValue = new Big(adjustment.changeValue);

@@ -14,12 +14,12 @@ import {
 import { layout } from '../../constants/layout';
 import { useDisclosure, useFormatter } from '../../hooks';
 import { getSign } from '../../utils/money';
-import { AdjustmentSheet } from './AdjustmentSheet';
+import { PriceAdjustmentSheet } from './PriceAdjustmentSheet';
 
 const STEPS_BY_CHANGE_TYPE = { percent: '1', fixed: '0.10' };
 
 /** Edits `{ changeType, changeValue }`: in steps with the buttons, or typed in a sheet. */
-export function AdjustmentCard({ adjustment, onChange }) {
+export function PriceAdjustmentCard({ adjustment, onChange }) {
   const { t } = useTranslation();
   const { formatPercent, formatSignedMoney } = useFormatter();
   const sheet = useDisclosure();
@@ -72,7 +72,7 @@ export function AdjustmentCard({ adjustment, onChange }) {
         />
       </Row>
       {sheet.isOpen && (
-        <AdjustmentSheet
+        <PriceAdjustmentSheet
           adjustment={adjustment}
           onConfirm={setValue}
           onClose={sheet.close}

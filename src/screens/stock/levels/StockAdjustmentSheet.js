@@ -18,7 +18,7 @@ import { useStockText } from '../useStockText';
 
 const DIRECTIONS = ['add', 'remove'];
 
-export const AdjustmentSheet = observer(function AdjustmentSheet({
+export const StockAdjustmentSheet = observer(function StockAdjustmentSheet({
   item,
   level,
   onClose,
