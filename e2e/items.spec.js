@@ -158,3 +158,15 @@ test('each tool of the catalogue opens its screen', async ({ phone }) => {
     await phone.tapButton('Back');
   }
 });
+
+test('an empty category starts an item of that category', async ({
+  phone,
+  shop,
+}) => {
+  await shop.api.post('/categories', { name: 'Pork' });
+  await phone.tapButton('Pork');
+
+  await phone.tapButton('Add item');
+
+  await expect(phone.getButton('Category: Pork')).toBeVisible();
+});

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { dropNextResponse } from './support/purchasing';
 import { addStock, getStockQuantities, sendMince } from './support/stock';
 
 test.beforeEach(async ({ phone, shop: _shop }) => {
@@ -115,4 +116,49 @@ test('a quantity above the stock is pointed out while typing', async ({
   await expect(
     phone.getText(/^More than the 10.000\skg in stock$/),
   ).toBeVisible();
+});
+
+test('editing a new transfer after a lost response saves one draft', async ({
+  phone,
+  shop,
+}) => {
+  await shop.api.post('/stores', { name: 'High Street' });
+  await phone.tapButton('New transfer');
+  await phone.tapButton('Add item');
+  await phone.tapButton(/^Mince/);
+  await phone.fillFields({ Mince: '2' });
+  await dropNextResponse(phone, 'POST', '**/api/transfers');
+  await phone.tapButton('Save draft');
+  await expect(phone.getText(/^Can't reach/)).toBeVisible();
+
+  await phone.fillFields({ Mince: '3' });
+  await phone.tapButton('Save draft');
+
+  await expect(phone.getButton('Send transfer')).toBeVisible();
+  expect((await shop.api.get('/transfers')).results).toMatchObject([
+    { lines: [{ quantity: '3.000' }] },
+  ]);
+});
+
+test('an item is created from the picker without losing the transfer', async ({
+  phone,
+  shop,
+}) => {
+  await shop.api.post('/stores', { name: 'High Street' });
+  await phone.tapButton('New transfer');
+  await phone.tapButton('Add item');
+  await phone.tapButton(/^Mince/);
+  await phone.fillFields({ Mince: '2' });
+  await phone.tapButton('Add item');
+  await phone.getByRole('searchbox').fill('Oxtail');
+
+  await phone.tapButton('New item');
+  await phone.tapButton('Category: Choose');
+  await phone.chooseOption('Beef');
+  await phone.fillFields({ 'Price per kg': '15.40' });
+  await phone.tapButton('Save item');
+
+  await expect(phone.getField('Mince')).toHaveValue('2');
+  await phone.tapButton('Add item');
+  await expect(phone.getButton(/^Oxtail €15.40/)).toBeVisible();
 });

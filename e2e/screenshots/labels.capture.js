@@ -135,11 +135,12 @@ defineCaptures(
 
     await failRequests(phone, previewUrl);
     await phone.tapButton(t('prices.increase'));
+    await expect(phone.getButton(t('prices.previewFailed'))).toBeVisible();
     await capture('bulk-prices-error');
 
     await phone.setOffline(true);
     await phone.tapButton(t('prices.increase'));
-    await expect(phone.getText(t('common.noConnection'))).toBeVisible();
+    await expect(phone.getText(t('prices.previewOffline'))).toBeVisible();
     await capture('bulk-prices-offline');
     await phone.tapButton(t('common.back'));
     await phone.tapButton(matchPrefix(t('labels.title')));

@@ -7,8 +7,8 @@ import { InfoCircleIcon } from '../../assets/icons';
 import {
   Button,
   CardList,
+  ListSkeleton,
   Notice,
-  QueryView,
   RefreshErrorNotice,
   ScreenContainer,
   ScrollContent,
@@ -138,15 +138,21 @@ function PreviewStatus({ preview, isRefused }) {
       <Notice tone="danger" message={Object.values(fields)[0] ?? userMessage} />
     );
   }
-  return (
-    <QueryView result={preview}>
-      {() => (
-        <Notice
-          tone="blue"
-          icon={InfoCircleIcon}
-          message={t('prices.noItems')}
-        />
-      )}
-    </QueryView>
+  // Under the two cards, a small phone has no room for a full error state.
+  if (preview.error) {
+    return preview.error.isUnreachable ? (
+      <Notice message={t('prices.previewOffline')} />
+    ) : (
+      <Notice
+        tone="danger"
+        message={t('prices.previewFailed')}
+        onPress={preview.load}
+      />
+    );
+  }
+  return preview.data ? (
+    <Notice tone="blue" icon={InfoCircleIcon} message={t('prices.noItems')} />
+  ) : (
+    <ListSkeleton />
   );
 }
