@@ -13,6 +13,11 @@ def upgrade() -> None:
     op.create_unique_constraint(
         op.f("uq_customers_business_id_client_id"), "customers", ["business_id", "client_id"]
     )
+    op.add_column("items", sa.Column("client_id", sa.Uuid(), nullable=True))
+    op.add_column("items", sa.Column("request_hash", sa.Text(), nullable=True))
+    op.create_unique_constraint(
+        op.f("uq_items_business_id_client_id"), "items", ["business_id", "client_id"]
+    )
     op.add_column("members", sa.Column("client_id", sa.Uuid(), nullable=True))
     op.add_column("members", sa.Column("request_hash", sa.Text(), nullable=True))
     op.drop_index(op.f("ix_members_business_id"), table_name="members")
@@ -48,8 +53,8 @@ def upgrade() -> None:
         ["store_id", "plu", "weight_kg", "at"],
         unique=False,
     )
-    op.drop_column("scale_tickets", "fingerprint")
     op.drop_column("scale_tickets", "occurrence_index")
+    op.drop_column("scale_tickets", "fingerprint")
     op.add_column("suppliers", sa.Column("client_id", sa.Uuid(), nullable=True))
     op.add_column("suppliers", sa.Column("request_hash", sa.Text(), nullable=True))
     op.create_unique_constraint(
