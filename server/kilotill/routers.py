@@ -34,7 +34,9 @@ from kilotill.time_entries.router import router as time_entries_router
 from kilotill.transfers.router import router as transfers_router
 from kilotill.waste.router import router as waste_router
 
+# A request tries the routers in order, so the busiest is first.
 ROUTERS = [
+    sales_router,
     auth_router,
     businesses_router,
     cash_router,
@@ -59,7 +61,6 @@ ROUTERS = [
     profiles_router,
     reports_router,
     review_router,
-    sales_router,
     scales_router,
     stock_router,
     stock_counts_router,

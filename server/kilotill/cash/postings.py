@@ -12,6 +12,7 @@ from kilotill.cash.errors import CashSessionRequiredError, RefundAnswerRequiredE
 from kilotill.cash.ledger import add_correction, add_movement
 from kilotill.cash.models import CashEntryKind, CashSession
 from kilotill.cash.queries import find_open_session
+from kilotill.core.bulk import assign_untracked
 from kilotill.core.dates import get_now
 from kilotill.core.translation import Translation
 from kilotill.members.models import Member
@@ -20,6 +21,7 @@ from kilotill.review.recording import add_review_items
 from kilotill.sales.models import Sale, SaleMethod
 from kilotill.stores.models import Store
 
+SALE_TOTAL_COLUMNS = ["sales_total", "assumed_cash_total"]
 LATE_SALE = Translation(
     en="Cash sales arrived after their till was closed.",
     es="Llegaron ventas en efectivo con su caja ya cerrada.",
@@ -39,24 +41,31 @@ class CashReversal:
 
 async def post_cash_sales(
     db: AsyncSession, *, sales: Sequence[Sale], sessions: Mapping[UUID, CashSession]
-) -> None:
-    """Add each cash sale to its session, or list it as late if that session is closed."""
-    late_sessions = {}
+) -> list[CashSession]:
+    """Add each cash sale to its session, or list it as late if that session is closed.
+
+    Returns the changed sessions, whose `SALE_TOTAL_COLUMNS` the caller saves with the sales.
+    """
+    changed_sessions = {}
     for sale in sales:
         if sale.method is not SaleMethod.CASH or sale.cash_session_id is None:
             continue
         session = sessions[sale.cash_session_id]
+        changed_sessions[session.id] = session
         if sale.is_method_assumed:
-            session.assumed_cash_total += sale.total
+            assign_untracked(session, assumed_cash_total=session.assumed_cash_total + sale.total)
         if session.is_open:
-            session.sales_total += sale.total
+            assign_untracked(session, sales_total=session.sales_total + sale.total)
         else:
-            late_sessions[session.id] = session
             add_correction(
                 db, session=session, kind=CashEntryKind.LATE_SALE, amount=sale.total, ref_id=sale.id
             )
+    late_sessions = {
+        session.id: session for session in changed_sessions.values() if not session.is_open
+    }
     if late_sessions:
         await _report_late_sales(db, sessions=late_sessions)
+    return list(changed_sessions.values())
 
 
 async def reverse_cash_sale(

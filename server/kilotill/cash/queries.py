@@ -1,15 +1,12 @@
-from collections.abc import Collection
-from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, and_, bindparam, or_, select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from kilotill.businesses.models import Business
 from kilotill.cash.models import CashCorrection, CashMovement, CashSession, CashSessionStatus
 from kilotill.cash.schemas import CashSessionDetail, CashSessionListQuery, OwnerCashSessionResponse
-from kilotill.core.database import match_any_id
 from kilotill.core.dates import build_date_conditions
 from kilotill.core.errors import NotFoundError
 from kilotill.core.pagination import RecordPage, fetch_page
@@ -17,14 +14,6 @@ from kilotill.stores.models import Store
 from kilotill.stores.service import get_store
 
 MAX_LISTED_CORRECTION_COUNT = 50
-
-SELECT_SESSIONS_BETWEEN = select(CashSession).where(
-    match_any_id(CashSession.store_id, "store_ids"),
-    or_(
-        CashSession.closed_at.is_(None),
-        and_(CashSession.closed_at > bindparam("start"), CashSession.opened_at <= bindparam("end")),
-    ),
-)
 
 
 async def find_open_session(db: AsyncSession, *, store: Store) -> CashSession | None:
@@ -34,16 +23,6 @@ async def find_open_session(db: AsyncSession, *, store: Store) -> CashSession | 
         .execution_options(populate_existing=True)
     )
     return sessions.one_or_none()
-
-
-async def list_sessions_between(
-    db: AsyncSession, *, store_ids: Collection[UUID], start: datetime, end: datetime
-) -> list[CashSession]:
-    """List the sessions that are open, or were open at some time from `start` to `end`."""
-    sessions = await db.scalars(
-        SELECT_SESSIONS_BETWEEN, {"store_ids": list(store_ids), "start": start, "end": end}
-    )
-    return list(sessions)
 
 
 async def list_cash_sessions(

@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator, Iterator, Sequence
 from contextlib import asynccontextmanager, contextmanager
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from redis.asyncio import Redis
 from redis.asyncio.retry import Retry
 from redis.backoff import NoBackoff
@@ -13,7 +14,8 @@ from kilotill.events.schemas import Event
 
 logger = logging.getLogger(__name__)
 
-CHANNEL = "kilotill:events"
+CHANNEL = "kilotill:event-lists"
+EVENT_LIST = TypeAdapter(list[Event])
 REDIS_TIMEOUT_SECONDS = 2
 RECONNECT_DELAY_SECONDS = 1
 HEALTH_CHECK_SECONDS = 15
@@ -36,11 +38,9 @@ def create_redis_client(redis_url: str) -> Redis:
     return client
 
 
-async def send_events(redis: Redis, events: Sequence[Event]) -> None:
-    async with redis.pipeline(transaction=False) as pipeline:
-        for event in events:
-            pipeline.publish(CHANNEL, event.model_dump_json())
-        await pipeline.execute()
+async def send_events(redis: Redis, events: list[Event]) -> None:
+    if events:
+        await redis.publish(CHANNEL, EVENT_LIST.dump_json(events))
 
 
 class EventBus:
@@ -103,9 +103,12 @@ class EventBus:
                 if message and message["type"] == "subscribe":
                     self.is_connected = True
                 elif message and message["type"] == "message":
-                    event = Event.model_validate_json(message["data"])
-                    for queue in self._queues_by_business.get(event.business_id, ()):
-                        queue.put_nowait(event)
+                    self._distribute_events(EVENT_LIST.validate_json(message["data"]))
+
+    def _distribute_events(self, events: list[Event]) -> None:
+        for event in events:
+            for queue in self._queues_by_business.get(event.business_id, ()):
+                queue.put_nowait(event)
 
 
 @asynccontextmanager

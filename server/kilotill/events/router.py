@@ -79,7 +79,7 @@ async def _forward_events(
         if event.type == ACCESS_CHANGED and event.member_id == member.id:
             break
         if _can_receive_event(member, event):
-            await websocket.send_text(event.serialize_message())
+            await websocket.send_text(event.message_json)
     await websocket.close(CLOSE_NOT_AUTHENTICATED)
 
 

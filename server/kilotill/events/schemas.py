@@ -1,4 +1,5 @@
 from enum import StrEnum
+from functools import cached_property
 from uuid import UUID
 
 from pydantic import Field
@@ -30,7 +31,9 @@ class Event(EventMessage):
     audience: Audience = Audience.OWNERS
     member_id: UUID | None = None
 
-    def serialize_message(self) -> str:
+    @cached_property
+    def message_json(self) -> str:
+        """The text that every receiving socket is sent."""
         return self.model_dump_json(include=set(EventMessage.model_fields))
 
 

@@ -1,24 +1,18 @@
 """The rules that turn drafts into sales. They run in memory, on rows read under lock."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy.ext.asyncio import AsyncSession
-
-from kilotill.businesses.models import Business
 from kilotill.cash.errors import CashSessionRequiredError
 from kilotill.cash.models import CashSession
-from kilotill.cash.queries import list_sessions_between
-from kilotill.core.dates import get_now
+from kilotill.core.bulk import assign_untracked
 from kilotill.core.errors import ClientIdReusedError, NotFoundError
 from kilotill.core.money import ZERO
-from kilotill.customers.accounts import charge_account, lock_customers
+from kilotill.customers.accounts import charge_account
 from kilotill.customers.errors import CustomerArchivedError
 from kilotill.customers.models import Customer
 from kilotill.items.models import Item
-from kilotill.items.service import get_items_by_id
 from kilotill.labels.scale_labels import LabelLayout
 from kilotill.sales import errors
 from kilotill.sales.drafts import SaleDraft
@@ -28,9 +22,8 @@ from kilotill.sales.lines import (
     calculate_unrounded_profit,
 )
 from kilotill.sales.models import Sale, SaleMethod, SaleStatus
-from kilotill.sales.queries import get_sales_by_client_id
 from kilotill.stores.models import Store
-from kilotill.stores.service import check_store_active, lock_stores
+from kilotill.stores.service import check_store_active
 
 
 @dataclass(kw_only=True)
@@ -71,9 +64,11 @@ class SaleBatch:
             charge_account(customer, total=total, may_exceed_limit=draft.approved_by is not None)
 
         # Every check has passed, so the ticket sequence gets no gap.
-        store.last_ticket_number += 1
-        store.uses_scale_labels |= draft.has_labels
-        return Sale(
+        assign_untracked(store, last_ticket_number=store.last_ticket_number + 1)
+        if draft.has_labels:
+            store.uses_scale_labels = True
+        return assign_untracked(
+            Sale(),
             id=sale_id,
             business_id=store.business_id,
             client_id=draft.client_id,
@@ -131,37 +126,3 @@ class SaleBatch:
             if session.covers_instant(draft.occurred_at) if draft.occurred_at else session.is_open:
                 return session
         return None
-
-
-async def load_batch(
-    db: AsyncSession, *, business_id: UUID, drafts: Sequence[SaleDraft]
-) -> SaleBatch:
-    """Take the locks for `drafts` and read every row that they refer to."""
-    business = await db.get_one(Business, business_id)
-    # A sale changes no item, so items are read first, which keeps the stores' locks short.
-    item_ids = {line.item_id for draft in drafts for line in draft.lines}
-    items = await get_items_by_id(db, business_id=business_id, item_ids=item_ids)
-    stores = await lock_stores(
-        db, business_id=business_id, store_ids={draft.store_id for draft in drafts}
-    )
-    customers = await lock_customers(
-        db,
-        business_id=business_id,
-        customer_ids={draft.customer_id for draft in drafts if draft.customer_id},
-    )
-    now = get_now()
-    instants = [draft.occurred_at or now for draft in drafts]
-    sessions = await list_sessions_between(
-        db, store_ids=stores.keys(), start=min(instants), end=max(instants)
-    )
-    return SaleBatch(
-        now=now,
-        layouts=[LabelLayout.model_validate(layout) for layout in business.label_layouts],
-        stores=stores,
-        customers=customers,
-        items=items,
-        sessions={session.id: session for session in sessions},
-        sales_by_client_id=await get_sales_by_client_id(
-            db, business_id=business_id, client_ids=[draft.client_id for draft in drafts]
-        ),
-    )

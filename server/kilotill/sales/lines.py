@@ -4,6 +4,7 @@ from collections.abc import Mapping, Sequence
 from decimal import Decimal
 from uuid import UUID
 
+from kilotill.core.bulk import assign_untracked
 from kilotill.core.errors import NotFoundError
 from kilotill.core.money import (
     ZERO,
@@ -67,7 +68,7 @@ def _assign_tax_shares(lines: Sequence[SaleLine]) -> None:
     for line in lines:
         previous_total, previous_tax = running_totals.get(line.tax_rate, (ZERO, ZERO))
         [included] = calculate_included_taxes([(line.tax_rate, previous_total + line.line_total)])
-        line.tax_share = included.tax - previous_tax
+        assign_untracked(line, tax_share=included.tax - previous_tax)
         running_totals[line.tax_rate] = included.total, included.tax
 
 
@@ -78,7 +79,8 @@ def _build_line(
     line_total = formula_total if printed_total is None else printed_total
     # Profit uses the unrounded quantity × price, unless the customer paid a different total.
     revenue = line.quantity * line.price if line_total == formula_total else line_total
-    return SaleLine(
+    return assign_untracked(
+        SaleLine(),
         sale_id=sale_id,
         line_index=index,
         item_id=item.id,

@@ -2,7 +2,7 @@ import re
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, false, func, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, false, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
@@ -24,9 +24,10 @@ UUID_HEX_LENGTH = 32
 SELECT_SALES = select(Sale).options(
     selectinload(Sale.lines), selectinload(Sale.member), selectinload(Sale.customer)
 )
-SELECT_SALES_BY_CLIENT_ID = SELECT_SALES.where(
+HAS_CLIENT_ID = and_(
     Sale.business_id == bindparam("business_id"), match_any_id(Sale.client_id, "client_ids")
 )
+SELECT_SALES_BY_CLIENT_ID = SELECT_SALES.where(HAS_CLIENT_ID)
 
 
 async def get_sale(db: AsyncSession, *, viewer: Member, sale_id: UUID) -> Sale:

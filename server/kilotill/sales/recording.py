@@ -7,20 +7,30 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kilotill.cash.postings import post_cash_sales
-from kilotill.core.bulk import build_bulk_insert, encode_records
+from kilotill.cash.models import CashSession
+from kilotill.cash.postings import SALE_TOTAL_COLUMNS, post_cash_sales
+from kilotill.core.bulk import build_bulk_insert, build_bulk_update, encode_records, encode_updates
 from kilotill.core.errors import AppError
 from kilotill.customers.accounts import settle_accounts
 from kilotill.events.schemas import Event
 from kilotill.events.service import add_event
-from kilotill.sales.batch import SaleBatch, load_batch
+from kilotill.sales.batch import SaleBatch
 from kilotill.sales.drafts import SaleDraft
 from kilotill.sales.findings import add_sale_findings
+from kilotill.sales.loading import load_batch
 from kilotill.sales.models import Sale, SaleLine
 from kilotill.stock.models import StockMovementKind
-from kilotill.stock.movements import StockChange, apply_stock_changes
+from kilotill.stock.movements import WRITE_CHANGES, StockChange, apply_stock_changes
+from kilotill.stores.models import Store
 
-INSERT_SALES = build_bulk_insert(SaleLine, "lines").add_cte(build_bulk_insert(Sale, "sales").cte())
+TICKET_COLUMNS = ["last_ticket_number"]
+# One round trip writes everything, since the store's other sales wait for its lock meanwhile.
+WRITE_SALES = WRITE_CHANGES.add_cte(
+    build_bulk_insert(Sale, "sales").cte(),
+    build_bulk_insert(SaleLine, "lines").cte(),
+    build_bulk_update(Store, "stores", column_names=TICKET_COLUMNS).cte(),
+    build_bulk_update(CashSession, "sessions", column_names=SALE_TOTAL_COLUMNS).cte(),
+)
 
 
 async def record_sales(
@@ -48,17 +58,30 @@ async def record_sales(
 
 async def _save_batch(db: AsyncSession, *, business_id: UUID, batch: SaleBatch) -> None:
     sales = batch.new_sales
-    lines = [line for sale in sales for line in sale.lines]
-    await db.execute(INSERT_SALES, {"sales": encode_records(sales), "lines": encode_records(lines)})
-    await post_cash_sales(db, sales=sales, sessions=batch.sessions)
+    sessions = await post_cash_sales(db, sales=sales, sessions=batch.sessions)
+    parameters = {
+        "sales": encode_records(sales),
+        "lines": encode_records([line for sale in sales for line in sale.lines]),
+        "stores": encode_updates(batch.stores.values(), column_names=TICKET_COLUMNS),
+        "sessions": encode_updates(sessions, column_names=SALE_TOTAL_COLUMNS),
+    }
+    await apply_stock_changes(
+        db,
+        business_id=business_id,
+        changes=_list_stock_changes(sales),
+        statement=WRITE_SALES,
+        parameters=parameters,
+    )
+    add_sale_findings(db, sales=sales, items=batch.items)
     await db.flush()
     if batch.customers:
         await settle_accounts(db, customers=batch.customers.values())
         await _reload_paid_amounts(db, sales=sales)
-    add_sale_findings(db, sales=sales, items=batch.items)
-    await db.flush()
+    add_sale_events(db, "sale.created", business_id=business_id, sales=sales)
 
-    changes = [
+
+def _list_stock_changes(sales: Sequence[Sale]) -> list[StockChange]:
+    return [
         StockChange(
             store_id=sale.store_id,
             item_id=line.item_id,
@@ -71,8 +94,6 @@ async def _save_batch(db: AsyncSession, *, business_id: UUID, batch: SaleBatch) 
         for sale in sales
         for line in sale.lines
     ]
-    await apply_stock_changes(db, business_id=business_id, changes=changes)
-    add_sale_events(db, "sale.created", business_id=business_id, sales=sales)
 
 
 async def _reload_paid_amounts(db: AsyncSession, *, sales: Sequence[Sale]) -> None:

@@ -1,13 +1,13 @@
 """The only code that changes stock."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, replace
 from datetime import datetime
 from decimal import Decimal
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import Executable, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.core.bulk import build_bulk_insert, encode_rows
@@ -44,16 +44,26 @@ class StockChange:
 
 
 async def apply_stock_changes(
-    db: AsyncSession, *, business_id: UUID, changes: Sequence[StockChange]
+    db: AsyncSession,
+    *,
+    business_id: UUID,
+    changes: Sequence[StockChange],
+    statement: Executable = WRITE_CHANGES,
+    parameters: Mapping[str, str] | None = None,
 ) -> None:
     """Append a movement per change and add the deltas to the levels.
 
     A change dated before the item's latest count is already part of that count, so an opposite
     movement keeps the level as counted. The caller holds the lock of every store in `changes`.
+
+    To write its own rows in the same round trip, a caller adds CTEs to `WRITE_CHANGES` and passes
+    the result as `statement`, with the CTEs' `parameters`.
     """
     if not changes:
         return
-    count_instants = await _write_changes(db, business_id=business_id, changes=changes)
+    encoded_changes = _encode_changes(changes, business_id=business_id)
+    levels = await db.execute(statement, {**encoded_changes, **(parameters or {})})
+    count_instants = {(store_id, item_id): counted_at for store_id, item_id, counted_at in levels}
     backdated_changes = [
         change
         for change in changes
@@ -62,7 +72,7 @@ async def apply_stock_changes(
     ]
     if backdated_changes:
         offsets = await _build_offsets(db, changes=backdated_changes)
-        await _write_changes(db, business_id=business_id, changes=offsets)
+        await db.execute(WRITE_CHANGES, _encode_changes(offsets, business_id=business_id))
     for store_id in {change.store_id for change in changes}:
         add_event(db, Event(type="stock.changed", business_id=business_id, store_id=store_id))
 
@@ -94,10 +104,8 @@ async def _build_offsets(db: AsyncSession, *, changes: Sequence[StockChange]) ->
     ]
 
 
-async def _write_changes(
-    db: AsyncSession, *, business_id: UUID, changes: Sequence[StockChange]
-) -> dict[LevelKey, datetime | None]:
-    """Write movements and levels, and return the instant of each level's latest count."""
+def _encode_changes(changes: Sequence[StockChange], *, business_id: UUID) -> dict[str, str]:
+    """Return the parameters of `WRITE_CHANGES`."""
     deltas: defaultdict[LevelKey, Decimal] = defaultdict(Decimal)
     new_count_instants: dict[LevelKey, datetime] = {}
     for change in changes:
@@ -119,5 +127,4 @@ async def _write_changes(
         }
         for (store_id, item_id), delta in deltas.items()
     )
-    rows = await db.execute(WRITE_CHANGES, {"movements": movements, "levels": levels})
-    return {(store_id, item_id): counted_at for store_id, item_id, counted_at in rows}
+    return {"movements": movements, "levels": levels}
