@@ -124,11 +124,17 @@ async def test_invoiced_note_cannot_be_cancelled(owner_client, supplier, receive
     assert read_error(response) == (422, "note_invoiced")
 
 
-async def test_number_is_unique_per_supplier_and_year(owner_client, post_draft, draft):
+async def test_duplicate_number_is_refused_in_any_case(post_draft, draft):
+    assert read_error(await post_draft(number="a-1")) == (422, "duplicate_note_number")
+
+
+async def test_number_can_repeat_in_another_year(post_draft, draft):
+    assert (await post_draft(number="A-1", date="2025-12-31")).status_code == 201
+
+
+async def test_number_can_repeat_for_another_supplier(owner_client, post_draft, draft):
     other_supplier = await create_supplier(owner_client)
 
-    assert read_error(await post_draft(number="a-1")) == (422, "duplicate_note_number")
-    assert (await post_draft(number="A-1", date="2025-12-31")).status_code == 201
     assert (await post_draft(number="A-1", supplier=other_supplier)).status_code == 201
 
 

@@ -39,12 +39,19 @@ async def test_due_date_of_a_partly_paid_invoice_can_change(owner_client, suppli
     assert (updated["dueDate"], updated["status"]) == ("2026-05-01", "partial")
 
 
-async def test_cancellation_removes_the_debt_once(owner_client, supplier, invoice):
+async def test_cancellation_removes_the_debt(owner_client, supplier, invoice):
     cancelled = read_json(await post_invoice_cancellation(owner_client, invoice=invoice))
-    repeated_response = await post_invoice_cancellation(owner_client, invoice=invoice)
 
     assert (cancelled["status"], cancelled["outstanding"]) == ("cancelled", "0.00")
-    assert read_error(repeated_response) == (422, "invoice_cancelled")
+    assert await get_supplier_balance(owner_client, supplier=supplier) == "0.00"
+
+
+async def test_second_cancellation_is_refused(owner_client, supplier, invoice):
+    await post_invoice_cancellation(owner_client, invoice=invoice)
+
+    response = await post_invoice_cancellation(owner_client, invoice=invoice)
+
+    assert read_error(response) == (422, "invoice_cancelled")
     assert await get_supplier_balance(owner_client, supplier=supplier) == "0.00"
 
 
@@ -65,7 +72,7 @@ async def test_partly_paid_invoice_cannot_be_cancelled(owner_client, supplier, i
     response = await post_invoice_cancellation(owner_client, invoice=invoice)
 
     assert response.json()["message"] == (
-        "30.00 of invoice F-1 has been paid. Reverse its payments first."
+        "€30.00 of invoice F-1 has been paid. Reverse its payments first."
     )
 
 

@@ -128,13 +128,20 @@ async def test_note_of_another_supplier_is_refused(owner_client, submit_invoice,
     assert read_error(await submit_invoice(notes=[note])) == (422, "note_supplier_mismatch")
 
 
-async def test_archived_supplier_is_invoiced_only_for_its_notes(
+async def test_archived_supplier_takes_no_invoice_without_notes(
+    owner_client, supplier, submit_invoice
+):
+    await patch_json(owner_client, f"/suppliers/{supplier['id']}", active=False)
+
+    assert read_error(await submit_invoice(total="5.00")) == (422, "supplier_archived")
+
+
+async def test_notes_of_an_archived_supplier_can_be_invoiced(
     owner_client, supplier, submit_invoice, receive_delivery
 ):
     note = await receive_delivery()
     await patch_json(owner_client, f"/suppliers/{supplier['id']}", active=False)
 
-    assert read_error(await submit_invoice(total="5.00")) == (422, "supplier_archived")
     assert (await submit_invoice(notes=[note])).status_code == 201
 
 

@@ -112,16 +112,22 @@ async def test_cancelled_invoice_takes_no_payment(owner_client, older_invoice, p
     assert read_error(response) == (422, "allocation_exceeds_outstanding")
 
 
-async def test_invoice_of_another_supplier_or_business_is_refused(
-    owner_client, other_business_client, pay_supplier
-):
-    errors = []
-    for client in (owner_client, other_business_client):
-        invoice = await create_invoice(client, supplier=await create_supplier(client), total="5")
-        response = await pay_supplier(amount="5", allocations=[build_allocation(invoice, "5")])
-        errors.append(read_error(response))
+async def test_invoice_of_another_supplier_is_refused(owner_client, pay_supplier):
+    supplier = await create_supplier(owner_client)
+    invoice = await create_invoice(owner_client, supplier=supplier, total="5")
 
-    assert errors == [(422, "document_party_mismatch"), (404, "not_found")]
+    response = await pay_supplier(amount="5", allocations=[build_allocation(invoice, "5")])
+
+    assert read_error(response) == (422, "document_party_mismatch")
+
+
+async def test_invoice_of_another_business_is_not_found(other_business_client, pay_supplier):
+    supplier = await create_supplier(other_business_client)
+    invoice = await create_invoice(other_business_client, supplier=supplier, total="5")
+
+    response = await pay_supplier(amount="5", allocations=[build_allocation(invoice, "5")])
+
+    assert read_error(response) == (404, "not_found")
 
 
 @pytest.mark.parametrize("amount", ["0", "-5.00", "1.005", "1e20"])
