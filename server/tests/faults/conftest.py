@@ -1,9 +1,10 @@
 """These tests break their server, so they get two API workers and a database of their own."""
 
+import asyncio
 from types import SimpleNamespace
 
 import pytest
-from httpx import AsyncClient, Limits
+from httpx import AsyncClient, AsyncHTTPTransport, Limits
 
 from dev.api_server import run_api_server
 from dev.databases import create_temporary_database, run_alembic
@@ -14,7 +15,19 @@ from tests.support.http import get_results, post_json
 from tests.support.items import create_item
 
 REQUEST_TIMEOUT_SECONDS = 120
+RETRY_DELAY_SECONDS = 0.05
 ITEM_COUNT = 5
+
+
+class RetryingTransport(AsyncHTTPTransport):
+    """Repeats a request that is answered with a 503, as the API tells its clients to."""
+
+    async def handle_async_request(self, request):
+        async with asyncio.timeout(REQUEST_TIMEOUT_SECONDS):
+            while (response := await super().handle_async_request(request)).status_code == 503:
+                await response.aclose()
+                await asyncio.sleep(RETRY_DELAY_SECONDS)
+        return response
 
 
 @pytest.fixture(scope="package")
@@ -37,7 +50,9 @@ async def shop(api_server, isolated_database_url):
     async with AsyncClient(
         base_url=api_server.url,
         timeout=REQUEST_TIMEOUT_SECONDS,
-        limits=Limits(max_connections=None, max_keepalive_connections=0),
+        transport=RetryingTransport(
+            limits=Limits(max_connections=None, max_keepalive_connections=0)
+        ),
     ) as client:
         registration = build_registration(storeNames=["First", "Second"])
         tokens = await post_json(client, "/auth/register-business", **registration)

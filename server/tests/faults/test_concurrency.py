@@ -8,6 +8,7 @@ import pytest
 from kilotill.core.database import open_transaction
 from kilotill.reconciliation.service import find_discrepancies
 from tests.support.cash import post_cash_closing, post_cash_session
+from tests.support.http import get_results
 from tests.support.purchasing import build_note_line, create_supplier, post_note
 from tests.support.sales import build_line, post_sale, post_void
 from tests.support.stock import build_lines, post_transfer
@@ -47,8 +48,7 @@ async def transfer_items(shop, stores, items):
 
 async def close_and_reopen_cash(shop, stores, _items):
     params = {"storeId": stores[0]["id"], "status": "open"}
-    response = await shop.client.get("/cash-sessions", params=params)
-    for session in response.json().get("results", []):
+    for session in await get_results(shop.client, "/cash-sessions", **params):
         await post_cash_closing(shop.client, session=session, counted="50.00")
     await post_cash_session(shop.client, store=stores[0])
 
@@ -74,7 +74,7 @@ async def test_concurrent_writers_cause_no_server_error_and_reconcile(shop):
     )
 
     status_counts = Counter(response.status_code for response in responses)
-    assert set(status_counts) <= {200, 201, 409, 422, 503}, status_counts
+    assert set(status_counts) <= {200, 201, 422}, status_counts
     completed_actions = {
         response.url.path.rpartition("/")[2] for response in responses if response.is_success
     }
