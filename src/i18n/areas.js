@@ -12,6 +12,7 @@ export { items } from './items';
 export { labels } from './labels';
 export { leave } from './leave';
 export { offline } from './offline';
+export { parties } from './parties';
 export { prices } from './prices';
 export { purchasing } from './purchasing';
 export { reports } from './reports';

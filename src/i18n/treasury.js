@@ -1,11 +1,6 @@
 export const treasury = {
   en: {
     title: 'Treasury',
-    searchParties: 'Name or tax ID',
-    archivedParties: 'Archived',
-    partyArchived: 'Archived. Edit it to restore it.',
-    phone: 'Phone',
-    call: 'Call {{name}}',
     collected: 'Collected',
     paidOut: 'Paid to suppliers',
     showAllDates: 'Show all dates',
@@ -19,7 +14,7 @@ export const treasury = {
     },
     till: 'Till',
     inTill: '{{amount}} expected in the till',
-    noOpenTill: 'No till is open. Open one in Cash if this should count there.',
+    noOpenTill: 'No till is open. Open it, or leave this cash out of it.',
     note: 'Note',
     outstanding: 'Outstanding: {{amount}}',
     nothingOutstanding: 'Nothing is outstanding.',
@@ -82,15 +77,9 @@ export const treasury = {
     },
     exceedsTill:
       'This till should hold only {{amount}}. Check the amount and where the cash comes from.',
-    duplicateName: '{{name}} is already on your list.',
   },
   es: {
     title: 'Tesorería',
-    searchParties: 'Nombre o NIF',
-    archivedParties: 'Archivados',
-    partyArchived: 'Archivado. Edítalo para restaurarlo.',
-    phone: 'Teléfono',
-    call: 'Llamar a {{name}}',
     collected: 'Cobrado',
     paidOut: 'Pagado',
     showAllDates: 'Ver todas las fechas',
@@ -105,7 +94,7 @@ export const treasury = {
     till: 'Caja',
     inTill: '{{amount}} esperados en caja',
     noOpenTill:
-      'No hay ninguna caja abierta. Ábrela en Caja si debe contar allí.',
+      'No hay ninguna caja abierta. Ábrela o deja este efectivo fuera.',
     note: 'Nota',
     outstanding: 'Pendiente: {{amount}}',
     nothingOutstanding: 'No hay nada pendiente.',
@@ -169,6 +158,5 @@ export const treasury = {
     },
     exceedsTill:
       'En esta caja solo debería haber {{amount}}. Revisa el importe y de dónde sale el efectivo.',
-    duplicateName: '{{name}} ya está en tu lista.',
   },
 };

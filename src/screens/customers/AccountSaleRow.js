@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Receipt21Icon } from '../../assets/icons';
 import { Badge, ListRow } from '../../components';
 import { ROUTES } from '../../constants/routes';
-import { useFormatter } from '../../hooks';
+import { useAppStore, useDayText, useFormatter } from '../../hooks';
+import { getLocalDay } from '../../utils/dates';
 import { getSign, subtractMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 
@@ -27,7 +28,9 @@ function getPaymentStatus({ status, total, paid }) {
 
 export function AccountSaleRow({ sale }) {
   const { t } = useTranslation();
-  const { formatDate, formatMoney } = useFormatter();
+  const { formatMoney } = useFormatter();
+  const formatDay = useDayText();
+  const { timeZone } = useAppStore().profile.business;
   const navigation = useNavigation();
   const status = getPaymentStatus(sale);
 
@@ -37,7 +40,7 @@ export function AccountSaleRow({ sale }) {
       tone={STATUS_TONES[status]}
       title={t('sales.ticketNumber', { number: `#${sale.ticketNumber}` })}
       subtitle={joinDetails(
-        formatDate(sale.at),
+        formatDay(getLocalDay(sale.at, timeZone)),
         status === 'partial' &&
           t('treasury.amountLeft', {
             amount: formatMoney(subtractMoney(sale.total, sale.paid)),

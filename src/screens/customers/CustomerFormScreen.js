@@ -95,7 +95,7 @@ function CustomerForm({ customer }) {
         <TextField
           form={form}
           name="phone"
-          label={t('treasury.phone')}
+          label={t('parties.phone')}
           inputMode="tel"
           isOptional
           nextName="creditLimit"

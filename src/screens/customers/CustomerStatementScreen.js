@@ -14,8 +14,8 @@ import {
   ScrollContent,
 } from '../../components';
 import { useAppStore, useQuery, useShareView } from '../../hooks';
-import { getPeriodRange } from '../../utils/dates';
 import { combineResults } from '../../utils/combineResults';
+import { getPeriodRange } from '../../utils/dates';
 import { StatementCard } from './StatementCard';
 
 export const CustomerStatementScreen = observer(

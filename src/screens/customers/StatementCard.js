@@ -13,6 +13,7 @@ import {
 } from '../../components';
 import { spacing } from '../../constants/theme';
 import { useAppStore, useFormatter } from '../../hooks';
+import { getSign, subtractMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 
 /** The statement as it is shared with the customer. `range` is `{ from, to }`, or empty. */
@@ -29,6 +30,8 @@ export const StatementCard = observer(function StatementCard({
   const firstDay =
     statement.isTruncated || !range.from ? statement.rows[0]?.date : range.from;
   const days = [firstDay, range.to ?? profile.getToday()].filter(Boolean);
+  const { closingBalance } = statement;
+  const isInCredit = getSign(closingBalance) < 0;
   const headerLines = [
     joinDetails(address, taxId),
     joinDetails(
@@ -77,8 +80,13 @@ export const StatementCard = observer(function StatementCard({
         ))}
         <ValueRow
           variant="total"
-          label={t('customers.closingBalance')}
-          value={formatMoney(statement.closingBalance)}
+          label={
+            isInCredit ? t('customers.inCredit') : t('customers.closingBalance')
+          }
+          value={formatMoney(
+            isInCredit ? subtractMoney(0, closingBalance) : closingBalance,
+          )}
+          valueColor={isInCredit ? 'success' : 'text'}
         />
       </DividedList>
     </Card>

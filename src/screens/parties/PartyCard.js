@@ -43,7 +43,7 @@ export function PartyCard({ party, subtitle, children }) {
         {party.phone !== null && (
           <IconButton
             icon={CallIcon}
-            label={t('treasury.call', { name: party.name })}
+            label={t('parties.call', { name: party.name })}
             variant="Bold"
             size={22}
             isTinted
@@ -57,7 +57,7 @@ export function PartyCard({ party, subtitle, children }) {
         <Notice
           tone="muted"
           icon={ArchiveBoxIcon}
-          message={t('treasury.partyArchived')}
+          message={t('parties.archivedNotice')}
         />
       )}
     </Card>

@@ -2,11 +2,12 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AddIcon } from '../../assets/icons';
+import { AddIcon, ArchiveBoxIcon } from '../../assets/icons';
 import {
   Card,
   Chip,
   Column,
+  EmptyState,
   IconButton,
   ListSkeleton,
   NoResults,
@@ -46,6 +47,21 @@ export const PartyDirectory = observer(function PartyDirectory({
     setActive(true);
   }
 
+  function renderEmptyState() {
+    if (search !== '') {
+      return <NoResults onClear={clearFilters} />;
+    }
+    return active ? (
+      emptyState
+    ) : (
+      <EmptyState
+        icon={ArchiveBoxIcon}
+        title={t('parties.noneArchived')}
+        message={t('parties.noneArchivedHelp')}
+      />
+    );
+  }
+
   return (
     <ScreenContainer
       title={title}
@@ -62,13 +78,13 @@ export const PartyDirectory = observer(function PartyDirectory({
         <Row gap="sm">
           <Column flex={1}>
             <SearchField
-              placeholder={t('treasury.searchParties')}
+              placeholder={t('parties.search')}
               value={typedSearch}
               onChangeText={setTypedSearch}
             />
           </Column>
           <Chip
-            title={t('treasury.archivedParties')}
+            title={t('parties.archived')}
             isSelected={!active}
             onPress={() => setActive(!active)}
           />
@@ -84,9 +100,7 @@ export const PartyDirectory = observer(function PartyDirectory({
         }
         skeleton={<ListSkeleton headerHeight={82} />}
         renderRow={renderRow}
-        emptyState={
-          isFiltered ? <NoResults onClear={clearFilters} /> : emptyState
-        }
+        emptyState={renderEmptyState()}
       />
     </ScreenContainer>
   );

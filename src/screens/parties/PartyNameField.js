@@ -27,7 +27,7 @@ export const PartyNameField = observer(function PartyNameField({
     return (
       !duplicate ||
       matchesText(form.formState.defaultValues.name) ||
-      t('treasury.duplicateName', { name: duplicate.name })
+      t('parties.duplicateName', { name: duplicate.name })
     );
   }
 

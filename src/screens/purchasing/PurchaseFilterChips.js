@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ChipRow, DateFilterChip, FilterChip } from '../../components';
 import { useAppStore, useQuery } from '../../hooks';
 import { buildOptions } from '../../utils/options';
-import { INVOICE_STATUS_TONES, NOTE_STATUS_TONES } from './documentStatuses';
+import {
+  INVOICE_STATUS_TONES,
+  NOTE_STATUS_TONES,
+} from './documents/documentStatuses';
 
 /** `filters` is `{ supplierId, status, dates }`. For invoices, `status` can also be `overdue`. */
 export const PurchaseFilterChips = observer(function PurchaseFilterChips({
@@ -31,6 +34,11 @@ export const PurchaseFilterChips = observer(function PurchaseFilterChips({
 
   return (
     <ChipRow>
+      <DateFilterChip
+        value={filters.dates}
+        today={profile.getToday()}
+        onChange={dates => onChange({ ...filters, dates })}
+      />
       <FilterChip
         title={t('purchasing.status')}
         options={[
@@ -48,11 +56,6 @@ export const PurchaseFilterChips = observer(function PurchaseFilterChips({
         ]}
         value={filters.supplierId}
         onChange={supplierId => onChange({ ...filters, supplierId })}
-      />
-      <DateFilterChip
-        value={filters.dates}
-        today={profile.getToday()}
-        onChange={dates => onChange({ ...filters, dates })}
       />
     </ChipRow>
   );

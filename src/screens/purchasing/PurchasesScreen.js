@@ -5,28 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { AddIcon, DocumentTextIcon, TruckFastIcon } from '../../assets/icons';
 import {
   Button,
-  Card,
   EmptyState,
   IconButton,
-  ListSkeleton,
   NoResults,
-  PagedList,
   ScreenContainer,
   SearchField,
   SegmentedControl,
 } from '../../components';
 import { ROUTES } from '../../constants/routes';
-import {
-  useAppStore,
-  useDebouncedValue,
-  useFormatter,
-  useQuery,
-} from '../../hooks';
+import { useAppStore, useDebouncedValue } from '../../hooks';
 import { getPeriodRange } from '../../utils/dates';
-import { combineResults } from '../../utils/combineResults';
-import { DebtFigures } from './DebtFigures';
-import { DeliveryNoteRow } from './DeliveryNoteRow';
-import { InvoiceRow } from './InvoiceRow';
+import { DeliveryNoteList } from './delivery-notes/DeliveryNoteList';
+import { InvoiceList } from './invoices/InvoiceList';
 import { PurchaseFilterChips } from './PurchaseFilterChips';
 
 const NO_FILTERS = { supplierId: null, status: null, dates: { period: 'all' } };
@@ -128,52 +118,5 @@ export const PurchasesScreen = observer(function PurchasesScreen({
         }
       />
     </ScreenContainer>
-  );
-});
-
-const DeliveryNoteList = observer(function DeliveryNoteList({
-  params,
-  emptyState,
-}) {
-  const { formatDayHeading } = useFormatter();
-  const { purchasing } = useAppStore();
-  const result = useQuery(purchasing.notes, params, {
-    keepsPreviousResult: true,
-  });
-
-  return (
-    <PagedList
-      result={result}
-      emptyState={emptyState}
-      getSectionTitle={note => formatDayHeading(note.date)}
-      renderRow={note => <DeliveryNoteRow note={note} showsSupplier />}
-    />
-  );
-});
-
-const InvoiceList = observer(function InvoiceList({ params, emptyState }) {
-  const { purchasing } = useAppStore();
-  const list = useQuery(purchasing.invoices, params, {
-    keepsPreviousResult: true,
-  });
-  const summary = useQuery(purchasing.invoicesSummary, params, {
-    keepsPreviousResult: true,
-  });
-
-  return (
-    <PagedList
-      result={combineResults(list, summary)}
-      header={
-        list.data?.results.length > 0 &&
-        summary.data && (
-          <Card>
-            <DebtFigures {...summary.data} />
-          </Card>
-        )
-      }
-      skeleton={<ListSkeleton headerHeight={82} />}
-      emptyState={emptyState}
-      renderRow={invoice => <InvoiceRow invoice={invoice} showsSupplier />}
-    />
   );
 });

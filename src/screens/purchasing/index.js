@@ -1,12 +1,12 @@
 import { ROUTES } from '../../constants/routes';
-import { DeliveryNoteFormScreen } from './DeliveryNoteFormScreen';
-import { DeliveryNoteScreen } from './DeliveryNoteScreen';
-import { InvoiceFormScreen } from './InvoiceFormScreen';
-import { InvoiceScreen } from './InvoiceScreen';
+import { DeliveryNoteFormScreen } from './delivery-notes/DeliveryNoteFormScreen';
+import { DeliveryNoteScreen } from './delivery-notes/DeliveryNoteScreen';
+import { InvoiceFormScreen } from './invoices/InvoiceFormScreen';
+import { InvoiceScreen } from './invoices/InvoiceScreen';
 import { PurchasesScreen } from './PurchasesScreen';
-import { SupplierDetailScreen } from './SupplierDetailScreen';
-import { SupplierFormScreen } from './SupplierFormScreen';
-import { SupplierListScreen } from './SupplierListScreen';
+import { SupplierDetailScreen } from './suppliers/SupplierDetailScreen';
+import { SupplierFormScreen } from './suppliers/SupplierFormScreen';
+import { SupplierListScreen } from './suppliers/SupplierListScreen';
 
 export const purchasingScreens = {
   owner: {

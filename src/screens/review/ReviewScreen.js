@@ -13,7 +13,7 @@ import { MAX_PAGE_SIZE } from '../../constants/limits';
 import { useAppStore, useDisclosure, useQuery } from '../../hooks';
 import { findSimilarSales } from '../../models/review/rejectedSales';
 import { PendingLeaveSection } from '../leave/PendingLeaveSection';
-import { OverdueInvoicesSection } from '../purchasing/OverdueInvoicesSection';
+import { OverdueInvoicesSection } from '../purchasing/invoices/OverdueInvoicesSection';
 import { ScaleReviewSection } from '../scales/ScaleReviewSection';
 import { FlaggedEntriesSection } from '../time-entries/FlaggedEntriesSection';
 import { ReviewItemRow } from './ReviewItemRow';

@@ -28,11 +28,15 @@ export function AllocationFields({ form, direction, documents }) {
   const { formatMoney } = useFormatter();
   const formatDay = useDayText();
   const rowLimit = useRowLimit(documents);
-  const { amount: amountText, isChosen, allocationTexts } = form.watch();
+  const {
+    amount: amountText,
+    isManualAllocation,
+    allocationTexts,
+  } = form.watch();
   const amount = parseDecimal(amountText) ?? '0';
   const preview = allocateOldestFirst(amount, documents);
   const excess = calculateRemainder(amount, preview);
-  const unchosenAmount = subtractMoney(
+  const unallocatedAmount = subtractMoney(
     calculateRemainder(amount, parseAllocations(allocationTexts, documents)),
     excess,
   );
@@ -53,15 +57,15 @@ export function AllocationFields({ form, direction, documents }) {
 
   return (
     <>
-      {(documents.length > 1 || isChosen) && (
+      {(documents.length > 1 || isManualAllocation) && (
         <Card gap="lg">
           <SwitchField
             form={form}
-            name="isChosen"
+            name="isManualAllocation"
             label={t(`treasury.directions.${direction}.choose`)}
             hint={t('treasury.oldestFirst')}
           />
-          {isChosen &&
+          {isManualAllocation &&
             rowLimit.shownRows.map(entry => (
               <AmountField
                 key={entry.docId}
@@ -75,12 +79,12 @@ export function AllocationFields({ form, direction, documents }) {
                 onSubmitEditing={undefined}
               />
             ))}
-          {isChosen && rowLimit.hiddenCount > 0 && (
+          {isManualAllocation && rowLimit.hiddenCount > 0 && (
             <ShowMoreButton rowLimit={rowLimit} />
           )}
         </Card>
       )}
-      {!isChosen && preview.length > 0 && (
+      {!isManualAllocation && preview.length > 0 && (
         <>
           <SectionHeader title={t('treasury.appliedTo')} />
           <ExpandableListCard
@@ -106,12 +110,12 @@ export function AllocationFields({ form, direction, documents }) {
           />
         </>
       )}
-      {isChosen && getSign(unchosenAmount) > 0 && (
+      {isManualAllocation && getSign(unallocatedAmount) > 0 && (
         <Notice
           tone="blue"
           icon={InfoCircleIcon}
           message={t('treasury.restGoesToOldest', {
-            amount: formatMoney(unchosenAmount),
+            amount: formatMoney(unallocatedAmount),
           })}
         />
       )}

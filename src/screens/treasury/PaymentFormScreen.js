@@ -20,9 +20,11 @@ import { parseDecimal, parseOptionalText } from '../../utils/decimalInput';
 import { joinDetails } from '../../utils/text';
 import { FirstCustomerPrompt } from '../customers/FirstCustomerPrompt';
 import { usePartyOptions } from '../parties/usePartyOptions';
-import { FirstSupplierPrompt } from '../purchasing/FirstSupplierPrompt';
+import { useSnapshotQuery } from '../parties/useSnapshotQuery';
+import { FirstSupplierPrompt } from '../purchasing/suppliers/FirstSupplierPrompt';
 import { AllocationFields } from './AllocationFields';
-import { NO_TILL, PaymentFields } from './PaymentFields';
+import { PaymentFields } from './PaymentFields';
+import { NO_TILL } from './TillField';
 
 export const PaymentFormScreen = observer(function PaymentFormScreen({
   navigation,
@@ -103,7 +105,7 @@ const PaymentForm = observer(function PaymentForm({
       cashSessionId: currentSession?.id ?? null,
       date: profile.getToday(),
       note: '',
-      isChosen: false,
+      isManualAllocation: false,
       allocationTexts: {},
     },
     onSubmit: savePayment,
@@ -114,7 +116,7 @@ const PaymentForm = observer(function PaymentForm({
     detailQuery,
     partyId,
   });
-  const documents = useQuery(
+  const documents = useSnapshotQuery(
     treasury.unpaidDocuments,
     { direction, partyId },
     { isEnabled: partyId !== null },
@@ -125,10 +127,10 @@ const PaymentForm = observer(function PaymentForm({
     const amount = parseDecimal(values.amount);
     const usesTill =
       values.method === 'cash' && values.cashSessionId !== NO_TILL;
-    const chosenAllocations = values.isChosen
+    const chosenAllocations = values.isManualAllocation
       ? parseAllocations(values.allocationTexts, documents.data ?? [])
       : null;
-    await treasury.createPayment({
+    const body = {
       clientId,
       direction,
       partyId,
@@ -138,6 +140,13 @@ const PaymentForm = observer(function PaymentForm({
       note: parseOptionalText(values.note),
       cashSessionId: usesTill ? values.cashSessionId : null,
       allocations: docId ? [{ docId, amount }] : chosenAllocations,
+    };
+    await treasury.createPayment(body).catch(error => {
+      // The only allocation of a payment for `docId` is typed in the amount field.
+      const message = docId && error.fields?.['allocations.0.amount'];
+      throw message
+        ? Object.assign(error, { fields: { amount: message } })
+        : error;
     });
     showToast(
       t(`treasury.directions.${direction}.recorded`, {

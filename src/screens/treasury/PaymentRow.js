@@ -9,14 +9,23 @@ import { joinDetails } from '../../utils/text';
 import { summarizeLines } from '../sales/SaleRow';
 import { PAYMENT_METHODS } from './paymentMethods';
 
-/** With `docId`, the row's value is the part of the payment that went to that document. */
-export function PaymentRow({ payment, docId, ...rowProps }) {
+/**
+ * With `docId`, the row's value is the part of the payment that went to that document. With
+ * `showsParty` the row has no date, which its list shows as a heading.
+ */
+export function PaymentRow({
+  payment,
+  docId,
+  showsParty = false,
+  ...rowProps
+}) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const formatDay = useDayText();
   const navigation = useNavigation();
   const { icon, tone } = PAYMENT_METHODS[payment.method];
   const isReversed = payment.status === 'reversed';
+  const methodName = t(`treasury.methods.${payment.method}`);
   const amount = docId
     ? sumMoney(
         payment.allocations
@@ -35,8 +44,10 @@ export function PaymentRow({ payment, docId, ...rowProps }) {
     <ListRow
       icon={icon}
       tone={isReversed ? 'muted' : tone}
-      title={t(`treasury.methods.${payment.method}`)}
-      subtitle={joinDetails(formatDay(payment.date), detail)}
+      title={showsParty ? payment.partyName : methodName}
+      subtitle={
+        showsParty ? methodName : joinDetails(formatDay(payment.date), detail)
+      }
       value={formatMoney(amount)}
       isValueStruck={isReversed}
       badge={

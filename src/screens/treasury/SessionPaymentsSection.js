@@ -27,7 +27,7 @@ export const SessionPaymentsSection = observer(function SessionPaymentsSection({
           <PaymentRow
             key={payment.id}
             payment={payment}
-            title={payment.partyName}
+            showsParty
             subtitle={joinDetails(
               formatTime(payment.createdAt),
               t(`treasury.directions.${payment.direction}.name`),

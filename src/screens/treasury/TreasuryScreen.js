@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MoneyReciveIcon, MoneySendIcon } from '../../assets/icons';
+import { Wallet3Icon } from '../../assets/icons';
 import {
   Button,
   Card,
@@ -17,10 +17,9 @@ import {
   ScreenContainer,
   SegmentedControl,
 } from '../../components';
-import { useAppStore, useDayText, useFormatter, useQuery } from '../../hooks';
-import { getPeriodRange } from '../../utils/dates';
-import { joinDetails } from '../../utils/text';
+import { useAppStore, useFormatter, useQuery } from '../../hooks';
 import { combineResults } from '../../utils/combineResults';
+import { getPeriodRange } from '../../utils/dates';
 import { buildMethodOptions } from './paymentMethods';
 import { PaymentRow } from './PaymentRow';
 import { RecordPaymentButton } from './RecordPaymentButton';
@@ -29,8 +28,7 @@ const DIRECTIONS = ['collection', 'supplierPayment'];
 
 export const TreasuryScreen = observer(function TreasuryScreen() {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
-  const formatDay = useDayText();
+  const { formatDayHeading, formatMoney } = useFormatter();
   const { profile, treasury } = useAppStore();
   const [direction, setDirection] = useState('collection');
   const [dates, setDates] = useState({ period: 'month' });
@@ -82,6 +80,7 @@ export const TreasuryScreen = observer(function TreasuryScreen() {
       <PagedList
         result={combineResults(list, summary)}
         header={
+          list.data?.results.length > 0 &&
           summary.data && (
             <Card>
               <FigureRow
@@ -100,25 +99,15 @@ export const TreasuryScreen = observer(function TreasuryScreen() {
             </Card>
           )
         }
-        skeleton={<ListSkeleton headerHeight={summary.data ? undefined : 82} />}
-        renderRow={payment => (
-          <PaymentRow
-            payment={payment}
-            title={payment.partyName}
-            subtitle={joinDetails(
-              formatDay(payment.date),
-              t(`treasury.methods.${payment.method}`),
-            )}
-          />
-        )}
+        skeleton={<ListSkeleton headerHeight={82} />}
+        getSectionTitle={payment => formatDayHeading(payment.date)}
+        renderRow={payment => <PaymentRow payment={payment} showsParty />}
         emptyState={
           method ? (
             <NoResults onClear={clearFilters} />
           ) : (
             <EmptyState
-              icon={
-                direction === 'collection' ? MoneyReciveIcon : MoneySendIcon
-              }
+              icon={Wallet3Icon}
               title={t(`treasury.directions.${direction}.empty`)}
               message={t(`treasury.directions.${direction}.emptyHelp`)}
             >

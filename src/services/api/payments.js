@@ -13,8 +13,11 @@ export function listAllPayments(http, params) {
 }
 
 /** @returns {Promise<UnpaidDocument[]>} */
-export function listUnpaidDocuments(http, params) {
-  return fetchAllPages(http, '/payments/unpaid-documents', params);
+export function listUnpaidDocuments(http, { direction, partyId }) {
+  return fetchAllPages(http, '/payments/unpaid-documents', {
+    direction,
+    partyId,
+  });
 }
 
 /** @returns {Promise<PaymentsSummary>} */
