@@ -69,6 +69,27 @@ test('saving a new invoice again after a lost response opens that invoice', asyn
   expect((await shop.api.get('/invoices')).results).toHaveLength(1);
 });
 
+test('saving a payment of chosen invoices again after a lost response pays once', async ({
+  phone,
+  shop,
+}) => {
+  const supplier = await createSupplier(shop);
+  await createInvoice(shop, supplier);
+  await createInvoice(shop, supplier, { number: 'F-2' });
+  await openFromMore(phone, /^Suppliers/, /^Sierra Meats/, 'Record payment');
+  await phone.getByRole('switch', 'Choose the invoices').click();
+  await phone.fillFields({ Amount: '70', 'Invoice F-2': '70' });
+  await dropNextResponse(phone, 'POST', '**/api/payments');
+  await phone.tapButton('Save payment');
+  await expect(phone.getText(/^Can't reach/)).toBeVisible();
+  await expect(phone.getText('Outstanding: €70.00')).toBeVisible();
+
+  await phone.tapButton('Save payment');
+
+  await expect(phone.getByRole('group', 'Balance due: €70.00')).toBeVisible();
+  expect((await shop.api.get('/payments')).results).toHaveLength(1);
+});
+
 test('a note received on another phone does not join an open invoice form', async ({
   phone,
   shop,

@@ -5,6 +5,7 @@ import {
   createCustomer,
   createInvoice,
   createSupplier,
+  getDay,
 } from './support/purchasing';
 import { openFromMore } from './support/navigation';
 
@@ -90,6 +91,63 @@ test("reversing a closed till's collection opens a till for the refund", async (
   ).toMatchObject([{ expected: '50.00' }]);
 });
 
+test('a closed till is opened from the collection form', async ({
+  phone,
+  shop,
+}) => {
+  await createCustomer(shop);
+  await openFromMore(phone, /^Customers/, /^Casa Paco/, 'Record collection');
+  await phone.fillFields({ Amount: '20' });
+  await phone.tapButton(/^Till:/);
+  await phone.tapButton('Open the till');
+  await phone.fillFields({ 'Opening float': '50' });
+  await phone.tapButton('Open the till');
+  await expect(phone.getButton('Till: Market Hall')).toBeVisible();
+
+  await phone.tapButton('Save collection');
+
+  await expect(phone.getByRole('group', 'In credit: €20.00')).toBeVisible();
+  expect(
+    (await shop.api.get('/cash-sessions?status=open')).results,
+  ).toMatchObject([{ expected: '70.00' }]);
+});
+
+test("an invoice's overpayment is refused at the amount field", async ({
+  phone,
+  shop,
+}) => {
+  const supplier = await createSupplier(shop);
+  await createInvoice(shop, supplier);
+  await createInvoice(shop, supplier, { number: 'F-2' });
+  await openFromMore(
+    phone,
+    /^Suppliers/,
+    /^Sierra Meats/,
+    /^F-1/,
+    'Record payment',
+  );
+  await phone.fillFields({ Amount: '80' });
+
+  await phone.tapButton('Save payment');
+
+  await expect(
+    phone.getText("F-1 has €70.00 left to pay, so it can't take €80.00."),
+  ).toBeVisible();
+  await expect(phone.getField('Amount')).toBeFocused();
+});
+
+test('the statement of a customer who paid in advance ends in credit', async ({
+  phone,
+  shop,
+}) => {
+  await createCollection(shop, await createCustomer(shop));
+
+  await openFromMore(phone, /^Customers/, /^Casa Paco/, /^Statement/);
+
+  await expect(phone.getText(/Statement for Casa Paco/)).toBeVisible();
+  await expect(phone.getByRole('group', 'In credit: €20.00')).toBeVisible();
+});
+
 test('a cash payment above the expected cash shows a warning', async ({
   phone,
   shop,
@@ -137,4 +195,32 @@ test("a new customer cannot take another customer's name", async ({
     phone.getText('Casa Paco is already on your list.'),
   ).toBeVisible();
   expect((await shop.api.get('/customers')).results).toHaveLength(1);
+});
+
+test('an overdue invoice is paid from Review and shows in the cash session', async ({
+  phone,
+  shop,
+}) => {
+  await openTill(shop, '100.00');
+  await createInvoice(shop, await createSupplier(shop), { date: getDay(-37) });
+  await openFromMore(
+    phone,
+    /^Review/,
+    /7 days overdue$/,
+    'Record payment',
+    'Full amount',
+  );
+
+  await phone.getByRole('combobox', 'Method').selectOption('cash');
+  await phone.tapButton('Save payment');
+
+  await expect(phone.getText('Paid')).toBeVisible();
+  await phone.tapButton('Back');
+  await expect(phone.getByRole('heading', 'Review')).toBeVisible();
+  await expect(phone.getText('Overdue invoices')).toBeHidden();
+  await phone.tapButton('Back');
+  await phone.tapButton('Cash');
+  await expect(phone.getButton(/^Sierra Meats/)).toContainText(
+    'Supplier payment−€70.00',
+  );
 });

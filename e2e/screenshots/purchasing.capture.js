@@ -1,16 +1,13 @@
 import logins from '../../dev/logins.json';
 import { registerShop } from '../support/api';
 import { expect } from '../support/fixtures';
+import { goBack, openFromMore } from '../support/navigation';
 import {
-  createCollection,
-  createCustomer,
   createInvoice,
   createSupplier,
   receiveDelivery,
 } from '../support/purchasing';
-import { goBack, openFromMore } from '../support/navigation';
 import { defineCaptures, matchPrefix } from './defineCaptures';
-import { failRequests, stallRequests } from './loadStates';
 
 defineCaptures('suppliers and invoices', async ({ phone, t, capture }) => {
   await phone.signIn(logins.owner);
@@ -26,7 +23,7 @@ defineCaptures('suppliers and invoices', async ({ phone, t, capture }) => {
   await phone.tapButton(t('treasury.directions.supplierPayment.record'));
   await phone.fillFields({ [t('common.amount')]: '4000' });
   await phone.tapButton(t('treasury.directions.supplierPayment.save'));
-  await expect(phone.getText(/4000[.,]00/)).toBeVisible();
+  await expect(phone.getText(/4,?000[.,]00/)).toBeVisible();
   await capture('invoice-payment-refused');
   await goBack(phone);
   await phone.tapButton(t('common.discard'));
@@ -50,6 +47,15 @@ defineCaptures('first delivery and invoice', async ({ phone, t, capture }) => {
   await phone.signIn((await registerShop()).login);
   await openFromMore(phone, matchPrefix(t('settings.menu.purchases')));
   await capture('delivery-notes-empty');
+  await phone.tapTab(t('purchasing.tabs.invoices'));
+  await capture('invoices-empty');
+  await phone.tapButton(t('purchasing.emptyLists.invoices.action'));
+  await phone.tapButton(t('purchasing.saveInvoice'));
+  await capture('invoice-form-invalid');
+  await phone.tapButton(matchPrefix(`${t('purchasing.supplier')}:`));
+  await capture('supplier-sheet');
+  await phone.tapButton(t('common.close'));
+  await goBack(phone);
   await goBack(phone);
   await phone.tapButton(matchPrefix(t('settings.menu.suppliers')));
   await capture('suppliers-empty');
@@ -93,143 +99,56 @@ defineCaptures('first delivery and invoice', async ({ phone, t, capture }) => {
   await capture('invoice-short');
 });
 
-defineCaptures('customers and treasury', async ({ phone, t, capture }) => {
-  await phone.signIn(logins.owner);
-  await openFromMore(phone, matchPrefix(t('settings.menu.customers')));
-  await capture('customers');
-  await phone.tapButton(/^Bar La Plaza/);
-  await capture('customer');
-  await phone.tapButton(matchPrefix(t('customers.statement')));
-  await capture('customer-statement');
-  await goBack(phone);
-  await phone.tapTab(t('customers.tabs.collections'));
-  await phone
-    .getButton(matchPrefix(t('treasury.methods.cash')))
-    .nth(1)
-    .click();
-  await capture('collection');
-  await phone.tapButton(t('treasury.directions.collection.reverse'));
-  await expect(phone.getText(t('treasury.refundQuestion'))).toBeVisible();
-  await capture('collection-reversal');
-  await phone.tapButton(t('common.close'));
-  await goBack(phone, 3);
+defineCaptures(
+  'drafts, cancellations and archiving',
+  async ({ phone, t, capture }) => {
+    const shop = await registerShop();
+    const supplier = await createSupplier(shop, {
+      name: 'Cooperativa Ganadera de la Sierra de Guadarrama',
+      pricesExcludeTax: true,
+    });
+    await receiveDelivery(shop, supplier, { isReceived: false });
+    const invoice = await createInvoice(shop, supplier);
+    await shop.api.post('/payments', {
+      direction: 'supplierPayment',
+      partyId: supplier.id,
+      amount: '30.00',
+      method: 'transfer',
+      date: invoice.date,
+    });
+    await phone.signIn(shop.login);
+    await openFromMore(
+      phone,
+      matchPrefix(t('settings.menu.suppliers')),
+      t('parties.archived'),
+    );
+    await expect(phone.getText(t('parties.noneArchived'))).toBeVisible();
+    await capture('suppliers-archived-empty');
+    await phone.tapButton(t('parties.archived'));
+    await phone.tapButton(/^Cooperativa/);
+    await phone.tapButton(/^F-1/);
+    await phone.tapButton(t('purchasing.editInvoice'));
+    await capture('invoice-form-locked');
+    await goBack(phone, 2);
 
-  await phone.tapButton(matchPrefix(t('settings.menu.treasury')));
-  await phone.tapButton(matchPrefix(`${t('common.date')}:`));
-  await phone.chooseOption(t('common.periods.all'));
-  await capture('treasury');
-  await phone.tapButton(t('treasury.directions.collection.record'));
-  await phone.tapButton(matchPrefix(`${t('customers.customer')}:`));
-  await phone.chooseOption('Bar La Plaza');
-  await phone.fillFields({ [t('common.amount')]: '25' });
-  await capture('collection-form');
-  await phone
-    .getText(/^Ticket #/)
-    .last()
-    .scrollIntoViewIfNeeded();
-  await capture('collection-allocations');
-});
+    await phone.tapTab(t('purchasing.tabs.notes'));
+    await phone.tapButton(/^A-1/);
+    await capture('delivery-note-draft');
+    await phone.tapButton(t('purchasing.cancelNote'));
+    await phone.fillFields({ [t('common.reason')]: 'Never arrived' });
+    await capture('delivery-note-cancellation');
+    await phone.tapButton(t('purchasing.cancelNote'));
+    await expect(
+      phone.getText(t('purchasing.noteStatuses.cancelled')),
+    ).toBeVisible();
+    await capture('delivery-note-cancelled');
+    await goBack(phone);
 
-defineCaptures('first customer', async ({ phone, t, capture }) => {
-  await phone.signIn((await registerShop()).login);
-  await openFromMore(phone, matchPrefix(t('settings.menu.treasury')));
-  await capture('treasury-empty');
-  await goBack(phone);
-  await phone.tapButton(matchPrefix(t('settings.menu.customers')));
-  await capture('customers-empty');
-  await phone.tapButton(t('customers.addCustomer'));
-  await phone.tapButton(t('customers.saveCustomer'));
-  await capture('customer-form-invalid');
-  await phone.fillFields({
-    [t('common.name')]: 'Casa Paco',
-    [t('customers.creditLimit')]: '300',
-  });
-  await phone.tapButton(t('customers.saveCustomer'));
-  await expect(phone.getButton(t('customers.editCustomer'))).toBeVisible();
-  await capture('customer-empty');
-});
-
-const LIST_URL =
-  /\/api\/(suppliers|customers|delivery-notes|invoices|payments)\b/;
-const RECORD_URL = new RegExp(`${LIST_URL.source}/[0-9a-f-]{36}`);
-const SCREENS = [
-  { menuKey: 'suppliers', listName: 'suppliers', recordName: 'supplier' },
-  {
-    menuKey: 'purchases',
-    listName: 'delivery-notes',
-    recordName: 'delivery-note',
+    await phone.tapTab(t('purchasing.tabs.payments'));
+    await shop.api.patch(`/suppliers/${supplier.id}`, { active: false });
+    await expect(phone.getText(t('parties.archivedNotice'))).toBeVisible();
+    await capture('supplier-archived');
+    await phone.tapButton(t('purchasing.editSupplier'));
+    await capture('supplier-form');
   },
-  { menuKey: 'customers', listName: 'customers', recordName: 'customer' },
-  { menuKey: 'treasury', listName: 'treasury', recordName: 'collection' },
-];
-const INTERCEPTORS = { loading: stallRequests, error: failRequests };
-
-/** Signs in to a new shop that has one record in each of `SCREENS`. */
-async function signInWithRecords(phone) {
-  const shop = await registerShop();
-  const supplier = await createSupplier(shop);
-  await receiveDelivery(shop, supplier);
-  await createInvoice(shop, supplier);
-  await createCollection(shop, await createCustomer(shop));
-  await phone.signIn(shop.login);
-}
-
-for (const [state, interceptRequests] of Object.entries(INTERCEPTORS)) {
-  const options = { isLoading: state === 'loading' };
-
-  defineCaptures(
-    `purchasing lists: ${state}`,
-    async ({ phone, t, capture }) => {
-      await interceptRequests(phone, LIST_URL);
-      await signInWithRecords(phone);
-      for (const { menuKey, listName } of SCREENS) {
-        await openFromMore(phone, matchPrefix(t(`settings.menu.${menuKey}`)));
-        await capture(`${listName}-${state}`, options);
-        await goBack(phone);
-      }
-    },
-  );
-
-  defineCaptures(
-    `purchasing records: ${state}`,
-    async ({ phone, t, capture }) => {
-      await interceptRequests(phone, RECORD_URL);
-      await signInWithRecords(phone);
-      for (const { menuKey, recordName } of SCREENS) {
-        await openFromMore(
-          phone,
-          matchPrefix(t(`settings.menu.${menuKey}`)),
-          /^(Sierra Meats|Casa Paco)/,
-        );
-        await capture(`${recordName}-${state}`, options);
-        await goBack(phone, 2);
-      }
-    },
-  );
-}
-
-defineCaptures('purchasing offline', async ({ phone, t, capture }) => {
-  await signInWithRecords(phone);
-  await openFromMore(
-    phone,
-    matchPrefix(t('settings.menu.suppliers')),
-    /^Sierra Meats/,
-    /^F-1/,
-    t('treasury.directions.supplierPayment.record'),
-    t('treasury.fullAmount'),
-  );
-  await phone.setOffline(true);
-  await phone.tapButton(t('treasury.directions.supplierPayment.save'));
-  await expect(phone.getText(t('common.unreachable'))).toBeVisible();
-  await capture('payment-form-offline');
-  await goBack(phone);
-  await phone.tapButton(t('common.discard'));
-  await capture('invoice-offline');
-  await goBack(phone);
-  await capture('supplier-offline');
-  await phone.tapTab(t('purchasing.tabs.payments'));
-  await capture('supplier-payments-offline');
-  await goBack(phone, 2);
-  await phone.tapButton(matchPrefix(t('settings.menu.treasury')));
-  await capture('treasury-offline');
-});
+);

@@ -40,8 +40,12 @@ export function createInvoice(
   });
 }
 
-export function createCustomer({ api }) {
-  return api.post('/customers', { name: 'Casa Paco', creditLimit: '2000.00' });
+export function createCustomer({ api }, fields) {
+  return api.post('/customers', {
+    name: 'Casa Paco',
+    creditLimit: '2000.00',
+    ...fields,
+  });
 }
 
 /** Collects 20.00 in cash. */
