@@ -2,10 +2,11 @@ from typing import TypeVar
 from uuid import UUID, uuid4
 
 from pydantic import Field
-from sqlalchemy import BigInteger, cast, func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.core.errors import ClientIdReusedError
+from kilotill.core.locks import acquire_advisory_lock
 from kilotill.core.models import IdempotentRecord, OptionalIdempotentRecord
 from kilotill.core.schemas import Schema
 from kilotill.core.text import hash_text
@@ -31,10 +32,9 @@ class OptionalIdempotentRequest(IdempotentRequest):
     )
 
 
-async def lock_client_id(db: AsyncSession, *, client_id: UUID) -> None:
+async def lock_client_id(db: AsyncSession, *, business_id: UUID, client_id: UUID) -> None:
     """Serialise the repeats of a request that has no row to lock, until the transaction ends."""
-    lock_key = int.from_bytes(client_id.bytes[:8], signed=True)
-    await db.execute(select(func.pg_advisory_xact_lock(cast(lock_key, BigInteger))))
+    await acquire_advisory_lock(db, business_id=business_id, name=str(client_id))
 
 
 async def find_repeated_record(

@@ -41,7 +41,7 @@ async def summarize_customers(db: AsyncSession, *, business_id: UUID) -> Custome
 
 
 async def create_customer(db: AsyncSession, *, business_id: UUID, body: CustomerCreate) -> Customer:
-    await lock_client_id(db, client_id=body.client_id)
+    await lock_client_id(db, business_id=business_id, client_id=body.client_id)
     request_hash = body.calculate_hash()
     if repeated_customer := await find_repeated_record(
         db, Customer, business_id=business_id, client_id=body.client_id, request_hash=request_hash

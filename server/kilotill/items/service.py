@@ -107,7 +107,7 @@ def build_search_condition(search: str) -> ColumnElement[bool]:
 
 async def create_item(db: AsyncSession, *, business: Business, body: ItemCreate) -> Item:
     """Create an item. A repeat returns that item as it is now, with any later edits."""
-    await lock_client_id(db, client_id=body.client_id)
+    await lock_client_id(db, business_id=business.id, client_id=body.client_id)
     request_hash = body.calculate_hash()
     if repeated_item := await find_repeated_record(
         db, Item, business_id=business.id, client_id=body.client_id, request_hash=request_hash

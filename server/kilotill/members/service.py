@@ -40,7 +40,7 @@ async def get_member_for_update(db: AsyncSession, *, business_id: UUID, member_i
 
 async def invite_member(db: AsyncSession, *, owner: Member, body: MemberCreate) -> Member:
     """Create an invited member. A repeat returns that member as is, and issues no new code."""
-    await lock_client_id(db, client_id=body.client_id)
+    await lock_client_id(db, business_id=owner.business_id, client_id=body.client_id)
     request_hash = body.calculate_hash()
     if repeated_member := await find_repeated_record(
         db,

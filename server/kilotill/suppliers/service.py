@@ -35,7 +35,7 @@ def check_supplier_active(supplier: Supplier) -> None:
 async def create_supplier(
     db: AsyncSession, *, business: Business, body: SupplierCreate
 ) -> Supplier:
-    await lock_client_id(db, client_id=body.client_id)
+    await lock_client_id(db, business_id=business.id, client_id=body.client_id)
     request_hash = body.calculate_hash()
     if repeated_supplier := await find_repeated_record(
         db, Supplier, business_id=business.id, client_id=body.client_id, request_hash=request_hash

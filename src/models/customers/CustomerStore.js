@@ -2,7 +2,6 @@ import { getEnv, types } from 'mobx-state-tree';
 
 import * as customersApi from '../../services/api/customers';
 import { listSales } from '../../services/api/sales';
-import { createOrUpdateRecord } from '../core/createOrUpdate';
 import { definePagedQuery, defineQuery } from '../core/queries';
 
 // Every account sale, void, collection and reversal also reports its customer as updated.
@@ -24,12 +23,7 @@ export const CustomerStore = types
     const { http } = getEnv(self);
 
     return {
-      createCustomer: body =>
-        createOrUpdateRecord(http, body, {
-          createRecord: customersApi.createCustomer,
-          listRecords: customersApi.listActiveCustomers,
-          updateRecord: customersApi.updateCustomer,
-        }),
+      createCustomer: body => customersApi.createCustomer(http, body),
       updateCustomer: (customerId, body) =>
         customersApi.updateCustomer(http, customerId, body),
     };

@@ -2,7 +2,6 @@ import { getEnv, types } from 'mobx-state-tree';
 
 import * as membersApi from '../../services/api/members';
 import { getProfile } from '../../services/api/profile';
-import { createOrUpdateRecord } from '../core/createOrUpdate';
 import { defineQuery } from '../core/queries';
 
 // A member includes their open time entry.
@@ -17,12 +16,7 @@ export const EmployeeStore = types
   .actions(self => {
     const { http } = getEnv(self);
     return {
-      inviteMember: body =>
-        createOrUpdateRecord(http, body, {
-          createRecord: membersApi.inviteMember,
-          listRecords: membersApi.listMembers,
-          updateRecord: membersApi.updateMember,
-        }),
+      inviteMember: body => membersApi.inviteMember(http, body),
       updateMember: (memberId, body) =>
         membersApi.updateMember(http, memberId, body),
       reissueInviteCode: memberId =>

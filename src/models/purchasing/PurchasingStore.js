@@ -3,7 +3,6 @@ import { getEnv, types } from 'mobx-state-tree';
 import * as notesApi from '../../services/api/deliveryNotes';
 import * as invoicesApi from '../../services/api/invoices';
 import * as suppliersApi from '../../services/api/suppliers';
-import { createOrUpdateRecord } from '../core/createOrUpdate';
 import { definePagedQuery, defineQuery } from '../core/queries';
 
 // Each of these records shows figures or a status that the others change.
@@ -26,12 +25,7 @@ export const PurchasingStore = types
     const { http } = getEnv(self);
 
     return {
-      createSupplier: body =>
-        createOrUpdateRecord(http, body, {
-          createRecord: suppliersApi.createSupplier,
-          listRecords: suppliersApi.listActiveSuppliers,
-          updateRecord: suppliersApi.updateSupplier,
-        }),
+      createSupplier: body => suppliersApi.createSupplier(http, body),
       updateSupplier: (supplierId, body) =>
         suppliersApi.updateSupplier(http, supplierId, body),
       createNote: body => notesApi.createDeliveryNote(http, body),

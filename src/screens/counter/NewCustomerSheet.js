@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet, MoneyField, showToast } from '../../components';
-import { useAppForm, useAppStore } from '../../hooks';
+import { useAppForm, useAppStore, useRecordCreation } from '../../hooks';
 import { parseDecimal } from '../../utils/decimalInput';
 import { PartyNameField } from '../parties/PartyNameField';
 
@@ -9,10 +9,14 @@ import { PartyNameField } from '../parties/PartyNameField';
 export function NewCustomerSheet({ onCreated, onClose }) {
   const { t } = useTranslation();
   const { customers } = useAppStore();
+  const saveNewCustomer = useRecordCreation({
+    createRecord: customers.createCustomer,
+    updateRecord: customers.updateCustomer,
+  });
   const form = useAppForm({
     defaultValues: { name: '', creditLimit: '' },
     async onSubmit({ name, creditLimit }, { clientId }) {
-      const customer = await customers.createCustomer({
+      const customer = await saveNewCustomer({
         clientId,
         name,
         creditLimit: parseDecimal(creditLimit),

@@ -11,7 +11,13 @@ import {
   TextField,
 } from '../../components';
 import { ROUTES } from '../../constants/routes';
-import { useAppForm, useAppStore, useFormatter, useQuery } from '../../hooks';
+import {
+  useAppForm,
+  useAppStore,
+  useFormatter,
+  useQuery,
+  useRecordCreation,
+} from '../../hooks';
 import { pickChanges } from '../../utils/changes';
 import { parseDecimal, parseOptionalText } from '../../utils/decimalInput';
 import { AmountField } from '../parties/AmountField';
@@ -54,6 +60,10 @@ function CustomerForm({ customer }) {
     phone: customer?.phone ?? '',
     creditLimit: formatDecimalInput(customer?.creditLimit ?? ''),
   };
+  const saveNewCustomer = useRecordCreation({
+    createRecord: customers.createCustomer,
+    updateRecord: customers.updateCustomer,
+  });
 
   const form = useAppForm({
     values: savedValues,
@@ -66,7 +76,7 @@ function CustomerForm({ customer }) {
         );
         navigation.goBack();
       } else {
-        const { id } = await customers.createCustomer({ ...body, clientId });
+        const { id } = await saveNewCustomer({ ...body, clientId });
         navigation.replace(ROUTES.CUSTOMER_DETAIL, { customerId: id });
       }
       showToast(t('common.recordSaved', { name: body.name.trim() }));

@@ -13,7 +13,13 @@ import {
   TextField,
 } from '../../components';
 import { ROUTES } from '../../constants/routes';
-import { useAppForm, useAppStore, useFormatter, useQuery } from '../../hooks';
+import {
+  useAppForm,
+  useAppStore,
+  useFormatter,
+  useQuery,
+  useRecordCreation,
+} from '../../hooks';
 import { pickChanges } from '../../utils/changes';
 import { parseDecimal } from '../../utils/decimalInput';
 import { MemberStatusButton } from './MemberStatusButton';
@@ -51,6 +57,10 @@ function EmployeeForm({ member }) {
     canSell: member?.canSell ?? true,
     hourlyCost: member ? formatDecimalInput(member.hourlyCost) : '',
   };
+  const saveNewMember = useRecordCreation({
+    createRecord: employees.inviteMember,
+    updateRecord: employees.updateMember,
+  });
   const form = useAppForm({
     values: savedValues,
     async onSubmit(values, { clientId }) {
@@ -63,7 +73,7 @@ function EmployeeForm({ member }) {
         showToast(t('common.saved'));
         navigation.goBack();
       } else {
-        const { id } = await employees.inviteMember({ ...body, clientId });
+        const { id } = await saveNewMember({ ...body, clientId });
         showToast(t('employees.codeCreated'));
         navigation.replace(ROUTES.EMPLOYEE_DETAIL, { memberId: id });
       }

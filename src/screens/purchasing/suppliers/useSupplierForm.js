@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../../components';
-import { useAppForm, useAppStore } from '../../../hooks';
+import { useAppForm, useAppStore, useRecordCreation } from '../../../hooks';
 import { pickChanges } from '../../../utils/changes';
 import { parseOptionalText } from '../../../utils/decimalInput';
 
@@ -30,6 +30,10 @@ export function useSupplierForm({ supplier, onSaved }) {
     termsDays: String(supplier?.termsDays ?? DEFAULT_TERMS_DAYS),
     pricesExcludeTax: supplier?.pricesExcludeTax ?? false,
   };
+  const saveNewSupplier = useRecordCreation({
+    createRecord: purchasing.createSupplier,
+    updateRecord: purchasing.updateSupplier,
+  });
 
   return useAppForm({
     values: savedValues,
@@ -40,7 +44,7 @@ export function useSupplierForm({ supplier, onSaved }) {
             supplier.id,
             pickChanges(body, buildSupplierBody(savedValues)),
           )
-        : await purchasing.createSupplier({ ...body, clientId });
+        : await saveNewSupplier({ ...body, clientId });
       showToast(t('common.recordSaved', { name: savedSupplier.name }));
       onSaved(savedSupplier);
     },
