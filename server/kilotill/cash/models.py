@@ -38,6 +38,7 @@ class CashSession(IdempotentRecord):
         UniqueConstraint("business_id", "client_id"),
         Index(None, "store_id", "opened_at", "id"),
         Index(None, "store_id", "closed_at"),
+        Index(None, "business_id", "opened_at", "id"),
         Index(
             "uq_cash_sessions_open",
             "store_id",

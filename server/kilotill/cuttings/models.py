@@ -47,6 +47,7 @@ class Cutting(ItemReference, IdempotentRecord):
     __table_args__ = (
         UniqueConstraint("business_id", "client_id"),
         Index(None, "business_id", "at", "id"),
+        Index(None, "store_id", "at", "id"),
         Index(None, "item_id", "at"),
         CheckConstraint("quantity > 0", name="quantity_positive"),
     )

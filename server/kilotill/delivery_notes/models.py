@@ -53,6 +53,8 @@ class DeliveryNote(PurchaseDocument):
         UniqueConstraint("business_id", "client_id"),
         build_number_index("uq_delivery_notes_number"),
         Index(None, "business_id", "date", "created_at", "id"),
+        Index(None, "business_id", "status", "date", "created_at", "id"),
+        Index(None, "store_id", "date", "created_at", "id"),
         Index(None, "supplier_id", "date", "created_at", "id"),
         Index(None, "supplier_id", "status"),
         CheckConstraint("(status = 'invoiced') = (invoice_id IS NOT NULL)", name="invoice_link"),

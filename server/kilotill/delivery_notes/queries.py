@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, any_, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, joinedload, selectinload
@@ -92,6 +92,8 @@ async def list_last_costs(
         .order_by(DeliveryNote.date.desc(), DeliveryNote.created_at.desc())
         .limit(LAST_COST_NOTE_COUNT)
     )
-    latest_lines = select_latest_lines(business_id).where(DeliveryNoteLine.note_id.in_(note_ids))
+    # An array keeps this a lookup by id, whereas IN may be planned as a scan of every note.
+    is_recent = DeliveryNote.id == any_(func.array(note_ids.scalar_subquery()))
+    latest_lines = select_latest_lines(business_id).where(is_recent)
     line = aliased(DeliveryNoteLine, latest_lines.subquery())
     return await fetch_page(db, select(line), query=query, sort_columns=[line.item_id])

@@ -1,22 +1,15 @@
-from datetime import date
 from decimal import Decimal
 
 from sqlalchemy import (
     ColumnElement,
-    Date,
-    DateTime,
-    Integer,
     Numeric,
     SQLColumnExpression,
     case,
     func,
-    literal,
     select,
     true,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
 
-from kilotill.core.dates import get_day_end
 from kilotill.core.translation import Translation
 from kilotill.customers.models import Customer
 from kilotill.exports import texts
@@ -24,29 +17,29 @@ from kilotill.exports.tables import ExportColumn, ExportTable, select_columns
 from kilotill.members.models import Member
 from kilotill.reports.periods import Grouping, split_period
 from kilotill.reports.sale_lines import TAX_FIGURES
-from kilotill.reports.scope import ReportScope
+from kilotill.reports.scope import ReportScope, build_period_table
 from kilotill.sales.models import Sale, SaleLine, SaleStatus
 from kilotill.stores.models import Store
 
 
 def build_sales_export(scope: ReportScope) -> ExportTable:
     """Build a row per day, store and tax rate."""
-    day = _build_sale_date(scope).label("day")
+    days = build_period_table(split_period(scope.period, Grouping.DAY), scope.time_zone)
+    # Summed per day, so that PostgreSQL looks up the day's lines instead of scanning every line.
     sums = (
         select(
-            day,
             Sale.store_id,
             func.min(Sale.ticket_number).label("first_ticket"),
             func.max(Sale.ticket_number).label("last_ticket"),
             *TAX_FIGURES,
         )
         .join_from(Sale, SaleLine)
-        .where(scope.build_sale_condition())
-        .group_by(day, Sale.store_id, SaleLine.tax_rate)
-        .subquery()
+        .where(scope.build_sale_condition(start=days.c.start_at, end=days.c.end_at))
+        .group_by(Sale.store_id, SaleLine.tax_rate)
+        .lateral()
     )
     columns: list[ExportColumn] = [
-        (texts.DATE, sums.c.day),
+        (texts.DATE, days.c.from_date),
         (texts.STORE, Store.name),
         (Translation(en="First ticket", es="Primer ticket"), sums.c.first_ticket),
         (Translation(en="Last ticket", es="Último ticket"), sums.c.last_ticket),
@@ -58,8 +51,9 @@ def build_sales_export(scope: ReportScope) -> ExportTable:
     return ExportTable(
         columns,
         select_columns(columns)
-        .join_from(sums, Store, Store.id == sums.c.store_id)
-        .order_by(sums.c.day, Store.name, sums.c.rate),
+        .join_from(days, sums, true())
+        .join(Store, Store.id == sums.c.store_id)
+        .order_by(days.c.from_date, Store.name, sums.c.rate),
     )
 
 
@@ -104,18 +98,6 @@ def build_ticket_export(scope: ReportScope) -> ExportTable:
         .where(scope.build_condition(Sale.store_id, Sale.at))
         .order_by(Sale.at, Sale.store_id, Sale.ticket_number, taxes.c.rate),
     )
-
-
-def _build_sale_date(scope: ReportScope) -> ColumnElement[date]:
-    """Build a sale's local date from the number of the period's days that ended before it."""
-    day_ends = [
-        get_day_end(day.to_date, scope.time_zone)
-        for day in split_period(scope.period, Grouping.DAY)
-    ]
-    day_index = func.width_bucket(
-        Sale.at, literal(day_ends, ARRAY(DateTime(timezone=True))), type_=Integer
-    )
-    return literal(scope.period.from_date, Date) + day_index
 
 
 def _build_amount(

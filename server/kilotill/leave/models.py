@@ -31,9 +31,7 @@ class LeaveRequest(IdempotentRecord):
         UniqueConstraint("business_id", "client_id"),
         Index(None, "business_id", "from_date", "id"),
         Index(None, "member_id", "from_date", "id"),
-        Index(
-            "ix_leave_requests_pending", "business_id", postgresql_where=text("status = 'pending'")
-        ),
+        Index(None, "business_id", "status", "from_date", "id"),
         CheckConstraint("to_date >= from_date", name="dates_in_order"),
         ExcludeConstraint(
             ("member_id", "="),

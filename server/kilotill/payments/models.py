@@ -79,6 +79,9 @@ class Payment(IdempotentRecord):
     __table_args__ = (
         UniqueConstraint("business_id", "client_id"),
         Index(None, "business_id", "date", "created_at", "id"),
+        Index(None, "business_id", "direction", "date", "created_at", "id"),
+        Index(None, "business_id", "method", "date", "created_at", "id"),
+        Index(None, "business_id", "status", "date", "created_at", "id"),
         Index(None, "customer_id", "date", "created_at", "id"),
         Index(None, "supplier_id", "date", "created_at", "id"),
         Index("ix_payments_credit", "customer_id", postgresql_where=text("unallocated > 0")),

@@ -13,6 +13,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     TableValuedAlias,
     and_,
+    column,
     func,
     literal,
     select,
@@ -97,6 +98,6 @@ def build_period_table(periods: Sequence[Period], time_zone: str) -> TableValued
             literal([get_day_start(period.from_date, time_zone) for period in periods], instants),
             literal([get_day_end(period.to_date, time_zone) for period in periods], instants),
         )
-        .table_valued("from_date", "to_date", "start_at", "end_at")
+        .table_valued(column("from_date", Date), column("to_date", Date), "start_at", "end_at")
         .render_derived("periods")
     )

@@ -87,11 +87,24 @@ class Sale(IdempotentRecord):
         Index(
             "ix_sales_voided", "store_id", "at", "id", postgresql_where=text("status = 'voided'")
         ),
+        # Each sale is in exactly one of these two.
+        Index(
+            "ix_sales_with_session",
+            "cash_session_id",
+            postgresql_where=text("cash_session_id IS NOT NULL"),
+        ),
+        Index(
+            "ix_sales_without_session",
+            "store_id",
+            "at",
+            "id",
+            postgresql_where=text("cash_session_id IS NULL"),
+        ),
     )
 
     store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))
     member_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
-    cash_session_id: Mapped[UUID | None] = mapped_column(ForeignKey("cash_sessions.id"), index=True)
+    cash_session_id: Mapped[UUID | None] = mapped_column(ForeignKey("cash_sessions.id"))
     customer_id: Mapped[UUID | None] = mapped_column(ForeignKey("customers.id"))
     # The owner who overrode the credit limit, or accepted the sale in Review.
     approved_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))

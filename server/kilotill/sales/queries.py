@@ -102,7 +102,8 @@ async def _build_filter_conditions(
         )
         conditions.append(Sale.cash_session_id == filters.cash_session_id)
     if filters.has_cash_session is not None:
-        conditions.append(Sale.cash_session_id.is_not(None) == filters.has_cash_session)
+        has_session = Sale.cash_session_id.is_not(None)
+        conditions.append(has_session if filters.has_cash_session else ~has_session)
     if filters.customer_id:
         await get_record(db, Customer, business_id=business_id, record_id=filters.customer_id)
         conditions.append(Sale.customer_id == filters.customer_id)

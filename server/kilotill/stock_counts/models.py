@@ -20,6 +20,7 @@ class StockCount(BusinessRecord):
     __tablename__ = "stock_counts"
     __table_args__ = (
         Index(None, "business_id", "started_at", "id"),
+        Index(None, "store_id", "started_at", "id"),
         Index(
             "uq_stock_counts_open_category",
             "store_id",

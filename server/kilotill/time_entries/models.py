@@ -25,6 +25,7 @@ class TimeEntry(IdempotentRecord):
         UniqueConstraint("member_id", "clock_out_client_id"),
         Index(None, "member_id", "clock_in", "id"),
         Index(None, "business_id", "clock_in", "id"),
+        Index(None, "store_id", "clock_in", "id"),
         Index("ix_time_entries_open", "business_id", postgresql_where=text("clock_out IS NULL")),
         Index(
             "ix_time_entries_long",

@@ -44,6 +44,7 @@ class Transfer(IdempotentRecord):
     __table_args__ = (
         UniqueConstraint("business_id", "client_id"),
         Index(None, "business_id", "at", "id"),
+        Index(None, "business_id", "status", "at", "id"),
         CheckConstraint("from_store_id <> to_store_id", name="stores_differ"),
     )
 

@@ -25,6 +25,7 @@ class WasteRecord(ItemReference, IdempotentRecord):
     __table_args__ = (
         UniqueConstraint("business_id", "client_id"),
         Index(None, "business_id", "at", "id"),
+        Index(None, "store_id", "at", "id"),
         CheckConstraint("quantity > 0", name="quantity_positive"),
     )
 
