@@ -9,6 +9,7 @@ from sqlalchemy import (
     select,
     true,
 )
+from sqlalchemy.orm import aliased
 
 from kilotill.core.translation import Translation
 from kilotill.customers.models import Customer
@@ -16,7 +17,7 @@ from kilotill.exports import texts
 from kilotill.exports.tables import ExportColumn, ExportTable, select_columns
 from kilotill.members.models import Member
 from kilotill.reports.periods import Grouping, split_period
-from kilotill.reports.sale_lines import TAX_FIGURES
+from kilotill.reports.sale_lines import build_tax_figures
 from kilotill.reports.scope import ReportScope, build_period_table
 from kilotill.sales.models import Sale, SaleLine, SaleStatus
 from kilotill.stores.models import Store
@@ -25,17 +26,19 @@ from kilotill.stores.models import Store
 def build_sales_export(scope: ReportScope) -> ExportTable:
     """Build a row per day, store and tax rate."""
     days = build_period_table(split_period(scope.period, Grouping.DAY), scope.time_zone)
-    # Summed per day, so that PostgreSQL looks up the day's lines instead of scanning every line.
+    # OFFSET 0 keeps this a lookup per sale. A plain join may scan every line once per day.
+    lines = select(SaleLine).where(SaleLine.sale_id == Sale.id).offset(0).lateral()
+    line = aliased(SaleLine, lines)
     sums = (
         select(
             Sale.store_id,
             func.min(Sale.ticket_number).label("first_ticket"),
             func.max(Sale.ticket_number).label("last_ticket"),
-            *TAX_FIGURES,
+            *build_tax_figures(line),
         )
-        .join_from(Sale, SaleLine)
+        .join_from(Sale, line, true())
         .where(scope.build_sale_condition(start=days.c.start_at, end=days.c.end_at))
-        .group_by(Sale.store_id, SaleLine.tax_rate)
+        .group_by(Sale.store_id, line.tax_rate)
         .lateral()
     )
     columns: list[ExportColumn] = [
@@ -63,7 +66,7 @@ def build_ticket_export(scope: ReportScope) -> ExportTable:
     Voided tickets are listed, so that the numbering has no gap, but outside the summable columns.
     """
     taxes = (
-        select(*TAX_FIGURES)
+        select(*build_tax_figures(SaleLine))
         .where(SaleLine.sale_id == Sale.id)
         .group_by(SaleLine.tax_rate)
         .lateral()

@@ -11,5 +11,7 @@ async def fetch_rollup(
 ) -> tuple[list[ReportRow], ReportRow]:
     """Return the groups and the totals of a rollup `statement` that sorts its totals last."""
     # Pydantic validates a dictionary several times faster than the attributes of a `Row`.
-    *rows, totals = (row._asdict() for row in await db.execute(statement))
+    result = await db.execute(statement)
+    names = tuple(result.keys())
+    *rows, totals = (dict(zip(names, row, strict=True)) for row in result.all())
     return rows, totals

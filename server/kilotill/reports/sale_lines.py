@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import Select, Subquery, case, func, select, tuple_
+from sqlalchemy import Label, Select, Subquery, case, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.categories.models import Category
@@ -13,12 +13,16 @@ from kilotill.reports.schemas import LineReport, TaxReport
 from kilotill.reports.scope import ReportScope
 from kilotill.sales.models import Sale, SaleLine
 
-TAX_FIGURES = (
-    SaleLine.tax_rate.label("rate"),
-    (build_sum(SaleLine.line_total) - build_sum(SaleLine.tax_share)).label("base"),
-    build_sum(SaleLine.tax_share).label("tax"),
-    build_sum(SaleLine.line_total).label("total"),
-)
+
+def build_tax_figures(line: type[SaleLine]) -> list[Label[Any]]:
+    """Build the columns of a query that groups `line`, which may be an alias, by tax rate."""
+    total, tax = build_sum(line.line_total), build_sum(line.tax_share)
+    return [
+        line.tax_rate.label("rate"),
+        (total - tax).label("base"),
+        tax.label("tax"),
+        total.label("total"),
+    ]
 
 
 async def get_item_report(db: AsyncSession, *, scope: ReportScope) -> LineReport:
@@ -36,7 +40,7 @@ async def get_category_report(db: AsyncSession, *, scope: ReportScope) -> LineRe
 async def get_tax_report(db: AsyncSession, *, scope: ReportScope) -> TaxReport:
     # PostgreSQL never runs a rollup in parallel, so the lines are first summed without one.
     sums = (
-        select(*TAX_FIGURES)
+        select(*build_tax_figures(SaleLine))
         .join_from(Sale, SaleLine)
         .where(scope.build_sale_condition())
         .group_by(SaleLine.tax_rate)

@@ -89,14 +89,16 @@ async def load_scope(db: AsyncSession, *, business: Business, query: ReportQuery
 
 
 def build_period_table(periods: Sequence[Period], time_zone: str) -> TableValuedAlias:
-    """Build a table of each period's dates and instants, so that SQL converts no time zone."""
+    """Build a table of consecutive periods with their instants, so SQL converts no time zone."""
+    starts = [get_day_start(period.from_date, time_zone) for period in periods]
+    ends = [*starts[1:], get_day_end(periods[-1].to_date, time_zone)]
     dates, instants = ARRAY(Date), ARRAY(DateTime(timezone=True))
     return (
         func.unnest(
             literal([period.from_date for period in periods], dates),
             literal([period.to_date for period in periods], dates),
-            literal([get_day_start(period.from_date, time_zone) for period in periods], instants),
-            literal([get_day_end(period.to_date, time_zone) for period in periods], instants),
+            literal(starts, instants),
+            literal(ends, instants),
         )
         .table_valued(column("from_date", Date), column("to_date", Date), "start_at", "end_at")
         .render_derived("periods")

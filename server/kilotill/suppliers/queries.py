@@ -11,6 +11,7 @@ from kilotill.core.dates import get_local_date, get_now
 from kilotill.core.errors import NotFoundError
 from kilotill.core.pagination import RecordPage, fetch_page
 from kilotill.core.parties import PartyListQuery, build_words_condition
+from kilotill.core.text import normalize_search_text
 from kilotill.delivery_notes.models import DeliveryNote, DeliveryNoteStatus
 from kilotill.invoices.models import UNPAID_AMOUNT, PurchaseInvoice, build_overdue_condition
 from kilotill.suppliers.models import PurchaseDocument, Supplier
@@ -48,10 +49,27 @@ async def build_document_conditions(
     if filters.supplier_id:
         await get_record(db, Supplier, business_id=business_id, record_id=filters.supplier_id)
         conditions.append(model.supplier_id == filters.supplier_id)
-    if filters.search:
-        search_text = model.search_number + " " + Supplier.search_name
-        conditions.append(model.supplier.has(build_words_condition(search_text, filters.search)))
+    if words := normalize_search_text(filters.search or "").split():
+        conditions += await _build_word_conditions(db, model, business_id=business_id, words=words)
     return conditions
+
+
+async def _build_word_conditions(
+    db: AsyncSession, model: type[PurchaseDocument], *, business_id: UUID, words: list[str]
+) -> list[ColumnElement[bool]]:
+    """Match each word in the document's number or its supplier's name.
+
+    The suppliers are found first, so that PostgreSQL can choose an index for each alternative.
+    """
+    id_lists = [
+        func.array_agg(Supplier.id).filter(Supplier.search_name.contains(word, autoescape=True))
+        for word in words
+    ]
+    result = await db.execute(select(*id_lists).where(Supplier.business_id == business_id))
+    return [
+        model.search_number.contains(word, autoescape=True) | model.supplier_id.in_(ids or [])
+        for word, ids in zip(words, result.one(), strict=True)
+    ]
 
 
 def _select_suppliers(business: Business) -> Select[Supplier]:
