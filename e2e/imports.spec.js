@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { openUploadPage, uploadFile } from './support/scales';
+import { openUploadPage, uploadFile } from './support/imports';
 
 async function openImports(phone, kind) {
   await phone.tapTab('More');

@@ -1,23 +1,18 @@
 import { createSale } from './support/api';
 import { expect, test } from './support/fixtures';
 import { PRICE_LAYOUT, saveLabelLayouts } from './support/labels';
+import { openFromMore } from './support/navigation';
 import { postTickets, sendTickets } from './support/scales';
 
 async function getSalesTotal({ api, store }) {
   return (await api.get(`/dashboard?storeId=${store.id}`)).salesTotal;
 }
 
-async function openScales(phone) {
-  await phone.tapTab('More');
-  await phone.tapButton(/^Scales/);
-}
-
 test('check 12: a ticket with an unknown PLU is listed and counts only once it is matched', async ({
   phone,
   shop,
 }) => {
-  await openScales(phone);
-  await phone.tapButton(/^Unmatched tickets/);
+  await openFromMore(phone, /^Scales/, /^Unmatched tickets/);
 
   await sendTickets(shop, { plu: 900 });
 
@@ -40,8 +35,7 @@ test('one ticket is dismissed and the others go to a new item', async ({
     { plu: 900 },
     { plu: 900, weightKg: 1, total: 16 },
   );
-  await openScales(phone);
-  await phone.tapButton(/^Unmatched tickets/);
+  await openFromMore(phone, /^Scales/, /^Unmatched tickets/);
 
   await phone.tapButton(/^PLU 900 3 tickets/);
   await phone.getByRole('checkbox', /^1 ×/).click();
@@ -61,11 +55,27 @@ test('one ticket is dismissed and the others go to a new item', async ({
   expect(await getSalesTotal(shop)).toBe('16.00');
 });
 
+test('a weighed ticket of an item sold by the unit waits with its cause', async ({
+  phone,
+  shop,
+}) => {
+  await sendTickets(shop, { plu: shop.burger.plu });
+  await openFromMore(phone, /^Scales/, /^Unmatched tickets/);
+
+  await phone.tapButton(/Burger 1 ticket · Weighed, but sold by the unit/);
+  await phone.tapButton('Choose item');
+  await phone.tapButton(/^Mince/);
+  await phone.tapButton('Match');
+
+  await expect(phone.getText('Every ticket is matched')).toBeVisible();
+  expect(await getSalesTotal(shop)).toBe('8.00');
+});
+
 test('a key from the Scales screen works until it is revoked', async ({
   phone,
   shop,
 }) => {
-  await openScales(phone);
+  await openFromMore(phone, /^Scales/);
   await phone.tapButton('New key');
   await phone.fillFields({ Name: 'Deli' });
   await phone.tapButton('Create key');

@@ -64,7 +64,10 @@ export const scales = {
     unmatchedCount_one: '{{count}} ticket waiting',
     unmatchedCount_other: '{{count, number}} tickets waiting',
     unmatchedHelp:
-      "No item had these PLUs. Their tickets don't count as sales until you match them.",
+      "No item fits these tickets. They don't count as sales until you match them.",
+    unitConflict: 'Weighed, but sold by the unit',
+    unitConflictHelp:
+      '{{name}} has this PLU and is sold by the unit, but the scale weighed it. Choose an item sold by weight, and correct the PLU on the scale.',
     allMatched: 'Every ticket is matched',
     allMatchedHelp: 'A ticket waits here when no item has its PLU.',
     selectTicketHelp: 'Tap a ticket to resolve only that one.',
@@ -155,7 +158,10 @@ export const scales = {
     unmatchedCount_one: '{{count}} ticket en espera',
     unmatchedCount_other: '{{count, number}} tickets en espera',
     unmatchedHelp:
-      'Ningún artículo tenía estos PLU. Sus tickets no cuentan como ventas hasta que los asignes.',
+      'Ningún artículo encaja con estos tickets. No cuentan como ventas hasta que los asignes.',
+    unitConflict: 'Pesado, pero va por unidades',
+    unitConflictHelp:
+      '{{name}} tiene este PLU y va por unidades, pero la balanza lo ha pesado. Elige un artículo a peso y corrige el PLU en la balanza.',
     allMatched: 'No hay tickets sin asignar',
     allMatchedHelp:
       'Aquí esperan los tickets cuyo PLU no tiene ningún artículo.',

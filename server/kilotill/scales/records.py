@@ -108,7 +108,8 @@ def _assign_occurrence_indexes(records: Sequence[TicketRecord]) -> None:
     for record in records:
         key = (record.build_weighing_key(), record.at)
         number_key = (*key, record.ticket_number)
-        record.occurrence_index = counts[key]
-        record.number_occurrence_index = number_counts[number_key]
+        if key in counts:
+            record.occurrence_index = counts[key]
+            record.number_occurrence_index = number_counts[number_key]
         counts[key] += 1
         number_counts[number_key] += 1

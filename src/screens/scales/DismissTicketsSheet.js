@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText, FormSheet, showToast, TextField } from '../../components';
-import { useAppForm, useAppStore } from '../../hooks';
+import { useAppForm, useAppStore, useFormatter } from '../../hooks';
 
 export function DismissTicketsSheet({ selection, onDone, onClose }) {
   const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
   const { scales } = useAppStore();
   const { ticketId, includeSamePlu } = selection;
   const form = useAppForm({
@@ -25,7 +26,7 @@ export function DismissTicketsSheet({ selection, onDone, onClose }) {
       onClose={onClose}
     >
       <AppText color="muted">
-        {t('scales.dismissMessage', { total: selection.total })}
+        {t('scales.dismissMessage', { total: formatMoney(selection.total) })}
       </AppText>
       <TextField
         form={form}

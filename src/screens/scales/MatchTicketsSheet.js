@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, showToast, SwitchRow } from '../../components';
-import { useAppStore } from '../../hooks';
+import { useAppStore, useFormatter } from '../../hooks';
 
 export function MatchTicketsSheet({ selection, item, onDone, onClose }) {
   const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
   const { scales } = useAppStore();
-  const { plu, ticketId, includeSamePlu } = selection;
-  const canSavePlu = includeSamePlu && item.plu !== plu;
+  const { plu, pluItem, ticketId, includeSamePlu, count, total } = selection;
+  const canSavePlu = includeSamePlu && !pluItem;
   const [savePlu, setSavePlu] = useState(canSavePlu && !item.plu);
 
   async function matchTickets() {
@@ -24,7 +25,7 @@ export function MatchTicketsSheet({ selection, item, onDone, onClose }) {
   return (
     <ConfirmSheet
       title={t('scales.matchTitle', { plu, name: item.name })}
-      message={t('scales.matchMessage', selection)}
+      message={t('scales.matchMessage', { count, total: formatMoney(total) })}
       confirmTitle={t('scales.match')}
       variant="primary"
       onConfirm={matchTickets}

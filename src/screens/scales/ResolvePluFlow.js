@@ -1,32 +1,22 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Button, Row } from '../../components';
-import { ROUTES } from '../../constants/routes';
-import {
-  useAppStore,
-  useDisclosure,
-  useFormatter,
-  useQuery,
-} from '../../hooks';
-import { joinDetails } from '../../utils/text';
+import { useAppStore, useDisclosure, useQuery } from '../../hooks';
+import { buildTicketSelection } from '../../models/scales/ticketSelection';
 import { ItemPickerSheet } from '../items/ItemPickerSheet';
 import { DismissTicketsSheet } from './DismissTicketsSheet';
 import { MatchTicketsSheet } from './MatchTicketsSheet';
+import { UnmatchedPluSheet } from './UnmatchedPluSheet';
 import { UnmatchedTicketList } from './UnmatchedTicketList';
 
 const TICKET_PAGE_SIZE = 5;
 
-/** The sheets that match or dismiss an unknown PLU's tickets: all of them, or a chosen one. */
+/** The sheets that match or dismiss a PLU's unmatched tickets: all of them, or a chosen one. */
 export const ResolvePluFlow = observer(function ResolvePluFlow({
   initialGroup,
   onClose,
 }) {
-  const { t } = useTranslation();
-  const { formatDecimalInput, formatMoney } = useFormatter();
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { profile, scales } = useAppStore();
   const groups = useQuery(scales.unmatchedPlus).data?.results;
@@ -43,22 +33,7 @@ export const ResolvePluFlow = observer(function ResolvePluFlow({
 
   const group =
     groups?.find(candidate => candidate.plu === plu) ?? initialGroup;
-  const selection = {
-    plu,
-    ticketId: ticket?.id ?? group.latestTicketId,
-    includeSamePlu: !ticket,
-    count: ticket ? 1 : group.ticketCount,
-    total: formatMoney((ticket ?? group).total),
-  };
-
-  function openItemForm() {
-    navigation.navigate(ROUTES.ITEM_FORM, {
-      initialValues: {
-        plu: String(plu),
-        price: formatDecimalInput(ticket?.price ?? group.latestPrice),
-      },
-    });
-  }
+  const selection = buildTicketSelection(group, ticket);
 
   // The flow waits behind the item form, and then offers the new item.
   if (!isFocused) {
@@ -94,51 +69,12 @@ export const ResolvePluFlow = observer(function ResolvePluFlow({
     );
   }
 
-  const pickAction = {
-    title: t('scales.chooseItem'),
-    onPress: itemPicker.open,
-  };
-  const [mainAction, otherAction] = group.itemId
-    ? [
-        {
-          title: t('scales.matchTo', { name: group.itemName }),
-          onPress: () =>
-            matchSheet.openWith({
-              id: group.itemId,
-              name: group.itemName,
-              plu,
-            }),
-        },
-        pickAction,
-      ]
-    : [pickAction, { title: t('scales.createItem'), onPress: openItemForm }];
   return (
-    <BottomSheet
-      title={`PLU ${plu}`}
-      subtitle={joinDetails(
-        t('scales.ticketCount', selection),
-        selection.total,
-      )}
-      footer={
-        <>
-          <Button requiresConnection {...mainAction} />
-          <Row align="stretch">
-            <Button
-              variant="secondary"
-              flex={1}
-              requiresConnection
-              {...otherAction}
-            />
-            <Button
-              title={t('scales.dismiss')}
-              variant="dangerSecondary"
-              flex={1}
-              requiresConnection
-              onPress={dismissSheet.open}
-            />
-          </Row>
-        </>
-      }
+    <UnmatchedPluSheet
+      selection={selection}
+      onChooseItem={itemPicker.open}
+      onMatch={matchSheet.openWith}
+      onDismiss={dismissSheet.open}
       onClose={onClose}
     >
       <UnmatchedTicketList
@@ -146,6 +82,6 @@ export const ResolvePluFlow = observer(function ResolvePluFlow({
         selectedId={ticket?.id}
         onSelect={setTicket}
       />
-    </BottomSheet>
+    </UnmatchedPluSheet>
   );
 });

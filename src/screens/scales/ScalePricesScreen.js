@@ -12,14 +12,9 @@ import {
   ScreenContainer,
 } from '../../components';
 import { ROUTES } from '../../constants/routes';
-import {
-  useAppStore,
-  useFormatter,
-  usePriceText,
-  useQuery,
-  useShareCsv,
-} from '../../hooks';
+import { useAppStore, useFormatter, usePriceText, useQuery } from '../../hooks';
 import { joinDetails } from '../../utils/text';
+import { usePriceListExport } from './usePriceListExport';
 
 export const ScalePricesScreen = observer(function ScalePricesScreen({
   navigation,
@@ -30,10 +25,7 @@ export const ScalePricesScreen = observer(function ScalePricesScreen({
   const { profile, scales } = useAppStore();
   const store = profile.currentStore;
   const result = useQuery(scales.priceDifferences, { storeId: store.id });
-  const priceListExport = useShareCsv(
-    scales.downloadPriceList,
-    t('scales.priceListFileName'),
-  );
+  const priceListExport = usePriceListExport();
 
   return (
     <ScreenContainer

@@ -10,21 +10,19 @@ import {
   SectionHeader,
 } from '../../components';
 import { ROUTES } from '../../constants/routes';
-import { useAppStore, useQuery, useShareCsv } from '../../hooks';
+import { useAppStore, useQuery } from '../../hooks';
 import { StoreSwitchButton } from '../settings/StoreSwitchButton';
 import { ScaleKeyList } from './ScaleKeyList';
 import { ScaleStatusCard } from './ScaleStatusCard';
 import { TerminalList } from './TerminalList';
+import { usePriceListExport } from './usePriceListExport';
 
 export const ScalesScreen = observer(function ScalesScreen({ navigation }) {
   const { t } = useTranslation();
   const { profile, scales } = useAppStore();
   const store = profile.currentStore;
   const result = useQuery(scales.overview, store.id);
-  const priceListExport = useShareCsv(
-    scales.downloadPriceList,
-    t('scales.priceListFileName'),
-  );
+  const priceListExport = usePriceListExport();
 
   return (
     <ScreenContainer

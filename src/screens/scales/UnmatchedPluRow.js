@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { WeightMeterIcon } from '../../assets/icons';
 import { ListRow } from '../../components';
 import { useFormatter } from '../../hooks';
+import { hasUnitConflict } from '../../models/scales/ticketSelection';
 import { joinDetails } from '../../utils/text';
 
 export function UnmatchedPluRow({ group, onPress }) {
@@ -15,7 +16,9 @@ export function UnmatchedPluRow({ group, onPress }) {
       title={joinDetails(`PLU ${group.plu}`, group.itemName)}
       subtitle={joinDetails(
         t('scales.ticketCount', { count: group.ticketCount }),
-        formatRecentTime(group.latestAt),
+        hasUnitConflict(group)
+          ? t('scales.unitConflict')
+          : formatRecentTime(group.latestAt),
       )}
       value={formatMoney(group.total)}
       hasChevron

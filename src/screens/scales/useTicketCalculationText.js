@@ -1,14 +1,13 @@
-import Big from 'big.js';
-
 import { usePriceText } from '../../hooks';
+import { isWeighedTicket } from '../../models/scales/ticketSelection';
 
-/** Returns a function that formats a ticket's weight × price. A whole number may be a count. */
+/** Returns a function that formats a ticket's weight × price. */
 export function useTicketCalculationText() {
   const { formatLineCalculation } = usePriceText();
   return ({ weightKg, price }) =>
     formatLineCalculation({
       quantity: weightKg,
-      unit: new Big(weightKg).mod(1).eq(0) ? 'unit' : 'kg',
+      unit: isWeighedTicket({ weightKg }) ? 'kg' : 'unit',
       price,
     });
 }
