@@ -139,18 +139,19 @@ defineCaptures('imports loading, failing and offline', async context => {
   await capture('import-mapping-error');
   await phone.page.unroute(IMPORT_URL);
   await phone.setOffline(true);
+  await expect(phone.getButton(t('imports.updatePreview'))).toBeDisabled();
   await capture('import-mapping-offline');
   await goBack(phone);
   await capture('import-preview-offline');
 });
 
-defineCaptures('upload page', async ({ phone: { page }, capture }) => {
+defineCaptures('upload page', async ({ phone: { page }, t, capture }) => {
   const shop = await registerShop();
   const { path } = await shop.api.post('/imports/upload-links', {
     kind: 'items',
     storeId: shop.store.id,
   });
-  await page.goto(API_URL + path);
+  await page.goto(API_URL + path.replace('language=en', `language=${t.lng}`));
   await expect(page.locator('form')).toBeVisible();
   await capture('upload-page');
   await page.getByRole('button', { name: /^(Upload|Subir)$/ }).click();

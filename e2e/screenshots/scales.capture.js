@@ -57,7 +57,7 @@ defineCaptures('new scales', async ({ phone, t, capture }) => {
   await capture('scale-key-revoke');
 });
 
-defineCaptures('scales loading and failing', async context => {
+defineCaptures('scales loading, failing and offline', async context => {
   const { phone, t } = context;
   /** Opens the screen behind `buttonName` while `path` hangs and then fails, and retries. */
   function captureRequestStates(name, path, buttonName) {
@@ -65,7 +65,6 @@ defineCaptures('scales loading and failing', async context => {
       name,
       urlPattern: `**/api/${path}`,
       openScreen: () => phone.tapButton(matchPrefix(buttonName)),
-      hasOfflineState: false,
     });
   }
 
@@ -85,7 +84,7 @@ defineCaptures('scales loading and failing', async context => {
   );
 });
 
-defineCaptures('scales offline', async ({ phone, t, capture }) => {
+defineCaptures('loaded scales offline', async ({ phone, t, capture }) => {
   const shop = await registerShop();
   await sendTickets(shop, { plu: 950 });
   await signInAndOpenFromMore(
@@ -100,7 +99,7 @@ defineCaptures('scales offline', async ({ phone, t, capture }) => {
   await capture('unmatched-plu-offline');
   await phone.tapButton(t('common.close'));
   await phone.tapButton(t('common.back'));
-  await capture('scales-offline');
+  await capture('scales-loaded-offline');
 });
 
 defineCaptures('unusual tickets', async ({ phone, t, capture }) => {

@@ -9,6 +9,7 @@ export const scales = {
     noTicketsHelp:
       'Create a key for whoever connects your scales, or import their file.',
     unnamedScale: 'Unnamed scale',
+    wrongClock: 'Wrong clock',
     files: 'Files',
     importTickets: 'Import tickets',
     exportPriceList: 'Export PLUs and prices',
@@ -103,6 +104,7 @@ export const scales = {
     noTicketsHelp:
       'Crea una clave para quien conecte tus balanzas, o importa su archivo.',
     unnamedScale: 'Balanza sin nombre',
+    wrongClock: 'Reloj mal',
     files: 'Archivos',
     importTickets: 'Importar tickets',
     exportPriceList: 'Exportar PLU y precios',

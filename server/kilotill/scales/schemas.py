@@ -83,6 +83,7 @@ class ScaleTicketResponse(Schema):
     price: Money
     total: Money
     at: datetime
+    has_future_date: bool = Field(description="`at` was after the day on which it arrived.")
     terminal_ref: str
     ticket_number: str | None
     method: SaleMethod | None

@@ -32,6 +32,13 @@ async def test_future_ticket_is_sold_at_the_time_of_its_arrival(owner_client, st
     assert sent_at <= sold_at <= get_now()
 
 
+async def test_future_ticket_keeps_its_own_time_and_is_marked(owner_client, store):
+    await send_tickets(owner_client, build_ticket(store, at=FUTURE_TIME))
+
+    [ticket] = await list_tickets(owner_client)
+    assert (ticket["at"], ticket["hasFutureDate"]) == ("2099-01-01T09:00:00Z", True)
+
+
 async def test_future_ticket_sent_again_is_a_duplicate(owner_client, store):
     await send_tickets(owner_client, build_ticket(store, at=FUTURE_TIME))
 

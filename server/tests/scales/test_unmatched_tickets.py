@@ -81,11 +81,14 @@ async def test_unmatched_tickets_are_grouped_by_plu(owner_client):
 
 
 @pytest.mark.usefixtures("ticket_path")
-async def test_unmatched_tickets_are_counted_and_named_by_store(engine, second_store):
+async def test_unmatched_tickets_of_every_store_are_counted(engine, store):
     async with open_transaction(engine) as db:
-        assert (
-            await queries.count_unmatched_tickets(db, business_id=second_store["businessId"]) == 3
-        )
+        assert await queries.count_unmatched_tickets(db, business_id=store["businessId"]) == 3
+
+
+@pytest.mark.usefixtures("ticket_path")
+async def test_unmatched_plus_are_listed_by_store(engine, second_store):
+    async with open_transaction(engine) as db:
         assert await queries.list_unmatched_plus(db, store_id=second_store["id"]) == [900]
 
 

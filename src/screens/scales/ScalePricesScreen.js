@@ -76,6 +76,7 @@ export const ScalePricesScreen = observer(function ScalePricesScreen({
                 })}
               />
             }
+            hasChevron
             onPress={() =>
               navigation.navigate(ROUTES.ITEM_FORM, {
                 itemId: difference.itemId,

@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { WeightMeterIcon } from '../../assets/icons';
-import { ListCard, ListRow, SectionHeader } from '../../components';
+import { Badge, ListCard, ListRow, SectionHeader } from '../../components';
 import { useFormatter } from '../../hooks';
 import { joinDetails } from '../../utils/text';
+import { useTicketTimeText } from './useTicketTimeText';
 
 export function TerminalList({ latestTickets }) {
   const { t } = useTranslation();
-  const { formatMoney, formatRecentTime } = useFormatter();
+  const { formatMoney } = useFormatter();
+  const formatTicketTime = useTicketTimeText();
   return (
     <>
       <SectionHeader title={t('scales.lastTickets')} />
@@ -26,10 +28,15 @@ export function TerminalList({ latestTickets }) {
             icon={WeightMeterIcon}
             title={ticket.terminalRef || t('scales.unnamedScale')}
             subtitle={joinDetails(
-              formatRecentTime(ticket.at),
+              formatTicketTime(ticket),
               `PLU ${ticket.plu}`,
             )}
             value={formatMoney(ticket.total)}
+            badge={
+              ticket.hasFutureDate && (
+                <Badge tone="warning" title={t('scales.wrongClock')} />
+              )
+            }
           />
         ))}
       </ListCard>

@@ -15,6 +15,7 @@ import {
 import { useAppStore, useFormatter } from '../../hooks';
 import { joinDetails } from '../../utils/text';
 import { useTicketCalculationText } from './useTicketCalculationText';
+import { useTicketTimeText } from './useTicketTimeText';
 
 /** Lists one PLU's tickets. Of several, a tap selects one and a second tap selects all again. */
 export const UnmatchedTicketList = observer(function UnmatchedTicketList({
@@ -23,7 +24,8 @@ export const UnmatchedTicketList = observer(function UnmatchedTicketList({
   onSelect,
 }) {
   const { t } = useTranslation();
-  const { formatMoney, formatRecentTime } = useFormatter();
+  const { formatMoney } = useFormatter();
+  const formatTicketTime = useTicketTimeText();
   const formatCalculation = useTicketCalculationText();
   const { profile } = useAppStore();
   const isSelectable = result.data?.results.length > 1;
@@ -42,7 +44,7 @@ export const UnmatchedTicketList = observer(function UnmatchedTicketList({
         title={formatCalculation(ticket)}
         titleColor={isSelected ? 'blue' : 'text'}
         subtitle={joinDetails(
-          formatRecentTime(ticket.at),
+          formatTicketTime(ticket),
           store?.name,
           ticket.terminalRef,
         )}
