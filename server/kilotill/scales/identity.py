@@ -90,6 +90,15 @@ async def list_similar_tickets(
     return [StoredTicket(*row) for row in rows]
 
 
+def _build_issue_order_key(ticket: StoredTicket) -> tuple[bool, bool, tuple[datetime, int, str]]:
+    """Sources report a minute's tickets in order, so those that lack a detail are its last."""
+    return (
+        ticket.time_precision is TimePrecision.MINUTE,
+        ticket.ticket_number is None,
+        build_sort_key(ticket.at, ticket.ticket_number),
+    )
+
+
 class TicketRegistry:
     """Pairs the records of one batch, in their order, with the stored tickets."""
 
@@ -102,7 +111,7 @@ class TicketRegistry:
         self._number_counts: Counter[tuple[WeighingKey, datetime, str | None]] = Counter()
         # The stored tickets that a record can still complete, each group in the order of issue.
         self._candidates: dict[tuple[WeighingKey, TimePrecision, datetime], TicketsByNumber] = {}
-        for ticket in sorted(tickets, key=lambda row: build_sort_key(row.at, row.ticket_number)):
+        for ticket in sorted(tickets, key=_build_issue_order_key):
             self._add_stored_ticket(ticket, records[0].time_precision)
 
     def claim_stored_ticket(self, record: TicketRecord) -> bool:
