@@ -20,11 +20,11 @@ export function shareImages(images) {
 
 /** @param {{ bytes: ArrayBuffer, fileName: string }} file */
 export function shareCsv({ bytes, fileName }) {
-  const dataUri = `data:text/csv;base64,${fromUint8Array(new Uint8Array(bytes))}`;
-  return shareFiles([{ dataUri, fileName }], {
-    type: 'text/csv',
-    extension: 'csv',
-  });
+  // The library derives the extension from this type, and Android 9 and earlier lack text/csv.
+  const type =
+    Platform.OS === 'android' ? 'text/comma-separated-values' : 'text/csv';
+  const dataUri = `data:${type};base64,${fromUint8Array(new Uint8Array(bytes))}`;
+  return shareFiles([{ dataUri, fileName }], { type, extension: 'csv' });
 }
 
 function shareFiles(files, { type, extension }) {

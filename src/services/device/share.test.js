@@ -43,6 +43,17 @@ test('a file name has no path separator', async () => {
   });
 });
 
+test('a CSV file has a type that every Android version maps to .csv', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await shareCsv({ bytes: new Uint8Array([97]).buffer, fileName: 'sales' });
+
+  expect(Share.open.mock.lastCall[0]).toMatchObject({
+    url: 'data:text/comma-separated-values;base64,YQ==',
+    filename: 'sales',
+  });
+});
+
 test('closing the share sheet is not an error', async () => {
   // The library's `open` treats a dismissal in this way.
   Share.open.mockImplementationOnce(async ({ failOnCancel = true }) => {
