@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { createSale, registerShop } from './support/api';
 import { expect, test } from './support/fixtures';
+import { openFromMore } from './support/navigation';
 import {
   addSeller,
   addShift,
@@ -54,9 +55,7 @@ test('an earlier day shows its comparison and hours, for one store or all', asyn
 
   await phone.tapButton('Store: All stores');
   await phone.chooseOption('High Street');
-  await expect(
-    phone.getText('Nobody made a sale in this period.'),
-  ).toBeVisible();
+  await expect(phone.getText('No sales in this period')).toBeVisible();
 });
 
 test("the month's sales by tax rate are shared as a CSV file", async ({
@@ -80,6 +79,24 @@ test("the month's sales by tax rate are shared as a CSV file", async ({
     '\ufeffDate,Store,First ticket,Last ticket,Tax rate (%),Base,Tax,Total\r\n' +
       `${getPastDay(0)},Market Hall,1,1,10,8.18,0.82,9.00\r\n`,
   );
+});
+
+test('an export over the size limit is refused with advice', async ({
+  page,
+  phone,
+  shop,
+}) => {
+  await createSale(shop);
+  // Lowers the limit that the app sends, so that one ticket exceeds it.
+  await page.route('**/api/exports/tickets?*', route =>
+    route.continue({
+      url: route.request().url().replace('maxBytes=10000000', 'maxBytes=100'),
+    }),
+  );
+
+  await openFromMore(phone, /^Exports/, /^Tickets/);
+
+  await expect(phone.getText(/^This file is too large to share/)).toBeVisible();
 });
 
 test('check 11: an employee reaches no report or export', async ({ phone }) => {
