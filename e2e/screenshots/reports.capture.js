@@ -84,7 +84,7 @@ defineCaptures('reports without data', async ({ phone, t, capture }) => {
   await phone.setOffline(true);
   await phone.tapTab(t('reports.periods.month'));
   await expect(phone.getButton(t('common.retry'))).toBeVisible();
-  await capture('reports-offline');
+  await capture('reports-items-offline');
   await phone.tapButton(t('common.back'));
   await phone.tapButton(t('reports.exports'));
   await capture('exports-offline');

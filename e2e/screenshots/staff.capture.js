@@ -121,8 +121,17 @@ defineCaptures('new employee', async ({ phone, t, capture }) => {
   await goBack(phone);
   await phone.tapButton(t('common.discard'));
 
+  await phone.tapTab(t('counter.title'));
+  await capture('counter-employee-empty');
+  await openFromMore(phone, t('sales.mySales'));
+  await capture('my-sales-empty');
+  await goBack(phone);
+
   await phone.tapTab(t('timeEntries.myTime'));
   await capture('my-time-empty');
+  await phone.tapButton(t('common.seeAll'));
+  await capture('time-history-empty');
+  await goBack(phone);
   await phone.setOffline(true);
   await phone.tapButton(t('timeEntries.clockIn'));
   await expect(phone.getButton(t('timeEntries.clockOut'))).toBeEnabled();

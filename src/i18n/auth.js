@@ -71,7 +71,7 @@ export const auth = {
     serverNotFound:
       'Ningún servidor de Kilotill responde en esa dirección. Revísala y comprueba tu conexión.',
     localNetworkDenied:
-      'Ningún servidor de Kilotill responde en esa dirección. Si está en esta red, permite Dispositivos cercanos para Kilotill en los ajustes del móvil.',
+      'Ningún servidor de Kilotill responde en esa dirección. Si está en esta red, permite Dispositivos cercanos para Kilotill en los ajustes del teléfono.',
     connect: 'Conectar',
     changeServer: 'Servidor: {{address}}',
     signOut: 'Cerrar sesión',

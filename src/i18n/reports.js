@@ -146,7 +146,7 @@ export const reports = {
       },
       payments: {
         title: 'Collections and payments',
-        description: 'Customers and suppliers of the whole business',
+        description: 'All customers and suppliers',
       },
       cashClosings: {
         title: 'Cash closings',
@@ -154,11 +154,11 @@ export const reports = {
       },
       stockValue: {
         title: 'Stock value',
-        description: "On the period's last day, at today's cost",
+        description: "Closing stock, at today's cost",
       },
       hours: {
         title: 'Hours worked',
-        description: "Each employee's shifts, edits and monthly total",
+        description: 'Shifts, edits and monthly totals',
       },
     },
   },
@@ -280,7 +280,7 @@ export const reports = {
     },
     salesByMethod: 'Ventas por forma de pago',
     method: 'Forma de pago',
-    share: 'Parte',
+    share: '% del total',
     scaleCardNote:
       'Tarjeta incluye {{amount}} de tickets de balanza declarados como pagados con tarjeta al cerrar la caja.',
     taxOnSales: 'Impuestos de las ventas',
@@ -310,7 +310,7 @@ export const reports = {
       },
       payments: {
         title: 'Cobros y pagos',
-        description: 'Clientes y proveedores de todo el negocio',
+        description: 'De todo el negocio',
       },
       cashClosings: {
         title: 'Cierres de caja',
@@ -318,11 +318,11 @@ export const reports = {
       },
       stockValue: {
         title: 'Valor del stock',
-        description: 'El último día del periodo, al coste de hoy',
+        description: 'Stock final, al coste de hoy',
       },
       hours: {
         title: 'Horas trabajadas',
-        description: 'Turnos, correcciones y total mensual de cada empleado',
+        description: 'Turnos, cambios y totales por mes',
       },
     },
   },

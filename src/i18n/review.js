@@ -6,7 +6,7 @@ export const review = {
       priceDifference: 'Sold at a different price',
       totalMismatch: "Scale total doesn't add up",
       lateSale: 'Late sales',
-      clockOffset: 'Wrong clock on a phone',
+      clockOffset: 'Wrong clock',
     },
     entryTitles: {
       sale: 'Sale not recorded',
@@ -19,6 +19,8 @@ export const review = {
         'Accepting counts the time from this clock-in that no other entry covers.',
       clockOut: 'Accepting ends that shift at this time.',
     },
+    acknowledgeEffect:
+      'This is already recorded. Marking it only takes it off this list.',
     unknownItem: 'Unknown item',
     accept: 'Accept',
     accepted: 'Accepted and recorded',
@@ -28,7 +30,8 @@ export const review = {
     acknowledgeAllMessage:
       'Warnings about prices, totals, late sales and clocks will leave this list. Everything else stays for you to decide.',
     discardTitle: 'Discard this entry?',
-    discardMessage: '{{title}} ({{details}}). It will never be counted.',
+    discardMessage:
+      "{{title}}\n{{details}}\n\nIt will never be counted. This can't be undone.",
     discarded: 'Entry discarded',
     openSale: 'See sale',
     openSession: 'See till',
@@ -63,7 +66,7 @@ export const review = {
       priceDifference: 'Vendido a otro precio',
       totalMismatch: 'El total de la balanza no cuadra',
       lateSale: 'Ventas tardías',
-      clockOffset: 'Teléfono con la hora mal',
+      clockOffset: 'Reloj desajustado',
     },
     entryTitles: {
       sale: 'Venta sin registrar',
@@ -76,6 +79,8 @@ export const review = {
         'Al aceptar, se cuenta desde esta entrada el tiempo que ningún otro fichaje cubra.',
       clockOut: 'Al aceptar, ese turno termina a esta hora.',
     },
+    acknowledgeEffect:
+      'Ya está registrado. Al darlo por revisado, solo sale de esta lista.',
     unknownItem: 'Artículo desconocido',
     accept: 'Aceptar',
     accepted: 'Aceptado y registrado',
@@ -85,7 +90,8 @@ export const review = {
     acknowledgeAllMessage:
       'Los avisos de precios, totales, ventas tardías y relojes saldrán de esta lista. Lo demás se queda para que lo decidas.',
     discardTitle: '¿Descartar este registro?',
-    discardMessage: '{{title}} ({{details}}). No se contará nunca.',
+    discardMessage:
+      '{{title}}\n{{details}}\n\nNo se contará nunca. No se puede deshacer.',
     discarded: 'Registro descartado',
     openSale: 'Ver venta',
     openSession: 'Ver caja',

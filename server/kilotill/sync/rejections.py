@@ -22,7 +22,7 @@ from kilotill.sync.entries import serialize_entry
 
 CLOCK_OFFSET = Translation(
     en="Their phone's clock was {minutes} min out. The times were corrected.",
-    es="Tenía un desfase de {minutes} min. Se han corregido las horas.",
+    es="Su teléfono tenía un desfase de {minutes} min. Se han corregido las horas.",
 )
 CLOCK_CHANGE = Translation(
     en="Their phone's clock was changed. Entries with an impossible time count at this time.",

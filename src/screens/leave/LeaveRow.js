@@ -1,7 +1,7 @@
-import { useDayRangeText } from '../../hooks';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, ListRow } from '../../components';
+import { useDayRangeText } from '../../hooks';
 import { joinDetails } from '../../utils/text';
 import { LEAVE_TYPES, TONES_BY_STATUS } from './leaveStyles';
 

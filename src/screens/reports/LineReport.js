@@ -14,6 +14,7 @@ import { useAppStore } from '../../hooks';
 import { LINE_METRICS } from '../../models/reports/ReportStore';
 import { getSign } from '../../utils/money';
 import { rankRows } from '../../utils/reportRows';
+import { joinDetails } from '../../utils/text';
 import { ReportHeadline } from './ReportHeadline';
 import { useReportFormatter } from './useReportFormatter';
 
@@ -28,16 +29,16 @@ export const LineReport = observer(function LineReport({ result }) {
     [rows, lineMetric],
   );
 
-  const describeOtherMetrics = row =>
-    LINE_METRICS.filter(metric => metric !== lineMetric)
-      .map(metric =>
-        t(`reports.metrics.${metric}.caption`, {
-          value: formatMetric(row, metric),
-        }),
-      )
-      // A line may break between two metrics, but not inside one.
-      .map(caption => caption.replace(/ /g, '\u00a0'))
-      .join('\u00a0· ');
+  function describeOtherMetrics(row) {
+    const [firstCaption, ...otherCaptions] = LINE_METRICS.filter(
+      metric => metric !== lineMetric,
+    ).map(metric =>
+      t(`reports.metrics.${metric}.caption`, {
+        value: formatMetric(row, metric),
+      }),
+    );
+    return `${firstCaption}\n${joinDetails(...otherCaptions)}`;
+  }
 
   return (
     <CardList

@@ -1,14 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  EmptyState,
-  ScreenContainer,
-  ScrollContent,
-} from '../../components';
+import { ScreenContainer, ScrollContent } from '../../components';
 import { useAppStore, useQuery } from '../../hooks';
 import { isReportEmpty } from '../../utils/reportRows';
+import { EmptyReport } from './EmptyReport';
 import { REPORT_TABLES } from './reportTables';
 import { ReportToolbar } from './ReportToolbar';
 import { ReportView } from './ReportView';
@@ -34,19 +30,12 @@ export const ReportTableScreen = observer(function ReportTableScreen({
         <ScrollContent onRefresh={result.load}>
           <ReportView result={result}>
             {() => (
-              <EmptyState
+              <EmptyReport
                 icon={icon}
                 title={
                   kind === 'waste' ? t('reports.noWaste') : t('reports.noSales')
                 }
-                message={t('reports.emptyHelp')}
-              >
-                <Button
-                  title={t('reports.showPreviousPeriod')}
-                  variant="secondary"
-                  onPress={() => reports.filter.shiftPeriod(-1)}
-                />
-              </EmptyState>
+              />
             )}
           </ReportView>
         </ScrollContent>

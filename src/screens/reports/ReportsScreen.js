@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
-import { ExportCurveIcon } from '../../assets/icons';
+import { ChartIcon, ExportCurveIcon } from '../../assets/icons';
 import {
   IconButton,
   ListCard,
@@ -18,6 +18,7 @@ import {
   LabourCostCard,
   SalesPerHourCard,
 } from './EmployeeCards';
+import { EmptyReport } from './EmptyReport';
 import { REPORT_TABLES } from './reportTables';
 import { ReportToolbar } from './ReportToolbar';
 import { ReportView } from './ReportView';
@@ -59,12 +60,11 @@ export const ReportsScreen = observer(function ReportsScreen({ navigation }) {
         <ReportView key={JSON.stringify(params)} result={result}>
           {([salesReport, employeeReport]) => (
             <>
-              <DailySalesCard report={salesReport} grouping={grouping} />
-              <EmployeeSalesCard report={employeeReport} />
-              <GrossProfitCard report={salesReport} />
-              <EmployeeHoursCard report={employeeReport} />
-              <SalesPerHourCard report={employeeReport} />
-              <LabourCostCard report={employeeReport} />
+              <ReportCards
+                salesReport={salesReport}
+                employeeReport={employeeReport}
+                grouping={grouping}
+              />
               <SectionHeader title={t('reports.moreReports')} />
               <ListCard>
                 {Object.entries(REPORT_TABLES).map(([kind, { icon, tone }]) => (
@@ -88,6 +88,25 @@ export const ReportsScreen = observer(function ReportsScreen({ navigation }) {
     </ScreenContainer>
   );
 });
+
+function ReportCards({ salesReport, employeeReport, grouping }) {
+  const { t } = useTranslation();
+  const { shiftCount, flaggedShiftCount } = employeeReport.totals;
+
+  if (salesReport.totals.ticketCount + shiftCount + flaggedShiftCount === 0) {
+    return <EmptyReport icon={ChartIcon} title={t('reports.noSales')} />;
+  }
+  return (
+    <>
+      <DailySalesCard report={salesReport} grouping={grouping} />
+      <EmployeeSalesCard report={employeeReport} />
+      <GrossProfitCard report={salesReport} />
+      <EmployeeHoursCard report={employeeReport} />
+      <SalesPerHourCard report={employeeReport} />
+      <LabourCostCard report={employeeReport} />
+    </>
+  );
+}
 
 /** Returns one result whose `data` lists that of `results`, once all of them have some. */
 function collectResults(results) {

@@ -108,6 +108,9 @@ export function ReviewItemSheet({ reviewItem, similarSales, onClose }) {
             {t(`review.acceptanceEffects.${entry.type}`)}
           </AppText>
         )}
+        {!isRejection && (
+          <AppText color="muted">{t('review.acknowledgeEffect')}</AppText>
+        )}
         {entry && entry.type !== 'sale' && (
           <LinkButton
             title={t('review.openTimeLog')}

@@ -21,7 +21,7 @@ import { ReviewItemSheet } from './ReviewItemSheet';
 
 export const ReviewScreen = observer(function ReviewScreen({ navigation }) {
   const { t } = useTranslation();
-  const { review } = useAppStore();
+  const { changes, review } = useAppStore();
   const result = useQuery(review.list, { limit: MAX_PAGE_SIZE });
   const overview = useQuery(review.overview);
   const itemSheet = useDisclosure();
@@ -30,6 +30,11 @@ export const ReviewScreen = observer(function ReviewScreen({ navigation }) {
   const findingIds = reviewItems
     .filter(({ kind }) => kind !== 'rejectedEntry')
     .map(({ id }) => id);
+
+  function loadAllSections() {
+    changes.markAllChanged();
+    return result.load();
+  }
 
   return (
     <ScreenContainer
@@ -46,14 +51,17 @@ export const ReviewScreen = observer(function ReviewScreen({ navigation }) {
       }
     >
       <PagedList
-        result={result}
+        result={{ ...result, load: loadAllSections }}
         header={
-          <>
-            <PendingLeaveSection />
-            <FlaggedEntriesSection />
-            <ScaleReviewSection />
-            <OverdueInvoicesSection />
-          </>
+          // Until the list has loaded, its skeleton or error stands for the whole screen.
+          result.data && (
+            <>
+              <PendingLeaveSection />
+              <FlaggedEntriesSection />
+              <ScaleReviewSection />
+              <OverdueInvoicesSection />
+            </>
+          )
         }
         getSectionTitle={() => t('review.salesAndEntries')}
         renderRow={reviewItem => (
