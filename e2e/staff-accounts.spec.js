@@ -51,12 +51,12 @@ test('an invited employee joins with the shared code and lands on My Time', asyn
   expect((await shop.api.get('/members')).results[1].hourlyCost).toBe('12.50');
 });
 
-test('changes of role and disabling apply to a signed-in phone', async ({
+test("a promoted employee's phone changes to the owner's tabs", async ({
   phone,
   secondPhone,
   shop,
 }) => {
-  const { login, member } = await createEmployee(shop);
+  const { login } = await createEmployee(shop);
   await secondPhone.signIn(login);
   await secondPhone.tapButton('See all');
   await openEmployee(phone);
@@ -65,21 +65,40 @@ test('changes of role and disabling apply to a signed-in phone', async ({
   await phone.chooseOption(/^Owner/);
   await phone.tapButton('Save');
   await expect(secondPhone.getByRole('tab', 'Home')).toBeVisible();
+});
 
+test("a demoted owner's phone leaves an unsaved owner form", async ({
+  secondPhone,
+  shop,
+}) => {
+  const { login, member } = await createEmployee(shop, { role: 'owner' });
+  await secondPhone.signIn(login);
   await openEmployee(secondPhone);
   await secondPhone.tapButton('Edit employee');
   await secondPhone.fillFields({ 'Hourly cost': '20' });
+
   await shop.api.patch(`/members/${member.id}`, { role: 'employee' });
+
   await expect(secondPhone.getByRole('tab')).toHaveText([
     'My Time',
     'Counter',
     'Leave',
     'More',
   ]);
+});
 
+test('disabling an employee signs their phone out', async ({
+  phone,
+  secondPhone,
+  shop,
+}) => {
+  await secondPhone.signIn((await createEmployee(shop)).login);
+  await openEmployee(phone);
   await phone.tapButton('Edit employee');
+
   await phone.tapButton('Disable account');
   await phone.tapButton('Disable');
+
   await expect(secondPhone.getButton('Sign in')).toBeVisible();
 });
 

@@ -19,6 +19,15 @@ async function createFlaggedEntry(shop, employee) {
   });
 }
 
+async function createApprovedLeave(shop, { name, day }) {
+  const request = await requestLeave(
+    await createEmployee(shop, { name }),
+    day,
+    day,
+  );
+  await shop.api.post(`/leave-requests/${request.id}/approve`);
+}
+
 test('check 7: an offline clock-in is queued and reaches the owner', async ({
   phone,
   secondPhone,
@@ -108,36 +117,60 @@ test('an employee cancels a pending request', async ({ secondPhone, shop }) => {
   await expect(secondPhone.getButton(/^Vacation.*Cancelled$/)).toBeVisible();
 });
 
-test('an owner sees who else is away, rejects with a comment and revokes', async ({
+test('an owner records an absence, which needs no approval', async ({
   phone,
   shop,
 }) => {
-  const request = await requestLeave(await createEmployee(shop), 10, 12);
   await createEmployee(shop, { name: 'Marco Ruiz' });
-  await openFromMore(phone, /^Leave requests/);
-  await phone.tapButton('Record an absence');
+  await openFromMore(phone, /^Leave requests/, 'Record an absence');
   await phone.tapButton('Employee: Choose');
   await phone.chooseOption('Marco Ruiz');
   await tapNextMonthDays(phone, [12]);
-  await phone.tapButton('Save · 1 day');
-  await phone.tapButton('Team calendar');
-  await tapNextMonthDays(phone, [12]);
 
-  await phone.tapButton(/^Lucía Martín/);
+  await phone.tapButton('Save · 1 day');
+
+  await phone.tapTab('Approved');
+  await expect(phone.getButton(/^Marco Ruiz.*1 day Approved$/)).toBeVisible();
+});
+
+test('a pending request shows who else is away', async ({ phone, shop }) => {
+  await requestLeave(await createEmployee(shop), 10, 12);
+  await createApprovedLeave(shop, { name: 'Marco Ruiz', day: 12 });
+
+  await openFromMore(phone, /^Leave requests/, /^Lucía Martín/);
+
   await expect(phone.getText('Also away on those days')).toBeVisible();
   await expect(phone.getText('Marco Ruiz')).toBeVisible();
+});
+
+test('an owner rejects a request with a comment', async ({ phone, shop }) => {
+  const request = await requestLeave(await createEmployee(shop), 10, 12);
+  await openFromMore(phone, /^Leave requests/, /^Lucía Martín/);
   await phone.fillFields({ Comment: 'Marco is away' });
+
   await phone.tapButton('Reject');
+
+  await expect(phone.getText('Nothing to decide')).toBeVisible();
+  expect(await shop.api.get(`/leave-requests/${request.id}`)).toMatchObject({
+    status: 'rejected',
+    reviewerComment: 'Marco is away',
+  });
+});
+
+test('revoked leave disappears from the team calendar', async ({
+  phone,
+  shop,
+}) => {
+  await createApprovedLeave(shop, { name: 'Marco Ruiz', day: 12 });
+  await openFromMore(phone, /^Leave requests/, 'Team calendar');
+  await tapNextMonthDays(phone, [12]);
   await phone.tapButton(/^Marco Ruiz.*Approved$/);
+
   await phone.tapButton('Revoke leave');
   await phone.fillFields({ Reason: 'Wrong day' });
   await phone.tapButton('Revoke leave');
 
   await expect(phone.getText('Nobody is away')).toBeVisible();
-  expect(await shop.api.get(`/leave-requests/${request.id}`)).toMatchObject({
-    status: 'rejected',
-    reviewerComment: 'Marco is away',
-  });
 });
 
 test.describe('on a phone in another time zone', () => {
@@ -192,24 +225,29 @@ test('an owner closes a flagged entry and the employee sees the change', async (
   await expect(secondPhone.getButton('Edit entry')).toBeHidden();
 });
 
-test('Review resolves a long shift and a leave request', async ({
+test('a leave request is approved in Review', async ({ phone, shop }) => {
+  await requestLeave(await createEmployee(shop), 10, 12);
+  await openFromMore(phone, /^Review/, /Pending$/);
+
+  await phone.tapButton('Approve');
+
+  await expect(phone.getText('Nothing to review')).toBeVisible();
+});
+
+test('a long shift counts once it is confirmed in Review', async ({
   phone,
   shop,
 }) => {
   const employee = await createEmployee(shop);
   await createFlaggedEntry(shop, employee);
   await employee.api.post('/time-entries/clock-out');
-  await requestLeave(employee, 10, 12);
-  await openFromMore(phone, /^Review/);
+  await openFromMore(phone, /^Review/, /Over 16 h$/);
 
-  await phone.tapButton(/Pending$/);
-  await phone.tapButton('Approve');
-  await phone.tapButton(/Over 16 h$/);
   await phone.tapButton('Confirm hours');
   await phone.tapButton('Confirm');
   await phone.tapButton('Back');
 
-  await expect(phone.getButton(/^Lucía Martín/)).toHaveCount(0);
+  await expect(phone.getText('Nothing to review')).toBeVisible();
   expect(await employee.api.get('/time-entries/weekly-totals')).toMatchObject({
     totalMinutes: 1020,
   });

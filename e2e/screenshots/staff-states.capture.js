@@ -105,6 +105,6 @@ defineCaptures("an employee's screens loading and failing", async context => {
   await phone.tapTab(t('timeEntries.myTime'));
   await phone.tapButton(t('timeEntries.clockIn'));
   await phone.tapButton(matchPrefix(t('offline.retrying')));
-  await expect(phone.getText(t('common.unexpectedError'))).toBeVisible();
+  await expect(phone.getText(t('offline.sendFailed'))).toBeVisible();
   await capture('queue-error');
 });

@@ -32,7 +32,7 @@ export const leave = {
     dayCount_other: '{{count}} days',
     noLeave: 'No leave yet',
     noLeaveHelp: 'Ask for vacation or a day off, and see the answer here.',
-    noTeamLeaveHelp: 'Requests, and the absences that you record, appear here.',
+    noTeamLeaveHelp: "Your team's requests for time off appear here.",
     note: 'Note',
     rangeHint: 'Tap the first day, then the last.',
     rangeRequired: 'Choose at least one day.',
@@ -102,8 +102,7 @@ export const leave = {
     dayCount_other: '{{count}} días',
     noLeave: 'Aún no hay ausencias',
     noLeaveHelp: 'Pide vacaciones o un día libre y consulta aquí la respuesta.',
-    noTeamLeaveHelp:
-      'Aquí aparecen las solicitudes y las ausencias que registres.',
+    noTeamLeaveHelp: 'Aquí aparecen las solicitudes de tu equipo.',
     note: 'Nota',
     rangeHint: 'Toca el primer día y luego el último.',
     rangeRequired: 'Elige al menos un día.',

@@ -19,6 +19,7 @@ export const offline = {
       clockIn: 'Clock in',
       clockOut: 'Clock out',
     },
+    sendFailed: "The server can't take these yet. They're safe on this phone.",
     sendNow: 'Send now',
     allSent: 'Everything is sent',
     allSentHelp:
@@ -60,6 +61,8 @@ export const offline = {
       clockIn: 'Entrada',
       clockOut: 'Salida',
     },
+    sendFailed:
+      'El servidor aún no puede recibirlos. Siguen guardados en este teléfono.',
     sendNow: 'Enviar ahora',
     allSent: 'Todo está enviado',
     allSentHelp:

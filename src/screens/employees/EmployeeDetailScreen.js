@@ -42,14 +42,16 @@ export const EmployeeDetailScreen = observer(function EmployeeDetailScreen({
     <ScreenContainer
       title={t(`common.roles.${member?.role ?? 'employee'}`)}
       actions={
-        <IconButton
-          icon={Edit2Icon}
-          label={t('employees.edit')}
-          requiresConnection
-          onPress={() =>
-            navigation.navigate(ROUTES.EMPLOYEE_FORM, { memberId })
-          }
-        />
+        member && (
+          <IconButton
+            icon={Edit2Icon}
+            label={t('employees.edit')}
+            requiresConnection
+            onPress={() =>
+              navigation.navigate(ROUTES.EMPLOYEE_FORM, { memberId })
+            }
+          />
+        )
       }
     >
       {member && member.status !== 'invited' ? (

@@ -67,7 +67,6 @@ export const MemberWeekList = observer(function MemberWeekList(props) {
         title={formatDayRange(range)}
         subtitle={t('timeEntries.entryCount', { count: entryCount })}
         value={formatDuration(minutes)}
-        hasChevron
         onPress={() =>
           navigation.navigate(ROUTES.TIME_HISTORY, { memberId, range })
         }

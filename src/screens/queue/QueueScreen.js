@@ -10,19 +10,13 @@ import {
   ScreenContainer,
   ScrollContent,
 } from '../../components';
-import {
-  useAction,
-  useAppStore,
-  useDisclosure,
-  useErrorMessage,
-} from '../../hooks';
+import { useAction, useAppStore, useDisclosure } from '../../hooks';
 import { ColleagueQueueCard } from './ColleagueQueueCard';
 import { QueuedTicketSheet } from './QueuedTicketSheet';
 import { QueueEntryRow } from './QueueEntryRow';
 
 export const QueueScreen = observer(function QueueScreen({ navigation }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { queue, sync } = useAppStore();
   const { colleagueQueues, rejectedEntries, waitingEntries } = queue;
   const sending = useAction(sync.flush);
@@ -31,7 +25,7 @@ export const QueueScreen = observer(function QueueScreen({ navigation }) {
   const footer = waitingEntries.length > 0 && (
     <>
       {sync.error?.isUnreachable === false && (
-        <Notice message={getErrorMessage(sync.error)} />
+        <Notice message={t('offline.sendFailed')} />
       )}
       <Button
         title={t('offline.sendNow')}

@@ -1,9 +1,15 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
-import { CalendarIcon, ClockIcon, CloudCrossIcon } from '../../assets/icons';
+import {
+  CalendarIcon,
+  ClockIcon,
+  CloudCrossIcon,
+  Warning2Icon,
+} from '../../assets/icons';
 import {
   Button,
+  LinkButton,
   ListCard,
   ListRow,
   ListSkeleton,
@@ -84,6 +90,20 @@ function RecentEntries({ result }) {
           tone="muted"
           title={t('common.noConnection')}
           subtitle={t('timeEntries.offlineHistory')}
+        />
+      </ListCard>
+    );
+  }
+  if (result.error && !result.data) {
+    return (
+      <ListCard>
+        <ListRow
+          icon={Warning2Icon}
+          tone="danger"
+          title={t('common.loadFailed')}
+          trailing={
+            <LinkButton title={t('common.retry')} onPress={result.load} />
+          }
         />
       </ListCard>
     );

@@ -11,15 +11,18 @@ import { useTimeSpanText } from './useTimeSpanText';
 /** `rowProps` override those of the `ListRow`. */
 export function TimeEntryRow({ entry, ...rowProps }) {
   const { t } = useTranslation();
-  const { formatDayHeading } = useFormatter();
+  const { formatDayHeading, formatTime } = useFormatter();
   const formatTimeSpan = useTimeSpanText();
   const navigation = useNavigation();
+  const isRunning = !entry.clockOut && !entry.isFlagged;
 
   return (
     <ListRow
       title={formatDayHeading(entry.clockIn)}
       subtitle={joinDetails(
-        formatTimeSpan(entry),
+        isRunning
+          ? t('timeEntries.runningSpan', { time: formatTime(entry.clockIn) })
+          : formatTimeSpan(entry),
         entry.editorName &&
           t('timeEntries.editedBy', { name: getFirstName(entry.editorName) }),
       )}
