@@ -1,14 +1,6 @@
 from decimal import Decimal
 
-from sqlalchemy import (
-    ColumnElement,
-    Numeric,
-    SQLColumnExpression,
-    case,
-    func,
-    select,
-    true,
-)
+from sqlalchemy import ColumnElement, Numeric, SQLColumnExpression, case, func, select, true
 from sqlalchemy.orm import aliased
 
 from kilotill.core.translation import Translation
