@@ -76,9 +76,8 @@ export const AppStore = types
   })
   .volatile(() => ({ isReady: false, startError: null }))
   .actions(self => {
-    const { storage, i18n, restartApp } = getEnv(self);
+    const { storage, i18n, restartApp, stopController } = getEnv(self);
     const disposers = [];
-    let isStopped = false;
 
     function startSession() {
       disposers.push(
@@ -105,7 +104,7 @@ export const AppStore = types
         self.startError = error;
         return;
       }
-      if (isStopped) {
+      if (stopController.signal.aborted) {
         stop();
         return;
       }
@@ -127,13 +126,13 @@ export const AppStore = types
     });
 
     function stop() {
-      isStopped = true;
+      stopController.abort();
       disposers.splice(0).forEach(dispose => dispose());
     }
 
     /** Removes the member's data from the phone and returns to Sign-in. */
     const endSession = flow(function* () {
-      if (isStopped) {
+      if (stopController.signal.aborted) {
         return;
       }
       stop();

@@ -1,5 +1,14 @@
-export function waitForDelay(delayMs) {
-  return new Promise(resolve => setTimeout(resolve, delayMs));
+/** Resolves after `delayMs`, or as soon as the optional `signal` is aborted. */
+export function waitForDelay(delayMs, signal) {
+  return new Promise(resolve => {
+    const timer = setTimeout(endDelay, signal?.aborted ? 0 : delayMs);
+    function endDelay() {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', endDelay);
+      resolve();
+    }
+    signal?.addEventListener('abort', endDelay);
+  });
 }
 
 /** Settles like `promise`, or resolves to null if that takes longer than `timeoutMs`. */

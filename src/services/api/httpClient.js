@@ -17,6 +17,7 @@ const RETRY_DELAY_MS = 250;
  * @param {(token: string) => void} options.onTokenRejected
  * @param {() => void} options.onUnauthorized Called when a fresh token is rejected too.
  * @param {(isReachable: boolean) => void} options.onReachabilityChange
+ * @param {AbortSignal} options.stopSignal Ends the retries of reads. Sent requests still finish.
  * @param {() => void} options.onWrite Called after the server answered a request that writes.
  */
 export function createHttpClient(options) {
@@ -79,8 +80,10 @@ export function createHttpClient(options) {
       error.isTransient &&
       retryCount < READ_RETRY_COUNT
     ) {
-      await waitForDelay(RETRY_DELAY_MS * 2 ** retryCount);
-      return http.request({ ...config, retryCount: retryCount + 1 });
+      await waitForDelay(RETRY_DELAY_MS * 2 ** retryCount, options.stopSignal);
+      if (!options.stopSignal.aborted) {
+        return http.request({ ...config, retryCount: retryCount + 1 });
+      }
     }
     throw error;
   }

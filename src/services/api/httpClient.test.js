@@ -53,6 +53,16 @@ test('a read fails after two retries', async () => {
   expect(server.getRequests('GET /stores')).toHaveLength(3);
 });
 
+test('a read is not retried after the store has stopped', async () => {
+  server.mode = 'unreachable';
+  const request = http.get('/stores');
+
+  appStore.stop();
+
+  await expect(request).rejects.toMatchObject({ isUnreachable: true });
+  expect(server.getRequests('GET /stores')).toHaveLength(1);
+});
+
 test('a write is not retried', async () => {
   injectFaults('loseResponse');
 
