@@ -1,5 +1,9 @@
 import { test as base, expect } from '@playwright/test';
 
+import {
+  LIVE_ENTRY_TIMEOUT_MS,
+  REQUEST_TIMEOUT_MS,
+} from '../../src/constants/limits';
 import { registerShop } from './api';
 import { Phone } from './Phone';
 
@@ -16,10 +20,30 @@ function recordProblems(page, problems) {
   });
 }
 
+/**
+ * A sale that the server has not answered within `LIVE_ENTRY_TIMEOUT_MS` shows as queued. With
+ * the request timeout instead, the result of a test does not depend on the machine's speed.
+ */
+function extendLiveEntryTimeout(page) {
+  return page.addInitScript(
+    ([originalMs, extendedMs]) => {
+      const startTimer = window.setTimeout;
+      window.setTimeout = (callback, delayMs, ...args) =>
+        startTimer(
+          callback,
+          delayMs === originalMs ? extendedMs : delayMs,
+          ...args,
+        );
+    },
+    [LIVE_ENTRY_TIMEOUT_MS, REQUEST_TIMEOUT_MS],
+  );
+}
+
 /** Provides a signed-out phone. Its test fails if the app logs an error or a warning. */
 async function providePhone(page, provide) {
   const problems = [];
   recordProblems(page, problems);
+  await extendLiveEntryTimeout(page);
   await provide(new Phone(page));
   expect(problems).toEqual([]);
 }
