@@ -26,7 +26,7 @@ defineCaptures('server address', async ({ phone, t, capture }) => {
 defineCaptures('sign-in', async context => {
   const { phone, t, capture } = context;
   await phone.page.goto('/');
-  await expect(phone.getButton(t('auth.signIn'))).toBeVisible();
+  await expect(phone.getButton(t('auth.createYourBusiness'))).toBeInViewport();
   await capture('sign-in');
   await submitLogin(context, generateLogin());
   await expect(phone.getByRole('alert')).toBeVisible();
@@ -57,6 +57,7 @@ defineCaptures('creating a business', async context => {
     name: 'create-business',
     urlPattern: '**/api/region-options',
     openScreen: () => phone.tapButton(t('auth.createYourBusiness')),
+    hasOfflineState: false,
   });
   await capture('create-business');
   await phone.tapButton(t('auth.createBusiness'));

@@ -137,6 +137,7 @@ defineCaptures('payment point', async ({ phone, t, capture }) => {
   await phone.tapButton(matchPrefix(t('counter.charge')));
   await phone.tapButton(t('counter.completeSale'));
   await expect(phone.getText(t('scales.paymentPointQuestion'))).toBeVisible();
+  await phone.getByRole('radio').last().click();
   await capture('payment-point');
 });
 

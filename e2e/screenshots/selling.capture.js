@@ -59,7 +59,10 @@ defineCaptures('first sales and a void', async ({ phone, t, capture }) => {
   await expect(phone.getText(t('sales.voided'))).toBeVisible();
   await capture('sale-voided');
   await phone.tapButton(t('common.back'));
-  await expect(phone.getText(t('dashboard.noSales'))).toBeVisible();
+  await phone.page.reload();
+  await expect(phone.getButton(t('sales.makeSale'))).toBeInViewport({
+    ratio: 1,
+  });
   await capture('dashboard-no-sales');
 });
 

@@ -3,7 +3,7 @@ import { registerShop } from '../support/api';
 import { expect } from '../support/fixtures';
 import { signInAndOpenFromMore } from '../support/navigation';
 import { defineCaptures, matchPrefix } from './defineCaptures';
-import { captureLoadStates } from './loadStates';
+import { failRequests } from './loadStates';
 
 defineCaptures('settings', async ({ phone, t, capture }) => {
   await signInAndOpenFromMore(phone, logins.owner);
@@ -61,20 +61,16 @@ defineCaptures('settings forms', async ({ phone, t, capture }) => {
   await capture('settings-tax-rate-invalid');
 });
 
-defineCaptures('business details', async context => {
-  const { phone, t, capture } = context;
+defineCaptures('business details', async ({ phone, t, capture }) => {
   await signInAndOpenFromMore(
     phone,
     (await registerShop()).login,
     t('settings.title'),
   );
-  await captureLoadStates(context, {
-    name: 'settings-region',
-    urlPattern: '**/api/region-options',
-    openScreen: () =>
-      phone.tapButton(matchPrefix(t('settings.businessDetails'))),
-    hasOfflineState: false,
-  });
+  await failRequests(phone, '**/api/region-options');
+  await phone.tapButton(matchPrefix(t('settings.businessDetails')));
+  await phone.getButton(t('common.refreshFailed')).scrollIntoViewIfNeeded();
+  await capture('settings-business-error');
   await phone.fillFields({ [t('settings.businessName')]: '' });
   await phone.tapButton(t('common.save'));
   await capture('settings-business-invalid');

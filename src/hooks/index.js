@@ -9,6 +9,7 @@ export { useDisclosure } from './useDisclosure';
 export { useErrorMessage } from './useErrorMessage';
 export { useField } from './useField';
 export { useFormatter } from './useFormatter';
+export { useIsLargeText } from './useIsLargeText';
 export { useIsOffline } from './useIsOffline';
 export { useIsShortScreen } from './useIsShortScreen';
 export { useNow } from './useNow';

@@ -78,7 +78,7 @@ export const sales = {
     showEarlier: 'Ver ventas anteriores',
     ticketNumber: 'Ticket {{number}}',
     servedBy: 'Le atendió {{name}}',
-    includesTax: 'Incluye impuesto del {{rate}} sobre {{base}}',
+    includesTax: 'Impuesto incl. ({{rate}} de {{base}})',
     grossProfit: 'Beneficio bruto',
     voided: 'Anulada',
     voidedOn: 'Anulada el {{date}}: {{reason}}',

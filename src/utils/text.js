@@ -17,9 +17,12 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Lower-case words, such as "del" in "Granja del Eresma", count only if all are lower case. */
 export function getInitials(name) {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  return words
+  const words = name.trim().split(/\s+/);
+  const capitalizedWords = words.filter(word => word !== word.toLowerCase());
+  return (capitalizedWords.length > 0 ? capitalizedWords : words)
+    .slice(0, 2)
     .map(word => [...word][0])
     .join('')
     .toUpperCase();

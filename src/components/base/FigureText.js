@@ -4,15 +4,42 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_FONT_SCALE, typography } from '../../constants/theme';
 import { AppText } from './AppText';
 
-// The average advance of Inter's bold digits and separators, relative to the font size.
-const CHARACTER_WIDTH_RATIO = 0.6;
+// The approximate advance of Inter's bold glyphs, relative to the font size.
+const GLYPH_WIDTHS = [
+  { pattern: /[\s.,:iíjl]/, width: 0.33 },
+  { pattern: /[frt]/, width: 0.42 },
+  { pattern: /[mwMW%]/, width: 1 },
+  { pattern: /[a-z]/, width: 0.62 },
+  { pattern: /[A-Z]/, width: 0.76 },
+];
+const DIGIT_WIDTH = 0.67;
 
-/** An amount on one line. It shrinks to the available width instead of being cut off. */
-export function FigureText({ variant = 'display', children, ...props }) {
+function estimateTextWidth(text) {
+  return [...String(text)].reduce(
+    (sum, character) =>
+      sum +
+      (GLYPH_WIDTHS.find(({ pattern }) => pattern.test(character))?.width ??
+        DIGIT_WIDTH),
+    0,
+  );
+}
+
+/**
+ * An amount on one line. It shrinks to the available width instead of being cut off. Figures of
+ * equal width that list each other's text in `siblingTexts` get the same size.
+ */
+export function FigureText({
+  variant = 'display',
+  siblingTexts = [],
+  children,
+  ...props
+}) {
   const [width, setWidth] = useState(0);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const fittingSize =
-    width / (String(children).length * CHARACTER_WIDTH_RATIO * fontScale);
+  const textWidth = Math.max(
+    ...[children, ...siblingTexts].map(estimateTextWidth),
+  );
+  const fittingSize = width / (textWidth * fontScale);
   const fontSize = Math.min(
     typography[variant].fontSize,
     fittingSize || Infinity,

@@ -17,7 +17,11 @@ export function FigureRow({ figures }) {
           <AppText variant="caption" color="muted">
             {label}
           </AppText>
-          <FigureText variant="figure" color={color}>
+          <FigureText
+            variant="figure"
+            color={color}
+            siblingTexts={figures.map(figure => figure.value)}
+          >
             {value}
           </FigureText>
         </Column>

@@ -18,6 +18,7 @@ export function ListRow({
   leading,
   title,
   titleColor,
+  titleLineCount = 2,
   subtitle,
   value,
   valueColor,
@@ -33,7 +34,11 @@ export function ListRow({
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <Column flex={1}>
-        <AppText variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <AppText
+          variant="bodyStrong"
+          color={titleColor}
+          numberOfLines={titleLineCount}
+        >
           {title}
         </AppText>
         {Boolean(subtitle) && (

@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { layout } from '../../constants/layout';
 import { radii, shadows, sizes, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../base/AppText';
@@ -29,6 +30,7 @@ export function Button({
 }) {
   const { colors } = useTheme();
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const { background, foreground } = VARIANTS[variant];
   const isPrimary = variant === 'primary';
 
@@ -46,7 +48,9 @@ export function Button({
         <ActivityIndicator color={colors[foreground]} />
       ) : (
         <>
-          {icon && <Icon icon={icon} color={foreground} size={20} />}
+          {icon && !isLargeText && (
+            <Icon icon={icon} color={foreground} size={20} />
+          )}
           <AppText
             variant="button"
             color={foreground}

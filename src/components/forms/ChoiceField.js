@@ -1,9 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
 import { useField } from '../../hooks/useField';
+import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../base/AppText';
 import { Column } from '../base/Stack';
+import { Surface } from '../base/Surface';
 import { Touchable } from '../base/Touchable';
 import { FieldFrame } from './FieldFrame';
 
@@ -26,17 +28,20 @@ export function ChoiceField({ form, name, label, options }) {
               onPress={() => field.onChange(option.value)}
               style={styles.option}
             >
-              <AppText
-                variant="bodyStrong"
-                color={isSelected ? 'blue' : 'text'}
-              >
-                {option.label}
-              </AppText>
-              {Boolean(option.description) && (
-                <AppText variant="caption" color="muted">
-                  {option.description}
+              <RadioMark isSelected={isSelected} />
+              <Column flex={1}>
+                <AppText
+                  variant="bodyStrong"
+                  color={isSelected ? 'blue' : 'text'}
+                >
+                  {option.label}
                 </AppText>
-              )}
+                {Boolean(option.description) && (
+                  <AppText variant="caption" color="muted">
+                    {option.description}
+                  </AppText>
+                )}
+              </Column>
             </Touchable>
           );
         })}
@@ -45,6 +50,32 @@ export function ChoiceField({ form, name, label, options }) {
   );
 }
 
+function RadioMark({ isSelected }) {
+  const { colors } = useTheme();
+  const borderColor = isSelected ? colors.primary : colors.muted;
+  return (
+    <View style={[styles.ring, { borderColor }]}>
+      {isSelected && <Surface color="primary" style={styles.dot} />}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  option: { padding: spacing.md, borderRadius: radii.control, borderWidth: 1 },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+  ring: {
+    width: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 2,
+  },
+  dot: { width: 10, height: 10, borderRadius: radii.pill },
 });

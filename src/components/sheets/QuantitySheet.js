@@ -79,7 +79,8 @@ export function QuantitySheet({
           <AppText variant="caption" color="muted">
             {isWeight ? t('common.weight') : t('common.quantity')}
           </AppText>
-          <AppText variant="hero">
+          {/* Already large; scaled further, it would leave no room for the amount. */}
+          <AppText variant="hero" maxFontSizeMultiplier={1}>
             {isWeight ? formatWeight(quantity) : formatNumber(quantity)}
             {isWeight && <AppText variant="heading"> kg</AppText>}
           </AppText>

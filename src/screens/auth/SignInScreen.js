@@ -12,6 +12,7 @@ import {
   ScrollContent,
   SegmentedControl,
 } from '../../components';
+import { layout } from '../../constants/layout';
 import { ROUTES } from '../../constants/routes';
 import { useAppStore } from '../../hooks';
 import { UnsentQueueNotice } from '../queue/UnsentQueueNotice';
@@ -52,7 +53,7 @@ export const SignInScreen = observer(function SignInScreen({ navigation }) {
           </View>
         </Column>
         <Column flex={1} />
-        <Row gap="xs" justify="center" style={styles.registration}>
+        <Row gap="xs" justify="center" style={layout.wrap}>
           <AppText>{t('auth.newHere')}</AppText>
           <LinkButton
             title={t('auth.createYourBusiness')}
@@ -75,5 +76,4 @@ export const SignInScreen = observer(function SignInScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   hidden: { display: 'none' },
-  registration: { flexWrap: 'wrap' },
 });

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorState, LinkButton, Logo } from '../../components';
+import { ErrorState, LinkButton, Logo, ScrollContent } from '../../components';
 import { useAppStore } from '../../hooks';
 
 /** Shows while the phone's stored data and, after signing in, the profile are loading. */
@@ -11,13 +11,19 @@ export const StartupScreen = observer(function StartupScreen() {
   const { startError, restart, auth, profile } = useAppStore();
 
   if (startError) {
-    return <ErrorState error={startError} onRetry={restart} />;
+    return (
+      <ScrollContent>
+        <ErrorState error={startError} onRetry={restart} />
+      </ScrollContent>
+    );
   }
   if (profile.error) {
     return (
-      <ErrorState error={profile.error} onRetry={profile.load}>
-        <LinkButton title={t('auth.signOut')} onPress={auth.signOut} />
-      </ErrorState>
+      <ScrollContent>
+        <ErrorState error={profile.error} onRetry={profile.load}>
+          <LinkButton title={t('auth.signOut')} onPress={auth.signOut} />
+        </ErrorState>
+      </ScrollContent>
     );
   }
   return (

@@ -10,6 +10,7 @@ import {
   MoneyField,
   Row,
 } from '../../components';
+import { layout } from '../../constants/layout';
 import { useAppForm, useDisclosure, useFormatter } from '../../hooks';
 import { parseDecimal } from '../../utils/decimalInput';
 import {
@@ -32,7 +33,7 @@ export function CashReceivedCard({ total, value, onChange }) {
   return (
     <Card gap="md">
       <AppText variant="bodyStrong">{t('counter.cashReceived')}</AppText>
-      <Row gap="sm">
+      <Row gap="sm" style={layout.wrap}>
         <Chip
           title={t('counter.exact')}
           isStretched

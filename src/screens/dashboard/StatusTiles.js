@@ -13,13 +13,17 @@ import {
 } from '../../components';
 import { ROUTES } from '../../constants/routes';
 import { spacing } from '../../constants/theme';
-import { useFormatter } from '../../hooks';
+import { useFormatter, useIsLargeText } from '../../hooks';
 
 export function StatusTiles({ figures }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const navigation = useNavigation();
   const isTillOpen = figures.cashBalance !== null;
+  const cashText = isTillOpen
+    ? formatMoney(figures.cashBalance)
+    : t('cash.closed');
+  const lowStockText = t('common.itemCount', { count: figures.lowStockCount });
 
   return (
     <Row align="stretch">
@@ -27,14 +31,16 @@ export function StatusTiles({ figures }) {
         icon={Wallet3Icon}
         tone={isTillOpen ? 'success' : 'muted'}
         label={t('dashboard.cashInTill')}
-        value={isTillOpen ? formatMoney(figures.cashBalance) : t('cash.closed')}
+        value={cashText}
+        siblingText={lowStockText}
         onPress={() => navigation.navigate(ROUTES.CASH)}
       />
       <StatusTile
         icon={Box1Icon}
         tone={figures.lowStockCount > 0 ? 'danger' : 'muted'}
         label={t('dashboard.lowStock')}
-        value={t('common.itemCount', { count: figures.lowStockCount })}
+        value={lowStockText}
+        siblingText={cashText}
         onPress={() =>
           navigation.navigate(ROUTES.ITEMS, {
             tab: 'stock',
@@ -46,15 +52,19 @@ export function StatusTiles({ figures }) {
   );
 }
 
-function StatusTile({ icon, tone, label, value, onPress }) {
+function StatusTile({ icon, tone, label, value, siblingText, onPress }) {
+  const isLargeText = useIsLargeText();
+
   return (
     <Card onPress={onPress} style={styles.tile}>
-      <IconTile icon={icon} tone={tone} />
+      {!isLargeText && <IconTile icon={icon} tone={tone} />}
       <Column flex={1}>
         <AppText variant="caption" color="muted">
           {label}
         </AppText>
-        <FigureText variant="heading">{value}</FigureText>
+        <FigureText variant="heading" siblingTexts={[siblingText]}>
+          {value}
+        </FigureText>
       </Column>
     </Card>
   );

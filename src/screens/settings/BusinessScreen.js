@@ -5,7 +5,7 @@ import {
   Card,
   FormScreen,
   FormSkeleton,
-  QueryView,
+  RefreshErrorNotice,
   SectionHeader,
   showToast,
   TextField,
@@ -68,12 +68,12 @@ export const BusinessScreen = observer(function BusinessScreen({ navigation }) {
       </Card>
       <SectionHeader title={t('settings.region')} />
       <Card gap="lg">
-        <QueryView
-          result={regionOptions}
-          skeleton={<FormSkeleton fieldCount={2} />}
-        >
-          {options => <RegionFields form={form} regionOptions={options} />}
-        </QueryView>
+        {regionOptions.data || regionOptions.error ? (
+          <RegionFields form={form} regionOptions={regionOptions.data} />
+        ) : (
+          <FormSkeleton fieldCount={2} />
+        )}
+        <RefreshErrorNotice result={regionOptions} />
       </Card>
     </FormScreen>
   );

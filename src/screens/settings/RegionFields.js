@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '../../components';
 
-/** The `currency` and `timeZone` fields of a business. */
-export function RegionFields({ form, regionOptions }) {
+const NO_OPTIONS = { currencies: [], timeZones: [] };
+
+/** A business's `currency` and `timeZone`. Without `regionOptions` they offer only their values. */
+export function RegionFields({ form, regionOptions = NO_OPTIONS }) {
   const { t } = useTranslation();
   const currencyOptions = regionOptions.currencies.map(({ code, name }) => ({
     value: code,
@@ -20,24 +22,27 @@ export function RegionFields({ form, regionOptions }) {
         form={form}
         name="currency"
         label={t('settings.currency')}
-        options={includeValue(currencyOptions, form.getValues('currency'))}
+        options={listValueFirst(currencyOptions, form.getValues('currency'))}
       />
       <SelectField
         form={form}
         name="timeZone"
         label={t('settings.timeZone')}
         hint={t('settings.timeZoneHint')}
-        options={includeValue(timeZoneOptions, form.getValues('timeZone'))}
+        options={listValueFirst(timeZoneOptions, form.getValues('timeZone'))}
       />
     </>
   );
 }
 
-// A phone can report a valid zone that is not listed, such as UTC or an alias.
-function includeValue(options, value) {
-  const isListed =
-    value === null || options.some(option => option.value === value);
-  return isListed
-    ? options
-    : [{ value, label: value.replaceAll('_', ' ') }, ...options];
+function listValueFirst(options, value) {
+  if (value === null) {
+    return options;
+  }
+  // A phone can report a valid zone that is not listed, such as UTC or an alias.
+  const chosenOption = options.find(option => option.value === value) ?? {
+    value,
+    label: value.replaceAll('_', ' '),
+  };
+  return [chosenOption, ...options.filter(option => option !== chosenOption)];
 }

@@ -4,6 +4,9 @@ import { StyleSheet } from 'react-native';
 import { AppText, GradientFill, Icon, Touchable } from '../../components';
 import { gradients, radii, spacing } from '../../constants/theme';
 
+// Four shortcuts share a row, and a title is a single word that cannot wrap.
+const MAX_TITLE_SCALE = 1.1;
+
 /** `gradient` is a key of the theme's `gradients`. */
 export function Shortcut({ icon, gradient, title, route }) {
   const navigation = useNavigation();
@@ -19,6 +22,7 @@ export function Shortcut({ icon, gradient, title, route }) {
         color="onFill"
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
         style={styles.title}
       >
         {title}

@@ -66,9 +66,11 @@ export const TaxesScreen = observer(function TaxesScreen() {
             )
           }
         </QueryView>
-        <AppText variant="caption" color="muted" align="center">
-          {t('settings.taxesHelp')}
-        </AppText>
+        {result.data && (
+          <AppText variant="caption" color="muted" align="center">
+            {t('settings.taxesHelp')}
+          </AppText>
+        )}
       </ScrollContent>
 
       {defaultRateSheet.isOpen && (
