@@ -8,6 +8,7 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from kilotill.core.caching import NoStoreMiddleware
 from kilotill.core.database import create_pooled_engine
 from kilotill.core.error_handlers import RequestTooLargeMiddleware, register_error_handlers
 from kilotill.core.logs import configure_logging
@@ -48,6 +49,7 @@ def create_app() -> FastAPI:
     )
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     app.add_middleware(RequestTooLargeMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(CorrelationIdMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:

@@ -25,7 +25,7 @@ async def get_catalog(
     store = await get_store(db, business_id=seller.business_id, store_id=query.store_id)
     body = await service.get_catalog_json(db, store=store, time_zone=seller.business.time_zone)
     # The tag is weak, so that it survives compression by a proxy.
-    headers = {"ETag": f'W/"{hash_text(body)}"', "Cache-Control": "no-store"}
+    headers = {"ETag": f'W/"{hash_text(body)}"'}
     if if_none_match == headers["ETag"]:
         return Response(status_code=304, headers=headers)
     return Response(body, media_type="application/json", headers=headers)

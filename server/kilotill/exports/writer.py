@@ -57,7 +57,6 @@ class ExportWriter:
         headers = {
             "Content-Disposition": f'attachment; filename="{file_name}.csv"',
             "Content-Length": str(self.file.tell()),
-            "Cache-Control": "no-store",
         }
         self.file.seek(0)
         chunks = iter(partial(self.file.read, CHUNK_BYTES), b"")

@@ -57,9 +57,7 @@ async def get_upload_page(browser_language: RequestLanguage, language: str = "")
         nonce=nonce,
     )
     policy = CONTENT_SECURITY_POLICY.format(nonce=nonce)
-    return HTMLResponse(
-        html, headers={"Content-Security-Policy": policy, "Cache-Control": "no-store"}
-    )
+    return HTMLResponse(html, headers={"Content-Security-Policy": policy})
 
 
 @router.get("/link")
