@@ -32,11 +32,14 @@ export const LineReport = observer(function LineReport({ result }) {
   function describeOtherMetrics(row) {
     const [firstCaption, ...otherCaptions] = LINE_METRICS.filter(
       metric => metric !== lineMetric,
-    ).map(metric =>
-      t(`reports.metrics.${metric}.caption`, {
-        value: formatMetric(row, metric),
-      }),
-    );
+    )
+      .map(metric =>
+        t(`reports.metrics.${metric}.caption`, {
+          value: formatMetric(row, metric),
+        }),
+      )
+      // A line may break between two metrics, but not inside one.
+      .map(caption => caption.replace(/ /g, '\u00a0'));
     return `${firstCaption}\n${joinDetails(...otherCaptions)}`;
   }
 
