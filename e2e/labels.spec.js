@@ -6,6 +6,7 @@ import {
   presentCode,
   printLabelPages,
 } from './support/labels';
+import { goBack, openFromTab } from './support/navigation';
 
 const GENERATED_CODE = expect.stringMatching(/^9\d{15}$/);
 
@@ -16,6 +17,16 @@ async function openItemSelection(phone) {
   await phone.tapTab('More');
   await phone.tapButton('Labels');
   await phone.tapButton('Choose items');
+}
+
+async function printMinceLabel(phone) {
+  await openItemSelection(phone);
+  await phone.getByRole('checkbox', /Mince/).click();
+  await phone.tapButton('Done');
+  await phone.tapButton('Preview 1 label');
+  await phone.tapTab('Single');
+  const [label] = await printLabelPages(phone, 1);
+  return label;
 }
 
 test('ZXing reads back every barcode of two captured A4 sheets', async ({
@@ -53,18 +64,12 @@ test('ZXing reads back every barcode of two captured A4 sheets', async ({
   ]);
 });
 
-test('a single label has pure black bars, and its code adds the item at the counter', async ({
+test('a single label has pure black bars of whole pixels', async ({
   phone,
   page,
   shop: _shop,
 }) => {
-  await openItemSelection(phone);
-  await phone.getByRole('checkbox', /Mince/).click();
-  await phone.tapButton('Done');
-  await phone.tapButton('Preview 1 label');
-  await phone.tapTab('Single');
-
-  const [label] = await printLabelPages(phone, 1);
+  const label = await printMinceLabel(phone);
 
   expect(getPngSize(label)).toEqual([685, 472]);
   const runs = await getPixelRuns(page, label, 340);
@@ -75,15 +80,20 @@ test('a single label has pure black bars, and its code adds the item at the coun
   // A module is 4 pixels wide, so each quiet zone needs 40.
   expect(lengths.slice(1, -1).filter(length => length % 4 !== 0)).toEqual([]);
   expect([lengths[0], lengths.at(-1)]).toEqual([96, 97]);
+});
 
-  const [code] = await decodeBarcodes(label);
-  await phone.tapButton('Back');
-  await phone.tapButton('Back');
-  await phone.tapTab('Counter');
-  await phone.tapButton('Scan a barcode');
+test("a label's generated code adds the item at the counter", async ({
+  phone,
+  shop: _shop,
+}) => {
+  const [code] = await decodeBarcodes(await printMinceLabel(phone));
+  await goBack(phone, 2);
+  await openFromTab(phone, 'Counter', 'Scan a barcode');
+
   await presentCode(phone, code);
   await phone.tapKeys('750');
   await phone.tapButton('Add');
+
   await expect(phone.getButton('Charge €9.00')).toBeVisible();
 });
 

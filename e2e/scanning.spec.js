@@ -1,11 +1,19 @@
 import { openTill, registerShop } from './support/api';
 import { expect, test } from './support/fixtures';
 import { presentCode, PRICE_LAYOUT, saveLabelLayouts } from './support/labels';
+import { openFromTab, signInAndOpenFromMore } from './support/navigation';
 import { createSupplier } from './support/purchasing';
 
 // Both are labels of Mince, PLU 101.
 const LABEL_OF_750_GRAMS = '2100101007507';
 const LABEL_OF_9_03_EUROS = '2200101009034';
+const WEIGHT_LAYOUT = {
+  prefix: '21',
+  pluDigits: 5,
+  hasVerifier: false,
+  valueType: 'weight',
+  decimals: 3,
+};
 
 async function openCounterWithLayout(phone) {
   const shop = await registerShop();
@@ -15,6 +23,18 @@ async function openCounterWithLayout(phone) {
   await phone.tapTab('Counter');
   await expect(phone.getButton(/Mince/)).toBeVisible();
   return shop;
+}
+
+async function openWeightLayout(phone) {
+  const shop = await registerShop();
+  await saveLabelLayouts(shop, [WEIGHT_LAYOUT]);
+  await signInAndOpenFromMore(
+    phone,
+    shop.login,
+    'Settings',
+    /^Scale labels/,
+    /^Weight in the barcode/,
+  );
 }
 
 async function listSaleLines({ api }) {
@@ -58,7 +78,7 @@ test('a keyboard scanner sells a scale label after an offline start', async ({
   await expect.poll(() => listSaleLines(shop)).toEqual([['0.753', '9.03']]);
 });
 
-test('an owner picks the reading of the first scale label, and Settings edits it', async ({
+test('an owner picks the reading of the first scale label', async ({
   phone,
   shop,
 }) => {
@@ -70,31 +90,35 @@ test('an owner picks the reading of the first scale label, and Settings edits it
   await phone.tapButton('Save and add to the sale');
 
   await expect(phone.getButton('Charge €9.00')).toBeVisible();
-  const layout = {
-    prefix: '21',
-    pluDigits: 5,
-    hasVerifier: false,
-    valueType: 'weight',
-    decimals: 3,
-  };
-  expect((await shop.api.get('/business')).labelLayouts).toEqual([layout]);
+  expect((await shop.api.get('/business')).labelLayouts).toEqual([
+    WEIGHT_LAYOUT,
+  ]);
+});
 
-  await phone.tapTab('More');
-  await phone.tapButton('Settings');
-  await phone.tapButton(/^Scale labels/);
-  await phone.tapButton(/^Weight in the barcode/);
+test('a layout is tried on a label before its edit is saved', async ({
+  phone,
+}) => {
+  await openWeightLayout(phone);
   await phone.tapButton(/^After the PLU/);
   await phone.chooseOption(/^Price · 2 decimals/);
   await phone.fillFields({ 'Try a label': LABEL_OF_750_GRAMS });
   await expect(phone.getText('Mince · PLU 101 · €7.50')).toBeVisible();
+
   await phone.tapButton('Save layout');
-  await phone.tapButton(/^Price in the barcode/);
+
+  await expect(phone.getButton(/^Price in the barcode/)).toBeVisible();
+});
+
+test('a layout can be deleted', async ({ phone }) => {
+  await openWeightLayout(phone);
+
   await phone.tapButton('Delete layout');
   await phone.tapButton('Delete');
+
   await expect(phone.getText('Sell a scale label in one scan')).toBeVisible();
 });
 
-test('an unknown code opens the item form, whose barcode field scans too', async ({
+test('an unknown code opens the item form with that barcode', async ({
   phone,
   shop: _shop,
 }) => {
@@ -105,8 +129,16 @@ test('an unknown code opens the item form, whose barcode field scans too', async
   await phone.tapButton('Create item');
 
   await expect(phone.getField('Barcode')).toHaveValue('0050000463916');
-  await phone.tapButton('Scan a barcode');
+});
+
+test("a scan replaces the item form's barcode", async ({
+  phone,
+  shop: _shop,
+}) => {
+  await openFromTab(phone, 'Items', /^Burger/, 'Scan a barcode');
+
   await presentCode(phone, 'AH8888-100-42');
+
   await expect(phone.getField('Barcode')).toHaveValue('AH8888-100-42');
 });
 

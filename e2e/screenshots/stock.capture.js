@@ -19,7 +19,6 @@ async function openTool({ phone, t }, name) {
 defineCaptures('stock and transfers', async context => {
   const { phone, t, capture } = context;
   await openItemsTab(context, logins.owner, 'catalog');
-  await capture('catalog');
   await phone.tapButton(t('stock.tools'));
   await capture('catalog-tools');
   await phone.tapButton(t('common.close'));

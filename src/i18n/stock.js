@@ -48,8 +48,8 @@ export const stock = {
     minimum: 'min. {{quantity}}',
     incoming: '{{quantity}} in transit to this store',
     soldHere: 'Sold here',
-    soldHereHint: "On this store's counter, and flagged when low.",
-    notSoldHereHint: "Off this store's counter, and never flagged as low.",
+    soldHereHint: 'On the counter, and flagged when low.',
+    notSoldHereHint: 'Off the counter, and never flagged.',
     noMovements: 'No movements yet',
     noMovementsHelp:
       'Sales, deliveries and adjustments in this store will show here.',
@@ -170,8 +170,8 @@ export const stock = {
     minimum: 'mín. {{quantity}}',
     incoming: '{{quantity}} en camino a esta tienda',
     soldHere: 'Se vende aquí',
-    soldHereHint: 'Está en el mostrador y avisa si queda poco.',
-    notSoldHereHint: 'No está en el mostrador ni avisa si queda poco.',
+    soldHereHint: 'En el mostrador, y avisa si falta.',
+    notSoldHereHint: 'Fuera del mostrador, y sin avisos.',
     noMovements: 'Aún no hay movimientos',
     noMovementsHelp:
       'Aquí verás las ventas, los albaranes y los ajustes de esta tienda.',

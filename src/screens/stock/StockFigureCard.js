@@ -1,6 +1,8 @@
 import { AppText, FigureText, GradientCard, Row } from '../../components';
 import { layout } from '../../constants/layout';
 
+export const FIGURE_CARD_HEIGHT = 124;
+
 /** A screen's main figure between its label and a caption. */
 export function StockFigureCard({ label, figure, caption, badge }) {
   return (

@@ -53,6 +53,7 @@ export function CountLineSheet({ stockCountId, line, onNext, onClose }) {
   return (
     <QuantitySheet
       title={line.name}
+      subtitle={t('counts.linePrompt')}
       unit={line.unit}
       digitLimits={STOCK_DIGIT_LIMITS}
       initialQuantity={line.quantity ?? '0'}

@@ -19,9 +19,9 @@ import {
   useFormatter,
   useQuery,
 } from '../../../hooks';
+import { combineResults } from '../../../utils/combineResults';
 import { buildOptions } from '../../../utils/options';
 import { getFirstName, joinDetails } from '../../../utils/text';
-import { combineResults } from '../../../utils/combineResults';
 import { FirstItemPrompt } from '../../items/FirstItemPrompt';
 import { useHasNoItems } from '../../items/useHasNoItems';
 import { StoreSwitchButton } from '../../settings/StoreSwitchButton';

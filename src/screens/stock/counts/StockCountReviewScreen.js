@@ -21,10 +21,10 @@ import {
   useFormatter,
   useQuery,
 } from '../../../hooks';
+import { combineResults } from '../../../utils/combineResults';
 import { getSign, subtractMoney } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
-import { combineResults } from '../../../utils/combineResults';
-import { StockFigureCard } from '../StockFigureCard';
+import { FIGURE_CARD_HEIGHT, StockFigureCard } from '../StockFigureCard';
 import { useStockText } from '../useStockText';
 
 /** The variances of a count: before confirming it, and as its record afterwards. */
@@ -71,7 +71,9 @@ export const StockCountReviewScreen = observer(function StockCountReviewScreen({
     >
       <PagedList
         result={combineResults(lines, detail)}
-        skeleton={<ListSkeleton headerHeight={count ? 0 : 124} />}
+        skeleton={
+          <ListSkeleton headerHeight={count ? 0 : FIGURE_CARD_HEIGHT} />
+        }
         header={count && <VarianceSummary count={count} />}
         getKey={line => line.itemId}
         renderRow={line => <VarianceRow line={line} />}

@@ -29,8 +29,8 @@ import {
   useFormatter,
   useQuery,
 } from '../../../hooks';
-import { findNextUncountedLine } from '../../../utils/stock';
 import { combineResults } from '../../../utils/combineResults';
+import { findNextUncountedLine } from '../../../utils/stock';
 import { useStockText } from '../useStockText';
 import { CountLineSheet } from './CountLineSheet';
 

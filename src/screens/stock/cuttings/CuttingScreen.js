@@ -23,6 +23,7 @@ import {
   useQuery,
 } from '../../../hooks';
 import { joinDetails } from '../../../utils/text';
+import { FIGURE_CARD_HEIGHT } from '../StockFigureCard';
 import { CuttingFigures } from './CuttingFigures';
 
 export const CuttingScreen = observer(function CuttingScreen({
@@ -58,7 +59,7 @@ export const CuttingScreen = observer(function CuttingScreen({
       <ScrollContent onRefresh={result.load}>
         <QueryView
           result={result}
-          skeleton={<ListSkeleton headerHeight={124} />}
+          skeleton={<ListSkeleton headerHeight={FIGURE_CARD_HEIGHT} />}
         >
           {() => (
             <>

@@ -23,8 +23,9 @@ import {
   useFormatter,
   useQuery,
 } from '../../../hooks';
-import { joinDetails } from '../../../utils/text';
 import { combineResults } from '../../../utils/combineResults';
+import { joinDetails } from '../../../utils/text';
+import { FIGURE_CARD_HEIGHT } from '../StockFigureCard';
 import { useStockText } from '../useStockText';
 import { WasteDetailSheet } from '../waste/WasteDetailSheet';
 import { WasteEntrySheet } from '../waste/WasteEntrySheet';
@@ -56,7 +57,7 @@ export const ItemStockScreen = observer(function ItemStockScreen({
         <ScrollContent>
           <QueryView
             result={{ ...result, data: undefined }}
-            skeleton={<ListSkeleton headerHeight={124} />}
+            skeleton={<ListSkeleton headerHeight={FIGURE_CARD_HEIGHT} />}
           />
         </ScrollContent>
       </ScreenContainer>

@@ -10,6 +10,7 @@ import {
   ChipRow,
   EmptyState,
   ListRow,
+  ListSkeleton,
   NoResults,
   PagedList,
   SearchField,
@@ -22,11 +23,11 @@ import {
   useFormatter,
   useQuery,
 } from '../../../hooks';
+import { combineResults } from '../../../utils/combineResults';
 import { getSign } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
 import { FirstItemPrompt } from '../../items/FirstItemPrompt';
-import { combineResults } from '../../../utils/combineResults';
-import { StockFigureCard } from '../StockFigureCard';
+import { FIGURE_CARD_HEIGHT, StockFigureCard } from '../StockFigureCard';
 import { useStockText } from '../useStockText';
 import { StockBadge } from './StockBadge';
 
@@ -105,12 +106,18 @@ const StockList = observer(function StockList({
     { storeId, search, ...FILTERS[filter].params },
     { keepsPreviousResult: true },
   );
-  const showsValue = filter === 'all' && !search && summary.data?.itemCount > 0;
+  const isUnfiltered = filter === 'all' && !search;
+  const showsValue = isUnfiltered && summary.data?.itemCount > 0;
 
   return (
     <PagedList
       key={search}
       result={combineResults(list, summary)}
+      skeleton={
+        <ListSkeleton
+          headerHeight={isUnfiltered && !summary.data ? FIGURE_CARD_HEIGHT : 0}
+        />
+      }
       header={
         showsValue && (
           <StockFigureCard

@@ -21,11 +21,11 @@ import {
   useFormatter,
   useQuery,
 } from '../../../hooks';
+import { combineResults } from '../../../utils/combineResults';
 import { getPeriodRange } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { ItemPickerSheet } from '../../items/ItemPickerSheet';
-import { combineResults } from '../../../utils/combineResults';
-import { StockFigureCard } from '../StockFigureCard';
+import { FIGURE_CARD_HEIGHT, StockFigureCard } from '../StockFigureCard';
 import { StoreSwitchButton } from '../../settings/StoreSwitchButton';
 import { useStockText } from '../useStockText';
 import { WasteDetailSheet } from './WasteDetailSheet';
@@ -81,7 +81,7 @@ export const WasteScreen = observer(function WasteScreen({ navigation }) {
     >
       <PagedList
         result={combineResults(list, summary)}
-        skeleton={<ListSkeleton headerHeight={124} />}
+        skeleton={<ListSkeleton headerHeight={FIGURE_CARD_HEIGHT} />}
         header={
           list.data?.results.length > 0 &&
           summary.data && (
