@@ -119,6 +119,20 @@ test('an archived item leaves the counter', async ({ phone }) => {
   await expect(phone.getButton(/Burger/)).toHaveCount(0);
 });
 
+test('an archived item is restored from the top of its form', async ({
+  phone,
+  shop,
+}) => {
+  await shop.api.patch(`/items/${shop.burger.id}`, { active: false });
+  await phone.tapButton('Archived');
+  await phone.tapButton(/^Burger/);
+  await expect(phone.getButton('Restore')).toBeInViewport();
+
+  await phone.tapButton('Restore');
+
+  await expect(phone.getText('No archived items')).toBeVisible();
+});
+
 test('search narrows the list', async ({ phone }) => {
   await phone.getByRole('searchbox').fill('BURG');
 

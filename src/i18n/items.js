@@ -37,6 +37,7 @@ export const items = {
     minStockHint: 'The item is flagged as low at or below this.',
     archiveMessage:
       'It leaves the counter and frees its PLU and barcode. Past sales keep it, and you can restore it.',
+    archivedNotice: "This item is archived, so it isn't sold or counted.",
     categories: 'Categories',
     newCategory: 'New category',
     editCategory: 'Edit category',
@@ -97,6 +98,7 @@ export const items = {
     minStockHint: 'Con esta cantidad o menos se marca como bajo.',
     archiveMessage:
       'Desaparece del mostrador y libera su PLU y su código de barras. Las ventas anteriores se conservan y podrás restaurarlo.',
+    archivedNotice: 'Este artículo está archivado: no se vende ni se cuenta.',
     categories: 'Categorías',
     newCategory: 'Nueva categoría',
     editCategory: 'Editar categoría',

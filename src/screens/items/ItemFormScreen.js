@@ -1,9 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
+import { ArchiveBoxIcon } from '../../assets/icons';
 import {
   ArchiveButton,
   FormScreen,
+  Notice,
   PendingFormScreen,
   showToast,
 } from '../../components';
@@ -69,6 +71,14 @@ const ItemForm = observer(function ItemForm({ item, initialValues, onDone }) {
       onDone();
     },
   });
+  const archiveButton = item && (
+    <ArchiveButton
+      record={item}
+      message={t('items.archiveMessage')}
+      onChange={active => items.updateItem(item.id, { active })}
+      onDone={onDone}
+    />
+  );
 
   return (
     <FormScreen
@@ -76,15 +86,18 @@ const ItemForm = observer(function ItemForm({ item, initialValues, onDone }) {
       title={item ? t('items.editItem') : t('items.newItem')}
       submitTitle={t('items.saveItem')}
     >
-      <ItemFields form={form} />
-      {item && (
-        <ArchiveButton
-          record={item}
-          message={t('items.archiveMessage')}
-          onChange={active => items.updateItem(item.id, { active })}
-          onDone={onDone}
-        />
+      {item?.active === false && (
+        <>
+          <Notice
+            tone="blue"
+            icon={ArchiveBoxIcon}
+            message={t('items.archivedNotice')}
+          />
+          {archiveButton}
+        </>
       )}
+      <ItemFields form={form} />
+      {item?.active && archiveButton}
     </FormScreen>
   );
 });

@@ -18,11 +18,11 @@ import { ROUTES } from '../../constants/routes';
 import {
   useAppStore,
   useDebouncedValue,
-  useFormatter,
   usePriceText,
   useQuery,
 } from '../../hooks';
 import { ItemLookupField } from '../scanning/ItemLookupField';
+import { useStockText } from '../stock/useStockText';
 import { FirstItemPrompt } from './FirstItemPrompt';
 
 /**
@@ -39,7 +39,7 @@ export const ItemPickerSheet = observer(function ItemPickerSheet({
   onClose,
 }) {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormatter();
+  const { formatStock } = useStockText();
   const { formatPriceAndPlu } = usePriceText();
   const { items } = useAppStore();
   const [typedSearch, setTypedSearch] = useState('');
@@ -78,7 +78,7 @@ export const ItemPickerSheet = observer(function ItemPickerSheet({
               <ListRow
                 title={item.name}
                 subtitle={formatPriceAndPlu(item)}
-                value={formatQuantity(item.stockQuantity, item.unit)}
+                value={formatStock(item.stockQuantity, item.unit)}
                 valueColor="muted"
                 onPress={() => selectItem(item)}
               />
