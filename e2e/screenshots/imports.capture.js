@@ -139,6 +139,7 @@ defineCaptures('imports loading, failing and offline', async context => {
   await capture('import-mapping-error');
   await phone.page.unroute(IMPORT_URL);
   await phone.setOffline(true);
+  await phone.tapButton(t('imports.updatePreview'));
   await expect(phone.getButton(t('imports.updatePreview'))).toBeDisabled();
   await capture('import-mapping-offline');
   await goBack(phone);

@@ -5,11 +5,10 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kilotill.businesses.models import Business
-from kilotill.core.bulk import build_bulk_insert, encode_rows
+from kilotill.core.bulk import build_bulk_insert, build_bulk_update, encode_rows
 from kilotill.core.dates import get_day_end, get_now
 from kilotill.core.errors import AppError, NotFoundError
 from kilotill.items.models import ItemUnit
@@ -29,6 +28,9 @@ INSERT_TICKETS = _INSERT_LATEST.on_conflict_do_update(
     set_={"ticket_id": _INSERT_LATEST.excluded.ticket_id, "at": _INSERT_LATEST.excluded.at},
     where=LatestScaleTicket.at <= _INSERT_LATEST.excluded.at,
 ).add_cte(build_bulk_insert(ScaleTicket, "tickets").cte())
+COMPLETE_TICKETS = build_bulk_update(
+    ScaleTicket, "tickets", column_names=["at", "time_precision", "ticket_number"]
+)
 
 # `None` stands for a duplicate.
 TicketOutcome = NewTicket | AppError | None
@@ -74,7 +76,9 @@ async def plan_tickets(
             )
         else:
             ticket_id = registry.add_new_ticket(record)
-            outcomes.append(_build_ticket(ticket_id, record, store, item, now, future_start))
+            outcomes.append(
+                _build_ticket(ticket_id, record, store, item, now=now, future_start=future_start)
+            )
     return TicketPlan(
         outcomes=outcomes,
         items_by_plu=items,
@@ -92,7 +96,8 @@ async def ingest_tickets(
     )
     plan = await plan_tickets(db, business=business, stores=stores, records=records)
     if plan.completed_tickets:
-        await _save_completed_tickets(db, tickets=plan.completed_tickets)
+        rows = (ticket._asdict() for ticket in plan.completed_tickets)
+        await db.execute(COMPLETE_TICKETS, {"tickets": encode_rows(rows)})
     if tickets := [outcome for outcome in plan.outcomes if isinstance(outcome, NewTicket)]:
         await _save_new_tickets(db, business=business, stores=stores, tickets=tickets)
     return plan
@@ -103,6 +108,7 @@ def _build_ticket(
     record: TicketRecord,
     store: Store,
     item: PluItem | None,
+    *,
     now: datetime,
     future_start: datetime,
 ) -> NewTicket:
@@ -125,12 +131,6 @@ def _build_ticket(
         status=posting.choose_ticket_status(store, has_item=item_id is not None),
         item_id=item_id,
     )
-
-
-async def _save_completed_tickets(db: AsyncSession, *, tickets: Sequence[StoredTicket]) -> None:
-    names = ("id", "at", "time_precision", "ticket_number")
-    rows = [{name: getattr(ticket, name) for name in names} for ticket in tickets]
-    await db.execute(update(ScaleTicket), rows)
 
 
 async def _save_new_tickets(
