@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { createEmployee } from './support/staff';
 
 async function chargeMinceToAccount(phone, shop, creditLimit) {
   const customer = await shop.api.post('/customers', {
@@ -46,6 +47,17 @@ test('an owner overrides the credit limit, and the sale records it', async ({
   await expect(phone.getText('Charged to account')).toBeVisible();
   const [sale] = (await shop.api.get('/sales')).results;
   expect(sale.approvedBy).toBe(sale.memberId);
+});
+
+test('an employee is told that only an owner can exceed the limit', async ({
+  secondPhone,
+  shop,
+}) => {
+  await secondPhone.signIn((await createEmployee(shop)).login);
+
+  await chargeMinceToAccount(secondPhone, shop, '5.00');
+
+  await expect(secondPhone.getText(/Only an owner can allow it/)).toBeVisible();
 });
 
 test('an offline account sale that went over the limit is accepted in Review', async ({

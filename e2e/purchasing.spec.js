@@ -1,3 +1,4 @@
+import { registerBusiness } from './support/api';
 import { expect, test } from './support/fixtures';
 import {
   createInvoice,
@@ -5,7 +6,7 @@ import {
   getDay,
   receiveDelivery,
 } from './support/purchasing';
-import { openFromMore } from './support/navigation';
+import { openFromMore, signInAndOpenFromMore } from './support/navigation';
 
 async function getMince({ api, store }) {
   const { results } = await api.get(`/items?storeId=${store.id}&search=mince`);
@@ -79,6 +80,29 @@ test('check 5: an invoice is paid in parts and refuses an overpayment', async ({
   await submitPayment(phone, '40');
   await expect(phone.getText('Paid')).toBeVisible();
   await expect(phone.getByRole('group', 'Left to pay: €0.00')).toBeVisible();
+});
+
+test('a delivery note keeps its input while the first item is created', async ({
+  phone,
+}) => {
+  const business = await registerBusiness();
+  await business.api.post('/categories', { name: 'Beef' });
+  await createSupplier(business);
+  await signInAndOpenFromMore(phone, business.login, 'Delivery', /^Supplier:/);
+  await phone.chooseOption('Sierra Meats');
+  await phone.fillFields({ Number: 'A-1' });
+  await phone.tapButton('Add items');
+  await phone.tapButton('Add item');
+  await phone.fillFields({ Name: 'Mince' });
+  await phone.getField(/^Price/).fill('12');
+  await phone.tapButton(/^Category:/);
+  await phone.chooseOption('Beef');
+
+  await phone.tapButton('Save item');
+
+  await expect(phone.getField('Number')).toHaveValue('A-1');
+  await phone.tapButton('Add items');
+  await expect(phone.getButton(/^Mince/)).toBeVisible();
 });
 
 test('the last delivery is repeated line by line, and can be cancelled', async ({

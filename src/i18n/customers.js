@@ -37,6 +37,7 @@ export const customers = {
     },
     statement: 'Statement',
     statementHelp: 'Sales and payments, ready to share',
+    statementEmpty: 'No sales or payments in these dates.',
     statementFor: 'Statement for {{name}}',
     statementTruncated:
       'These are the latest {{rowCount}} entries. Choose dates to see earlier ones.',
@@ -64,7 +65,7 @@ export const customers = {
     debtors: 'Clientes con deuda',
     availableCredit: 'Crédito disponible',
     inCredit: 'A su favor',
-    overLimit: 'Supera el límite',
+    overLimit: 'Excedido',
     tabs: {
       sales: 'Ventas a cuenta',
       collections: 'Cobros',
@@ -82,6 +83,7 @@ export const customers = {
     },
     statement: 'Extracto',
     statementHelp: 'Ventas y pagos, para compartir',
+    statementEmpty: 'No hay ventas ni pagos en estas fechas.',
     statementFor: 'Extracto de {{name}}',
     statementTruncated:
       'Estos son los últimos {{rowCount}} movimientos. Elige fechas para ver los anteriores.',

@@ -100,7 +100,7 @@ export const purchasing = {
     cancelInvoiceMessage:
       "You'll owe {{total}} less, and its delivery notes can be invoiced again.",
     documentCancelled: '{{number}} cancelled',
-    cancelledOn: 'Cancelled on {{date}}: {{reason}}',
+    cancelledOn: 'Cancelled on {{date}}. Reason: {{reason}}',
     noteStatuses: {
       draft: 'Draft',
       received: 'Received',
@@ -252,7 +252,7 @@ export const purchasing = {
     cancelInvoiceMessage:
       'Deberás {{total}} menos y sus albaranes se podrán facturar de nuevo.',
     documentCancelled: 'Se ha anulado {{number}}',
-    cancelledOn: 'Se anuló el {{date}}: {{reason}}',
+    cancelledOn: 'Se anuló el {{date}}. Motivo: {{reason}}',
     noteStatuses: {
       draft: 'Borrador',
       received: 'Recibido',

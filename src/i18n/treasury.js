@@ -15,6 +15,7 @@ export const treasury = {
     till: 'Till',
     inTill: '{{amount}} expected in the till',
     noOpenTill: 'No till is open. Open it, or leave this cash out of it.',
+    noTillHelp: "The expected cash doesn't change.",
     note: 'Note',
     outstanding: 'Outstanding: {{amount}}',
     nothingOutstanding: 'Nothing is outstanding.',
@@ -31,7 +32,7 @@ export const treasury = {
     excessIsCredit: '{{amount}} stays as credit for their next purchases.',
     reasonExample: 'For example, entered twice',
     reversed: 'Reversed',
-    reversedOn: 'Reversed on {{date}}: {{reason}}',
+    reversedOn: 'Reversed on {{date}}. Reason: {{reason}}',
     refundQuestion: 'Its till is closed. Is cash changing hands now?',
     openTillAndReverse: 'Open till and reverse',
     directions: {
@@ -95,6 +96,7 @@ export const treasury = {
     inTill: '{{amount}} esperados en caja',
     noOpenTill:
       'No hay ninguna caja abierta. Ábrela o deja este efectivo fuera.',
+    noTillHelp: 'El efectivo esperado no cambia.',
     note: 'Nota',
     outstanding: 'Pendiente: {{amount}}',
     nothingOutstanding: 'No hay nada pendiente.',
@@ -111,7 +113,7 @@ export const treasury = {
     excessIsCredit: 'Quedan {{amount}} a su favor para próximas compras.',
     reasonExample: 'Por ejemplo, registrado dos veces',
     reversed: 'Revertido',
-    reversedOn: 'Revertido el {{date}}: {{reason}}',
+    reversedOn: 'Revertido el {{date}}. Motivo: {{reason}}',
     refundQuestion: 'Su caja está cerrada. ¿Hay entrega de efectivo ahora?',
     openTillAndReverse: 'Abrir caja y revertir',
     directions: {

@@ -38,7 +38,7 @@ export const StatementCard = observer(function StatementCard({
       t('customers.statementFor', { name: customer.name }),
       customer.taxId,
     ),
-    days.map(formatDate).join(' – '),
+    [...new Set(days)].map(formatDate).join(' – '),
   ];
 
   return (
@@ -57,6 +57,11 @@ export const StatementCard = observer(function StatementCard({
           label={t('customers.openingBalance')}
           value={formatMoney(statement.openingBalance)}
         />
+        {statement.rows.length === 0 && (
+          <AppText color="muted" align="center" style={styles.emptyMessage}>
+            {t('customers.statementEmpty')}
+          </AppText>
+        )}
         {statement.rows.map(row => (
           <ListRow
             key={row.docId}
@@ -95,5 +100,6 @@ export const StatementCard = observer(function StatementCard({
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xs },
+  emptyMessage: { paddingVertical: spacing.lg },
   header: { paddingBottom: spacing.md },
 });

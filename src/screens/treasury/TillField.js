@@ -47,6 +47,7 @@ export const TillField = observer(function TillField({
           {
             value: NO_TILL,
             label: t(`treasury.directions.${direction}.noTill`),
+            description: t('treasury.noTillHelp'),
           },
         ]}
         createTitle={t('cash.openTill')}
