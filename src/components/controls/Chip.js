@@ -75,7 +75,12 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   menu: { paddingLeft: spacing.md, paddingRight: spacing.sm },
-  stretched: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+  stretched: {
+    maxWidth: '100%',
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: spacing.sm,
+  },
   row: {
     flexGrow: 0,
     flexShrink: 0,
