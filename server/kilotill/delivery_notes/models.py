@@ -8,7 +8,12 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kilotill.core.models import MoneyColumn
 from kilotill.items.models import Item, ItemUnit
-from kilotill.suppliers.models import PurchaseDocument, PurchaseLine, build_number_index
+from kilotill.suppliers.models import (
+    PurchaseDocument,
+    PurchaseLine,
+    build_number_index,
+    build_search_index,
+)
 
 
 class DeliveryNoteStatus(StrEnum):
@@ -52,6 +57,7 @@ class DeliveryNote(PurchaseDocument):
     __table_args__ = (
         UniqueConstraint("business_id", "client_id"),
         build_number_index("uq_delivery_notes_number"),
+        build_search_index(),
         Index(None, "business_id", "date", "created_at", "id"),
         Index(None, "business_id", "status", "date", "created_at", "id"),
         Index(None, "store_id", "date", "created_at", "id"),

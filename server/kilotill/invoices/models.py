@@ -10,7 +10,12 @@ from kilotill.core.models import Base, MoneyColumn, TaxRateColumn
 from kilotill.core.money import ZERO
 from kilotill.delivery_notes.models import DeliveryNote
 from kilotill.items.models import ItemUnit
-from kilotill.suppliers.models import PurchaseDocument, PurchaseLine, build_number_index
+from kilotill.suppliers.models import (
+    PurchaseDocument,
+    PurchaseLine,
+    build_number_index,
+    build_search_index,
+)
 
 
 class InvoiceStatus(StrEnum):
@@ -49,6 +54,7 @@ class PurchaseInvoice(PurchaseDocument):
     __table_args__ = (
         UniqueConstraint("business_id", "client_id"),
         build_number_index("uq_purchase_invoices_number"),
+        build_search_index(),
         Index(None, "business_id", "date", "created_at", "id"),
         Index(None, "supplier_id", "date", "created_at", "id"),
         Index(None, "business_id", "status", "due_date"),

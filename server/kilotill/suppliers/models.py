@@ -119,3 +119,13 @@ def build_number_index(name: str) -> Index:
         unique=True,
         postgresql_where=text("cancelled_at IS NULL"),
     )
+
+
+def build_search_index() -> Index:
+    """Index the trigrams of numbers, because a search matches any part of one."""
+    return Index(
+        None,
+        "search_number",
+        postgresql_using="gin",
+        postgresql_ops={"search_number": "gin_trgm_ops"},
+    )

@@ -29,6 +29,14 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_delivery_notes_search_number"),
+        "delivery_notes",
+        ["search_number"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_number": "gin_trgm_ops"},
+    )
+    op.create_index(
         op.f("ix_delivery_notes_store_id_date_created_at_id"),
         "delivery_notes",
         ["store_id", "date", "created_at", "id"],
@@ -73,6 +81,14 @@ def upgrade() -> None:
         "payments",
         ["business_id", "status", "date", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_purchase_invoices_search_number"),
+        "purchase_invoices",
+        ["search_number"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_number": "gin_trgm_ops"},
     )
     op.drop_index(op.f("ix_sales_cash_session_id"), table_name="sales")
     op.create_index(
