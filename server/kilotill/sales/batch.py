@@ -1,27 +1,19 @@
-"""The rules that turn drafts into sales. They run in memory, on rows read under lock."""
+"""The rules that accept and number priced sales. They run in memory, on rows read under lock."""
 
 from dataclasses import dataclass, field
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from kilotill.cash.errors import CashSessionRequiredError
 from kilotill.cash.models import CashSession
 from kilotill.core.bulk import assign_untracked
-from kilotill.core.errors import ClientIdReusedError, NotFoundError
-from kilotill.core.money import ZERO
+from kilotill.core.errors import AppError, ClientIdReusedError, NotFoundError
 from kilotill.customers.accounts import charge_account
 from kilotill.customers.errors import CustomerArchivedError
 from kilotill.customers.models import Customer
-from kilotill.items.models import Item
-from kilotill.labels.scale_labels import LabelLayout
 from kilotill.sales import errors
 from kilotill.sales.drafts import SaleDraft
-from kilotill.sales.lines import (
-    build_sale_lines,
-    calculate_profit_without_tax,
-    calculate_unrounded_profit,
-)
-from kilotill.sales.models import Sale, SaleMethod, SaleStatus
+from kilotill.sales.models import Sale, SaleMethod
 from kilotill.stores.models import Store
 from kilotill.stores.service import check_store_active
 
@@ -29,70 +21,50 @@ from kilotill.stores.service import check_store_active
 @dataclass(kw_only=True)
 class SaleBatch:
     now: datetime
-    layouts: list[LabelLayout]
     stores: dict[UUID, Store]
     customers: dict[UUID, Customer]
-    items: dict[UUID, Item]
     sessions: dict[UUID, CashSession]
     sales_by_client_id: dict[UUID, Sale]
     new_sales: list[Sale] = field(default_factory=list)
 
-    def add_draft(self, draft: SaleDraft) -> Sale:
+    def add_draft(self, draft: SaleDraft, priced_sale: Sale | AppError) -> Sale:
         """Return the draft's existing or new sale. A refusal raises before anything changes."""
         if repeated_sale := self.sales_by_client_id.get(draft.client_id):
             if repeated_sale.request_hash != draft.request_hash:
                 raise ClientIdReusedError(client_id=draft.client_id)
             return repeated_sale
 
-        sale = self._build_sale(draft)
+        sale = self._complete_sale(draft, priced_sale)
         self.sales_by_client_id[draft.client_id] = sale
         self.new_sales.append(sale)
         return sale
 
-    def _build_sale(self, draft: SaleDraft) -> Sale:
+    def _complete_sale(self, draft: SaleDraft, sale: Sale | AppError) -> Sale:
         if draft.member and not draft.member.is_seller and not draft.approved_by:
             raise errors.SellingNotAllowedError(name=draft.member.name)
         store = self._get_store(draft)
         customer = self._get_customer(draft)
-        sale_id = uuid4()
-        lines = build_sale_lines(draft, sale_id=sale_id, items=self.items, layouts=self.layouts)
-        total = sum((line.line_total for line in lines), ZERO)
+        if isinstance(sale, AppError):
+            raise sale
         session = self._find_session(draft)
         if draft.is_live and draft.method is SaleMethod.CASH and session is None:
             raise CashSessionRequiredError(store_name=store.name)
         if customer and draft.method is SaleMethod.ACCOUNT:
-            charge_account(customer, total=total, may_exceed_limit=draft.approved_by is not None)
+            charge_account(
+                customer, total=sale.total, may_exceed_limit=draft.approved_by is not None
+            )
 
         # Every check has passed, so the ticket sequence gets no gap.
         assign_untracked(store, last_ticket_number=store.last_ticket_number + 1)
         if draft.has_labels:
             store.uses_scale_labels = True
         return assign_untracked(
-            Sale(),
-            id=sale_id,
+            sale,
             business_id=store.business_id,
-            client_id=draft.client_id,
-            request_hash=draft.request_hash,
-            store_id=store.id,
-            member_id=draft.member.id if draft.member else None,
-            member=draft.member,
-            customer_id=draft.customer_id,
             customer=customer,
-            approved_by=draft.approved_by,
             cash_session_id=session.id if session else None,
             ticket_number=store.last_ticket_number,
-            lines=lines,
-            total=total,
-            paid=ZERO,
-            unrounded_profit=calculate_unrounded_profit(lines),
-            unrounded_profit_without_tax=calculate_profit_without_tax(lines),
-            method=draft.method,
-            is_method_assumed=draft.is_method_assumed,
-            status=SaleStatus.COMPLETED,
-            source=draft.source,
-            terminal_ref=draft.terminal_ref,
             at=draft.occurred_at or self.now,
-            device_time=draft.device_time,
             recorded_at=self.now,
         )
 

@@ -6,13 +6,10 @@ from uuid import UUID
 from sqlalchemy import and_, bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kilotill.businesses.models import Business
 from kilotill.cash.models import CashSession
 from kilotill.core.database import match_any_id
 from kilotill.core.dates import get_now
 from kilotill.customers.accounts import lock_customers
-from kilotill.items.service import get_items_by_id
-from kilotill.labels.scale_labels import LabelLayout
 from kilotill.sales.batch import SaleBatch
 from kilotill.sales.drafts import SaleDraft
 from kilotill.sales.queries import HAS_CLIENT_ID, get_sales_by_client_id
@@ -35,11 +32,7 @@ SELECT_SESSIONS_AND_REPEAT_FLAG = (
 async def load_batch(
     db: AsyncSession, *, business_id: UUID, drafts: Sequence[SaleDraft]
 ) -> SaleBatch:
-    """Take the locks for `drafts` and read every row that they refer to."""
-    business = await db.get_one(Business, business_id)
-    # A sale changes no item, so items are read first, which keeps the stores' locks short.
-    item_ids = {line.item_id for draft in drafts for line in draft.lines}
-    items = await get_items_by_id(db, business_id=business_id, item_ids=item_ids)
+    """Take the locks for `drafts` and read the rows that those locks guard."""
     stores = await lock_stores(
         db, business_id=business_id, store_ids={draft.store_id for draft in drafts}
     )
@@ -69,10 +62,8 @@ async def load_batch(
     )
     return SaleBatch(
         now=now,
-        layouts=[LabelLayout.model_validate(layout) for layout in business.label_layouts],
         stores=stores,
         customers=customers,
-        items=items,
         sessions={session.id: session for session, _ in rows if session},
         sales_by_client_id=repeated_sales,
     )

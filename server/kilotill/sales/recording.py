@@ -1,12 +1,13 @@
 """The only code that creates sales."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kilotill.businesses.models import Business
 from kilotill.cash.models import CashSession
 from kilotill.cash.postings import SALE_TOTAL_COLUMNS, post_cash_sales
 from kilotill.core.bulk import build_bulk_insert, build_bulk_update, encode_records, encode_updates
@@ -14,11 +15,15 @@ from kilotill.core.errors import AppError
 from kilotill.customers.accounts import settle_accounts
 from kilotill.events.schemas import Event
 from kilotill.events.service import add_event
+from kilotill.items.models import Item
+from kilotill.items.service import get_items_by_id
+from kilotill.labels.scale_labels import LabelLayout
 from kilotill.sales.batch import SaleBatch
 from kilotill.sales.drafts import SaleDraft
 from kilotill.sales.findings import add_sale_findings
 from kilotill.sales.loading import load_batch
 from kilotill.sales.models import Sale, SaleLine
+from kilotill.sales.pricing import price_draft
 from kilotill.stock.models import StockMovementKind
 from kilotill.stock.movements import WRITE_CHANGES, StockChange, apply_stock_changes
 from kilotill.stores.models import Store
@@ -44,19 +49,28 @@ async def record_sales(
     """
     if not drafts:
         return []
+    # A sale changes no item, so drafts are priced first, which keeps the stores' locks short.
+    business = await db.get_one(Business, business_id)
+    layouts = [LabelLayout.model_validate(layout) for layout in business.label_layouts]
+    item_ids = {line.item_id for draft in drafts for line in draft.lines}
+    items = await get_items_by_id(db, business_id=business_id, item_ids=item_ids)
+    priced_sales = [price_draft(draft, items=items, layouts=layouts) for draft in drafts]
+
     batch = await load_batch(db, business_id=business_id, drafts=drafts)
     outcomes: list[Sale | AppError] = []
-    for draft in drafts:
+    for draft, priced_sale in zip(drafts, priced_sales, strict=True):
         try:
-            outcomes.append(batch.add_draft(draft))
+            outcomes.append(batch.add_draft(draft, priced_sale))
         except AppError as error:
             outcomes.append(error)
     if batch.new_sales:
-        await _save_batch(db, business_id=business_id, batch=batch)
+        await _save_batch(db, business_id=business_id, batch=batch, items=items)
     return outcomes
 
 
-async def _save_batch(db: AsyncSession, *, business_id: UUID, batch: SaleBatch) -> None:
+async def _save_batch(
+    db: AsyncSession, *, business_id: UUID, batch: SaleBatch, items: Mapping[UUID, Item]
+) -> None:
     sales = batch.new_sales
     sessions = await post_cash_sales(db, sales=sales, sessions=batch.sessions)
     parameters = {
@@ -72,7 +86,7 @@ async def _save_batch(db: AsyncSession, *, business_id: UUID, batch: SaleBatch) 
         statement=WRITE_SALES,
         parameters=parameters,
     )
-    add_sale_findings(db, sales=sales, items=batch.items)
+    add_sale_findings(db, sales=sales, items=items)
     await db.flush()
     if batch.customers:
         await settle_accounts(db, customers=batch.customers.values())

@@ -44,6 +44,8 @@ async def create_sale(
     db: Database, seller: CurrentSeller, body: SaleCreate
 ) -> OwnerSaleResponse | SaleResponse:
     sale = await service.create_sale(db, member=seller, body=body)
+    # Releases the store's lock before the response is built.
+    await db.commit()
     return _serialize_sale(sale, viewer=seller)
 
 

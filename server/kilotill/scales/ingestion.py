@@ -13,7 +13,7 @@ from kilotill.core.dates import get_day_end, get_now
 from kilotill.core.errors import AppError, NotFoundError
 from kilotill.items.models import ItemUnit
 from kilotill.sales.errors import WeightTooLargeError
-from kilotill.sales.lines import MAX_WEIGHT
+from kilotill.sales.pricing import MAX_WEIGHT
 from kilotill.scales import clocks, posting
 from kilotill.scales.identity import StoredTicket, TicketRegistry, list_similar_tickets
 from kilotill.scales.models import LatestScaleTicket, ScaleTicket, ScaleTicketStatus

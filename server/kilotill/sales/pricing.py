@@ -1,11 +1,11 @@
-"""Validation and pricing of a draft's lines."""
+"""The part of a sale that needs no lock: its validated lines, total, tax and profit."""
 
 from collections.abc import Mapping, Sequence
 from decimal import Decimal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from kilotill.core.bulk import assign_untracked
-from kilotill.core.errors import NotFoundError
+from kilotill.core.errors import AppError, NotFoundError
 from kilotill.core.money import (
     ZERO,
     calculate_included_taxes,
@@ -19,12 +19,45 @@ from kilotill.items.service import check_quantity_unit
 from kilotill.labels.scale_labels import LabelLayout, LabelReading, read_scale_label
 from kilotill.sales.drafts import SaleDraft, SaleLineDraft
 from kilotill.sales.errors import LabelMismatchError, PriceChangedError, WeightTooLargeError
-from kilotill.sales.models import SaleLine
+from kilotill.sales.models import Sale, SaleLine, SaleStatus
 
 MAX_WEIGHT = Decimal("999.999")
 
 
-def build_sale_lines(
+def price_draft(
+    draft: SaleDraft, *, items: Mapping[UUID, Item], layouts: Sequence[LabelLayout]
+) -> Sale | AppError:
+    """Return the sale for `SaleBatch` to complete, or the error that refuses one of its lines."""
+    sale_id = uuid4()
+    try:
+        lines = _build_lines(draft, sale_id=sale_id, items=items, layouts=layouts)
+    except AppError as error:
+        return error
+    return assign_untracked(
+        Sale(),
+        id=sale_id,
+        client_id=draft.client_id,
+        request_hash=draft.request_hash,
+        store_id=draft.store_id,
+        member_id=draft.member.id if draft.member else None,
+        member=draft.member,
+        customer_id=draft.customer_id,
+        approved_by=draft.approved_by,
+        lines=lines,
+        total=sum((line.line_total for line in lines), ZERO),
+        paid=ZERO,
+        unrounded_profit=sum((line.unrounded_profit for line in lines), ZERO),
+        unrounded_profit_without_tax=_calculate_profit_without_tax(lines),
+        method=draft.method,
+        is_method_assumed=draft.is_method_assumed,
+        status=SaleStatus.COMPLETED,
+        source=draft.source,
+        terminal_ref=draft.terminal_ref,
+        device_time=draft.device_time,
+    )
+
+
+def _build_lines(
     draft: SaleDraft, *, sale_id: UUID, items: Mapping[UUID, Item], layouts: Sequence[LabelLayout]
 ) -> list[SaleLine]:
     sale_lines = []
@@ -53,11 +86,7 @@ def build_sale_lines(
     return sale_lines
 
 
-def calculate_unrounded_profit(lines: Sequence[SaleLine]) -> Decimal:
-    return sum((line.unrounded_profit for line in lines), ZERO)
-
-
-def calculate_profit_without_tax(lines: Sequence[SaleLine]) -> Decimal:
+def _calculate_profit_without_tax(lines: Sequence[SaleLine]) -> Decimal:
     """Remove each line's tax from its profit, unrounded. Prices and costs both include tax."""
     return sum((line.unrounded_profit * 100 / (100 + line.tax_rate) for line in lines), ZERO)
 
