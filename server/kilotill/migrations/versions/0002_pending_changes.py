@@ -134,8 +134,8 @@ def upgrade() -> None:
         ["store_id", "plu", "weight_kg", "at"],
         unique=False,
     )
-    op.drop_column("scale_tickets", "fingerprint")
     op.drop_column("scale_tickets", "occurrence_index")
+    op.drop_column("scale_tickets", "fingerprint")
     op.create_index(
         op.f("ix_stock_counts_store_id_started_at_id"),
         "stock_counts",
