@@ -63,6 +63,8 @@ def upgrade() -> None:
         "customers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
         sa.Column("tax_id", sa.Text(), nullable=True),
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("credit_limit", sa.Numeric(precision=18, scale=2), nullable=False),
@@ -74,6 +76,9 @@ def upgrade() -> None:
             ["business_id"], ["businesses.id"], name=op.f("fk_customers_business_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_customers")),
+        sa.UniqueConstraint(
+            "business_id", "client_id", name=op.f("uq_customers_business_id_client_id")
+        ),
     )
     op.create_index(
         op.f("ix_customers_business_id_search_name_id"),
@@ -85,6 +90,8 @@ def upgrade() -> None:
         "members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
         sa.Column("auth_user_id", sa.Uuid(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column(
@@ -116,8 +123,10 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
         sa.UniqueConstraint("auth_user_id", name=op.f("uq_members_auth_user_id")),
+        sa.UniqueConstraint(
+            "business_id", "client_id", name=op.f("uq_members_business_id_client_id")
+        ),
     )
-    op.create_index(op.f("ix_members_business_id"), "members", ["business_id"], unique=False)
     op.create_index(
         "uq_members_invite_code",
         "members",
@@ -157,6 +166,8 @@ def upgrade() -> None:
         "suppliers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
         sa.Column("tax_id", sa.Text(), nullable=True),
         sa.Column("contact_name", sa.Text(), nullable=True),
         sa.Column("phone", sa.Text(), nullable=True),
@@ -171,6 +182,9 @@ def upgrade() -> None:
             ["business_id"], ["businesses.id"], name=op.f("fk_suppliers_business_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_suppliers")),
+        sa.UniqueConstraint(
+            "business_id", "client_id", name=op.f("uq_suppliers_business_id_client_id")
+        ),
     )
     op.create_index(
         op.f("ix_suppliers_business_id_search_name_id"),
@@ -218,6 +232,12 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "business_id", "client_id", name=op.f("uq_cash_sessions_business_id_client_id")
         ),
+    )
+    op.create_index(
+        op.f("ix_cash_sessions_business_id_opened_at_id"),
+        "cash_sessions",
+        ["business_id", "opened_at", "id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_cash_sessions_store_id_closed_at"),
@@ -307,6 +327,8 @@ def upgrade() -> None:
         "items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
         sa.Column("category_id", sa.Uuid(), nullable=False),
         sa.Column(
             "unit",
@@ -331,6 +353,9 @@ def upgrade() -> None:
             ["category_id"], ["categories.id"], name=op.f("fk_items_category_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_items")),
+        sa.UniqueConstraint(
+            "business_id", "client_id", name=op.f("uq_items_business_id_client_id")
+        ),
     )
     op.create_index(
         op.f("ix_items_business_id_search_name_id"),
@@ -422,17 +447,16 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_leave_requests_business_id_status_from_date_id"),
+        "leave_requests",
+        ["business_id", "status", "from_date", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_leave_requests_member_id_from_date_id"),
         "leave_requests",
         ["member_id", "from_date", "id"],
         unique=False,
-    )
-    op.create_index(
-        "ix_leave_requests_pending",
-        "leave_requests",
-        ["business_id"],
-        unique=False,
-        postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
         "price_changes",
@@ -542,6 +566,14 @@ def upgrade() -> None:
         "purchase_invoices",
         ["business_id", "status", "due_date"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_purchase_invoices_search_number"),
+        "purchase_invoices",
+        ["search_number"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_number": "gin_trgm_ops"},
     )
     op.create_index(
         op.f("ix_purchase_invoices_supplier_id_date_created_at_id"),
@@ -654,6 +686,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_stock_counts_store_id_started_at_id"),
+        "stock_counts",
+        ["store_id", "started_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         "uq_stock_counts_open_category",
         "stock_counts",
         ["store_id", "category_id"],
@@ -746,6 +784,12 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("clock_out IS NULL"),
     )
+    op.create_index(
+        op.f("ix_time_entries_store_id_clock_in_id"),
+        "time_entries",
+        ["store_id", "clock_in", "id"],
+        unique=False,
+    )
     op.create_table(
         "transfers",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -796,6 +840,12 @@ def upgrade() -> None:
         op.f("ix_transfers_business_id_at_id"),
         "transfers",
         ["business_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_transfers_business_id_status_at_id"),
+        "transfers",
+        ["business_id", "status", "at", "id"],
         unique=False,
     )
     op.create_table(
@@ -942,6 +992,9 @@ def upgrade() -> None:
         op.f("ix_cuttings_business_id_at_id"), "cuttings", ["business_id", "at", "id"], unique=False
     )
     op.create_index(op.f("ix_cuttings_item_id_at"), "cuttings", ["item_id", "at"], unique=False)
+    op.create_index(
+        op.f("ix_cuttings_store_id_at_id"), "cuttings", ["store_id", "at", "id"], unique=False
+    )
     op.create_table(
         "delivery_notes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1012,7 +1065,27 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_delivery_notes_business_id_status_date_created_at_id"),
+        "delivery_notes",
+        ["business_id", "status", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_delivery_notes_invoice_id"), "delivery_notes", ["invoice_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_delivery_notes_search_number"),
+        "delivery_notes",
+        ["search_number"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_number": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_delivery_notes_store_id_date_created_at_id"),
+        "delivery_notes",
+        ["store_id", "date", "created_at", "id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_delivery_notes_supplier_id_date_created_at_id"),
@@ -1146,6 +1219,24 @@ def upgrade() -> None:
         op.f("ix_payments_business_id_date_created_at_id"),
         "payments",
         ["business_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_business_id_direction_date_created_at_id"),
+        "payments",
+        ["business_id", "direction", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_business_id_method_date_created_at_id"),
+        "payments",
+        ["business_id", "method", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_business_id_status_date_created_at_id"),
+        "payments",
+        ["business_id", "status", "date", "created_at", "id"],
         unique=False,
     )
     op.create_index(
@@ -1296,7 +1387,6 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_sales_business_id_at_id"), "sales", ["business_id", "at", "id"], unique=False
     )
-    op.create_index(op.f("ix_sales_cash_session_id"), "sales", ["cash_session_id"], unique=False)
     op.create_index(
         op.f("ix_sales_customer_id_at_id"),
         "sales",
@@ -1339,6 +1429,20 @@ def upgrade() -> None:
         ["store_id", "at", "id"],
         unique=False,
         postgresql_where=sa.text("status = 'voided'"),
+    )
+    op.create_index(
+        "ix_sales_with_session",
+        "sales",
+        ["cash_session_id"],
+        unique=False,
+        postgresql_where=sa.text("cash_session_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_sales_without_session",
+        "sales",
+        ["store_id", "at", "id"],
+        unique=False,
+        postgresql_where=sa.text("cash_session_id IS NULL"),
     )
     op.create_table(
         "stock_adjustments",
@@ -1561,6 +1665,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_waste_records_store_id_at_id"),
+        "waste_records",
+        ["store_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_waste_records_transfer_id"), "waste_records", ["transfer_id"], unique=False
     )
     op.create_table(
@@ -1748,8 +1858,6 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
-        sa.Column("fingerprint", sa.Uuid(), nullable=False),
-        sa.Column("occurrence_index", sa.Integer(), nullable=False),
         sa.Column("terminal_ref", sa.Text(), nullable=False),
         sa.Column("ticket_number", sa.Text(), nullable=True),
         sa.Column("plu", sa.Integer(), nullable=False),
@@ -1762,6 +1870,20 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "time_precision",
+            sa.Enum(
+                "minute",
+                "second",
+                "microsecond",
+                name="timeprecision",
+                native_enum=False,
+                length=32,
+            ),
+            server_default="minute",
+            nullable=False,
+        ),
+        sa.Column("has_future_date", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "status",
@@ -1797,11 +1919,6 @@ def upgrade() -> None:
             ["store_id"], ["stores.id"], name=op.f("fk_scale_tickets_store_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_scale_tickets")),
-        sa.UniqueConstraint(
-            "fingerprint",
-            "occurrence_index",
-            name=op.f("uq_scale_tickets_fingerprint_occurrence_index"),
-        ),
     )
     op.create_index(
         op.f("ix_scale_tickets_business_id_at_id"),
@@ -1815,6 +1932,12 @@ def upgrade() -> None:
         ["business_id", "status", "plu"],
         unique=False,
         postgresql_where=sa.text("sale_id IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_scale_tickets_store_id_plu_weight_kg_at"),
+        "scale_tickets",
+        ["store_id", "plu", "weight_kg", "at"],
+        unique=False,
     )
     op.create_table(
         "latest_scale_tickets",
