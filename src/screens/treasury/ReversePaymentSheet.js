@@ -1,15 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField, FormSheet, showToast, TextField } from '../../components';
-import {
-  useAppForm,
-  useAppStore,
-  useDisclosure,
-  useFormatter,
-  useQuery,
-} from '../../hooks';
-import { OpenTillSheet } from '../cash/OpenTillSheet';
+import { useAppStore, useFormatter, useQuery } from '../../hooks';
+import { ReversalSheet } from '../cash/ReversalSheet';
 
 export const ReversePaymentSheet = observer(function ReversePaymentSheet({
   payment,
@@ -17,82 +10,43 @@ export const ReversePaymentSheet = observer(function ReversePaymentSheet({
 }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const { cash, profile, treasury } = useAppStore();
-  const openTillSheet = useDisclosure();
+  const { cash, treasury } = useAppStore();
   const { direction, cashSessionId } = payment;
   const session = useQuery(cash.session, cashSessionId, {
     isEnabled: cashSessionId !== null,
   });
-  const textValues = {
+  const values = {
     amount: formatMoney(payment.amount),
     name: payment.partyName,
   };
-
-  const form = useAppForm({
-    defaultValues: { reason: '', isCashRefunded: null },
-    async onSubmit(body) {
-      try {
-        await treasury.reversePayment(payment.id, body);
-        showToast(t(`treasury.directions.${direction}.reversed`));
-        onClose();
-      } catch (error) {
-        if (error.code !== 'cash_session_required') {
-          throw error;
-        }
-        openTillSheet.open();
-      }
-    },
-  });
+  const refundChoice = {
+    label: t('treasury.refundQuestion'),
+    options: [
+      {
+        value: true,
+        label: t(`treasury.directions.${direction}.refundYes`, values),
+        description: t(`treasury.directions.${direction}.refundYesHelp`),
+      },
+      {
+        value: false,
+        label: t('sales.refundNo'),
+        description: t('sales.refundNoHelp'),
+      },
+    ],
+  };
 
   return (
-    <>
-      <FormSheet
-        form={form}
-        title={t(`treasury.directions.${direction}.reverseTitle`, textValues)}
-        subtitle={t(`treasury.directions.${direction}.reverseMessage`)}
-        submitTitle={t(`treasury.directions.${direction}.reverse`)}
-        submitVariant="danger"
-        onClose={onClose}
-      >
-        <TextField
-          form={form}
-          name="reason"
-          label={t('common.reason')}
-          placeholder={t('treasury.reasonExample')}
-        />
-        {session.data?.status === 'closed' && (
-          <ChoiceField
-            form={form}
-            name="isCashRefunded"
-            label={t('treasury.refundQuestion')}
-            options={[
-              {
-                value: true,
-                label: t(
-                  `treasury.directions.${direction}.refundYes`,
-                  textValues,
-                ),
-                description: t(
-                  `treasury.directions.${direction}.refundYesHelp`,
-                ),
-              },
-              {
-                value: false,
-                label: t('sales.refundNo'),
-                description: t('sales.refundNoHelp'),
-              },
-            ]}
-          />
-        )}
-      </FormSheet>
-      {openTillSheet.isOpen && (
-        <OpenTillSheet
-          store={profile.stores.find(store => store.id === payment.storeId)}
-          submitTitle={t('treasury.openTillAndReverse')}
-          onOpened={form.submit}
-          onClose={openTillSheet.close}
-        />
-      )}
-    </>
+    <ReversalSheet
+      storeId={payment.storeId}
+      title={t(`treasury.directions.${direction}.reverseTitle`, values)}
+      subtitle={t(`treasury.directions.${direction}.reverseMessage`)}
+      reasonExample={t('treasury.reasonExample')}
+      refundChoice={session.data?.status === 'closed' ? refundChoice : null}
+      submitTitle={t(`treasury.directions.${direction}.reverse`)}
+      openTillTitle={t('treasury.openTillAndReverse')}
+      successMessage={t(`treasury.directions.${direction}.reversed`)}
+      onConfirm={body => treasury.reversePayment(payment.id, body)}
+      onClose={onClose}
+    />
   );
 });
