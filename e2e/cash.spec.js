@@ -70,3 +70,13 @@ test('a correction after closing shows beside the difference', async ({
 
   await expect(difference).toContainText('Adjusted after closing: €0.00');
 });
+
+test('cash out above the expected cash shows a warning', async ({ phone }) => {
+  await phone.tapButton('Cash out');
+
+  await phone.fillFields({ Amount: '50,01' });
+
+  await expect(
+    phone.getText(/^This till should hold only €50.00/),
+  ).toBeVisible();
+});

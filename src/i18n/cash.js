@@ -20,6 +20,8 @@ export const cash = {
       in: 'For example, coins for change',
       out: 'For example, moved to the safe',
     },
+    exceedsTill:
+      'This till should hold only {{amount}}. Check the amount and where the cash comes from.',
     movementSaved: {
       in: 'Cash in recorded',
       out: 'Cash out recorded',
@@ -117,6 +119,8 @@ export const cash = {
       in: 'Por ejemplo, monedas para cambio',
       out: 'Por ejemplo, a la caja fuerte',
     },
+    exceedsTill:
+      'En esta caja solo debería haber {{amount}}. Revisa el importe y de dónde sale el efectivo.',
     movementSaved: {
       in: 'Entrada registrada',
       out: 'Salida registrada',

@@ -76,8 +76,6 @@ export const treasury = {
         refundYesHelp: 'It goes into the open till.',
       },
     },
-    exceedsTill:
-      'This till should hold only {{amount}}. Check the amount and where the cash comes from.',
   },
   es: {
     title: 'Tesorería',
@@ -158,7 +156,5 @@ export const treasury = {
         refundYesHelp: 'Entra en la caja abierta.',
       },
     },
-    exceedsTill:
-      'En esta caja solo debería haber {{amount}}. Revisa el importe y de dónde sale el efectivo.',
   },
 };

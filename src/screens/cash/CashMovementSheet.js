@@ -4,6 +4,7 @@ import { FormSheet, MoneyField, showToast, TextField } from '../../components';
 import { useAppForm, useAppStore } from '../../hooks';
 import { parseDecimal } from '../../utils/decimalInput';
 import { getSign } from '../../utils/money';
+import { ExceedsTillNotice } from './ExceedsTillNotice';
 
 /** `direction` is `in` or `out`. The amount is typed without a sign. */
 export function CashMovementSheet({ session, direction, onClose }) {
@@ -37,6 +38,12 @@ export function CashMovementSheet({ session, direction, onClose }) {
         nextName="reason"
         validate={amount => getSign(amount) > 0 || t('common.notPositive')}
       />
+      {direction === 'out' && (
+        <ExceedsTillNotice
+          session={session}
+          amountText={form.watch('amount')}
+        />
+      )}
       <TextField
         form={form}
         name="reason"

@@ -1,10 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
-import { Notice, SelectField } from '../../components';
+import { SelectField } from '../../components';
 import { useAppStore, useDisclosure, useFormatter } from '../../hooks';
-import { parseDecimal } from '../../utils/decimalInput';
-import { getSign, subtractMoney } from '../../utils/money';
+import { ExceedsTillNotice } from '../cash/ExceedsTillNotice';
 import { OpenTillSheet } from '../cash/OpenTillSheet';
 
 export const NO_TILL = 'none';
@@ -24,10 +23,6 @@ export const TillField = observer(function TillField({
   const isTillClosed = !openSessions.some(
     ({ storeId }) => storeId === profile.currentStore.id,
   );
-  const exceedsTill =
-    direction === 'supplierPayment' &&
-    session &&
-    getSign(subtractMoney(session.expected, parseDecimal(amount) ?? 0)) < 0;
 
   return (
     <>
@@ -53,12 +48,8 @@ export const TillField = observer(function TillField({
         createTitle={t('cash.openTill')}
         onCreate={isTillClosed ? openTillSheet.open : undefined}
       />
-      {exceedsTill && (
-        <Notice
-          message={t('treasury.exceedsTill', {
-            amount: formatMoney(session.expected),
-          })}
-        />
+      {direction === 'supplierPayment' && session && (
+        <ExceedsTillNotice session={session} amountText={amount} />
       )}
       {openTillSheet.isOpen && (
         <OpenTillSheet
