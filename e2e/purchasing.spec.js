@@ -277,3 +277,27 @@ test('a delivery note with a future date shows a warning', async ({
 
   await expect(phone.getText(/^This date is in the future/)).toBeVisible();
 });
+
+test('a delivery line without a cost shows a warning until it has one', async ({
+  phone,
+  shop,
+}) => {
+  await receiveDelivery(shop, await createSupplier(shop), {
+    isReceived: false,
+    lines: [{ itemId: shop.mince.id, quantity: '10', unitCost: '0' }],
+  });
+  await openFromMore(
+    phone,
+    /^Delivery notes and invoices/,
+    /^Sierra Meats/,
+    'Edit delivery note',
+  );
+
+  await phone.tapButton(/^No cost for Mince/);
+  await phone.chooseOption('Cost per kg: €0.00');
+  await phone.tapKeys('700');
+  await phone.tapButton('Done');
+
+  await expect(phone.getByRole('group', 'Total: €70.00')).toBeVisible();
+  await expect(phone.getButton(/^No cost for/)).toBeHidden();
+});

@@ -73,6 +73,7 @@ export const purchasing = {
     lastLine: 'last: {{name}}',
     nextLine: 'Next line',
     itemsRequired: 'Add at least one item.',
+    missingCost: 'No cost for {{name}}. Tap to enter it, unless it was free.',
     repeatLastDelivery: 'Repeat last delivery',
     saveDraft: 'Save draft',
     receive: 'Receive',
@@ -225,6 +226,8 @@ export const purchasing = {
     lastLine: 'última: {{name}}',
     nextLine: 'Siguiente',
     itemsRequired: 'Añade al menos un artículo.',
+    missingCost:
+      'Falta el coste de {{name}}. Toca para indicarlo, salvo que sea gratis.',
     repeatLastDelivery: 'Repetir la última entrega',
     saveDraft: 'Borrador',
     receive: 'Recibir',

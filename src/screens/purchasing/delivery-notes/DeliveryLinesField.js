@@ -15,6 +15,7 @@ import {
   calculatePurchaseTotals,
   getRepeatableLines,
 } from '../../../models/purchasing/purchaseLines';
+import { getSign } from '../../../utils/money';
 import { LinesHeader } from '../documents/LinesHeader';
 import { PurchaseLineRow } from '../documents/PurchaseLineRow';
 import { PurchaseTotalRows } from '../documents/PurchaseTotalRows';
@@ -55,6 +56,7 @@ export const DeliveryLinesField = observer(function DeliveryLinesField({
     pricesExcludeTax,
   );
   const editedIndex = editSheet.value;
+  const zeroCostIndex = lines.findIndex(line => getSign(line.unitCost) === 0);
 
   async function startAdding() {
     // The supplier decides the suggested costs and whether they include tax.
@@ -113,6 +115,14 @@ export const DeliveryLinesField = observer(function DeliveryLinesField({
           message={
             lines.length > 0 ? errorMessage : t('purchasing.itemsRequired')
           }
+        />
+      )}
+      {zeroCostIndex !== -1 && (
+        <Notice
+          message={t('purchasing.missingCost', {
+            name: lines[zeroCostIndex].name,
+          })}
+          onPress={() => editSheet.openWith(zeroCostIndex)}
         />
       )}
       <CreateCard title={t('purchasing.addItems')} onPress={startAdding} />
