@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { openFromTab } from './support/navigation';
 import { createEmployee } from './support/staff';
 
 async function chargeMinceToAccount(phone, shop, creditLimit) {
@@ -47,6 +48,22 @@ test('an owner overrides the credit limit, and the sale records it', async ({
   await expect(phone.getText('Charged to account')).toBeVisible();
   const [sale] = (await shop.api.get('/sales')).results;
   expect(sale.approvedBy).toBe(sale.memberId);
+});
+
+test("a sale's detail names the owner who overrode the credit limit", async ({
+  phone,
+  shop,
+}) => {
+  await chargeMinceToAccount(phone, shop, '5.00');
+  await phone.tapButton('Complete sale');
+  await phone.tapButton('Allow sale');
+  await phone.tapButton('New sale');
+
+  await openFromTab(phone, 'Sales', /^Mince .*#1$/);
+
+  await expect(
+    phone.getByRole('group', 'Allowed by: Ana Ortega'),
+  ).toBeVisible();
 });
 
 test('an employee is told that only an owner can exceed the limit', async ({

@@ -20,6 +20,7 @@ import {
   useQuery,
   useShareView,
 } from '../../hooks';
+import { SaleApprovalCard } from './SaleApprovalCard';
 import { TicketCard } from './TicketCard';
 import { VoidSaleSheet } from './VoidSaleSheet';
 
@@ -75,6 +76,9 @@ export const SaleDetailScreen = observer(function SaleDetailScreen({ route }) {
                 />
               )}
               <TicketCard ref={viewRef} sale={sale} />
+              {sale.approvedBy && (
+                <SaleApprovalCard memberId={sale.approvedBy} />
+              )}
               {sale.grossProfit !== undefined &&
                 sale.status === 'completed' && (
                   <ListCard>
