@@ -63,7 +63,11 @@ export const CustomerSheet = observer(function CustomerSheet({
         <EmptyState
           icon={Profile2UserIcon}
           title={t('counter.noCustomers')}
-          message={t('counter.noCustomersHelp')}
+          message={
+            profile.isOwner
+              ? t('customers.noCustomersHelp')
+              : t('counter.noCustomersHelp')
+          }
         />
       )}
     </BottomSheet>
