@@ -14,7 +14,8 @@ from tests.support.cash import open_cash_session
 from tests.support.http import get_results, post_json
 from tests.support.items import create_item
 
-REQUEST_TIMEOUT_SECONDS = 120
+# One request can wait for all of the 400 clients, which takes minutes on a busy machine.
+REQUEST_TIMEOUT_SECONDS = 600
 RETRY_DELAY_SECONDS = 0.05
 ITEM_COUNT = 5
 

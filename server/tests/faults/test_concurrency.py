@@ -25,8 +25,12 @@ async def sell_items(shop, stores, items):
 
 async def sell_and_void(shop, stores, items):
     response = await sell_items(shop, stores, items)
-    if response.is_success:
-        await post_void(shop.client, sale=response.json(), isCashRefunded=True)
+    if not response.is_success:
+        return
+    sale = response.json()
+    # A refund needs an open session, and the closings can precede every void.
+    if not (await post_void(shop.client, sale=sale, isCashRefunded=True)).is_success:
+        await post_void(shop.client, sale=sale, isCashRefunded=False)
 
 
 async def receive_delivery(shop, stores, items):

@@ -3,6 +3,7 @@ import json
 import os
 from contextlib import suppress
 from decimal import Decimal
+from urllib.parse import urlsplit
 
 import pytest
 from httpx import TransportError
@@ -25,6 +26,7 @@ CLIENT_COUNT = 8
 FAULT_COUNT = 2
 SALES_BETWEEN_FAULTS = 40
 RETRY_DELAY_SECONDS = 0.05
+DEFAULT_REDIS_PORT = 6379
 
 
 async def kill_api_workers(shop):
@@ -46,16 +48,19 @@ async def terminate_database_connections(shop):
         assert any(results)
 
 
-def list_local_addresses(*workers):
+def list_redis_client_addresses(*workers):
+    """Omit other connections: another process can use the same local port to reach Redis."""
+    redis_port = urlsplit(os.environ["REDIS_URL"]).port or DEFAULT_REDIS_PORT
     return {
         f"{connection.laddr.ip}:{connection.laddr.port}"
         for worker in workers
         for connection in worker.net_connections()
+        if connection.raddr and connection.raddr.port == redis_port
     }
 
 
 async def disconnect_redis_clients(shop):
-    addresses = list_local_addresses(*shop.server.list_workers())
+    addresses = list_redis_client_addresses(*shop.server.list_workers())
     async with Redis.from_url(os.environ["REDIS_URL"]) as redis:
         assert sum([await redis.client_kill_filter(addr=address) for address in addresses]) > 0
 
@@ -63,7 +68,9 @@ async def disconnect_redis_clients(shop):
 async def is_every_worker_subscribed(shop):
     async with Redis.from_url(os.environ["REDIS_URL"]) as redis:
         addresses = {client["addr"] for client in await redis.client_list("pubsub")}
-    return all(addresses & list_local_addresses(worker) for worker in shop.server.list_workers())
+    return all(
+        addresses & list_redis_client_addresses(worker) for worker in shop.server.list_workers()
+    )
 
 
 async def sell_with_retries(shop):
