@@ -16,10 +16,12 @@ export function PagedList({
   const { t } = useTranslation();
 
   if (!result.data?.results.length) {
+    // An empty page that could not be reloaded does not show that the list is still empty.
+    const data = result.error?.isUnreachable ? undefined : result.data;
     return (
       <ScrollContent onRefresh={result.load}>
         {header}
-        <QueryView result={result} skeleton={skeleton}>
+        <QueryView result={{ ...result, data }} skeleton={skeleton}>
           {() => emptyState}
         </QueryView>
       </ScrollContent>
