@@ -49,6 +49,21 @@ test('check 7: an offline clock-in is queued and reaches the owner', async ({
   await expect(secondPhone.getText('1 waiting')).toBeHidden();
 });
 
+test('a queued clock-out leaves no shift in progress in My Time', async ({
+  secondPhone,
+  shop,
+}) => {
+  await secondPhone.signIn((await createEmployee(shop)).login);
+  await secondPhone.tapButton('Clock in');
+  await expect(secondPhone.getButton(/In progress$/)).toBeVisible();
+  await secondPhone.setOffline(true);
+
+  await secondPhone.tapButton('Clock out');
+
+  await expect(secondPhone.getText('1 waiting')).toBeVisible();
+  await expect(secondPhone.getButton(/In progress$/)).toBeHidden();
+});
+
 test('check 8: only Clock out is offered while clocked in', async ({
   phone,
   secondPhone,

@@ -73,16 +73,20 @@ export const MyTimeScreen = observer(function MyTimeScreen({ navigation }) {
           actionTitle={t('common.seeAll')}
           onAction={() => navigation.navigate(ROUTES.TIME_HISTORY)}
         />
-        <RecentEntries result={history} />
+        <RecentEntries
+          result={history}
+          hasQueuedEntry={Boolean(clock.lastQueuedEntry)}
+        />
       </ScrollContent>
     </ScreenContainer>
   );
 });
 
-function RecentEntries({ result }) {
+function RecentEntries({ result, hasQueuedEntry }) {
   const { t } = useTranslation();
 
-  if (useIsOffline() && !result.data?.results.length) {
+  // The loaded history lacks a queued entry, and would show a finished shift as in progress.
+  if (useIsOffline() && (hasQueuedEntry || !result.data?.results.length)) {
     return (
       <ListCard>
         <ListRow
