@@ -1,15 +1,18 @@
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
+  AppText,
   Card,
   CardList,
   Chip,
-  ListRow,
+  Column,
   RefreshErrorNotice,
   Row,
 } from '../../components';
+import { spacing } from '../../constants/theme';
 import { useAppStore } from '../../hooks';
 import { LINE_METRICS } from '../../models/reports/ReportStore';
 import { getSign } from '../../utils/money';
@@ -47,11 +50,11 @@ export const LineReport = observer(function LineReport({ result }) {
     <CardList
       records={rankedRows}
       renderRow={row => (
-        <ListRow
-          title={row.name}
-          subtitle={describeOtherMetrics(row)}
-          value={formatMetric(row, lineMetric)}
-          valueColor={getSign(row[lineMetric] ?? 0) < 0 ? 'danger' : 'text'}
+        <LineRow
+          name={row.name}
+          figure={formatMetric(row, lineMetric)}
+          isNegative={getSign(row[lineMetric] ?? 0) < 0}
+          caption={describeOtherMetrics(row)}
         />
       )}
       header={
@@ -82,6 +85,33 @@ export const LineReport = observer(function LineReport({ result }) {
   );
 });
 
+/** Unlike a `ListRow` subtitle, `caption` spans the full width, which two metrics need. */
+function LineRow({ name, figure, isNegative, caption }) {
+  return (
+    <Column style={styles.row}>
+      <Row align="flex-start">
+        <Column flex={1}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {name}
+          </AppText>
+        </Column>
+        <AppText
+          variant="bodyStrong"
+          color={isNegative ? 'danger' : 'text'}
+          align="right"
+          isTabular
+          style={styles.figure}
+        >
+          {figure}
+        </AppText>
+      </Row>
+      <AppText variant="caption" color="muted">
+        {caption}
+      </AppText>
+    </Column>
+  );
+}
+
 function useMetricFormatter() {
   const { t } = useTranslation();
   const { formatMoney, formatNumber, formatOptionalPercent, formatQuantity } =
@@ -107,3 +137,8 @@ function useMetricFormatter() {
       : formatMoney(row[metric]);
   };
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+  figure: { maxWidth: '50%' },
+});
