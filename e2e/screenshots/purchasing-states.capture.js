@@ -14,6 +14,7 @@ import { captureLoadStates } from './loadStates';
 const LIST_URL =
   /\/api\/(suppliers|customers|delivery-notes|invoices|payments)\b/;
 const RECORD_URL = new RegExp(`${LIST_URL.source}/[0-9a-f-]{36}`);
+const SUPPLIER_LIST_URL = /\/api\/suppliers(\?|$)/;
 
 /** Signs in to a new shop that has one record of each kind. */
 async function signInWithRecords(phone) {
@@ -77,6 +78,35 @@ defineCaptures('purchases load states', async context => {
     name: 'invoices',
     urlPattern: LIST_URL,
     openScreen: () => phone.tapTab(t('purchasing.tabs.invoices')),
+  });
+});
+
+defineCaptures('delivery note form load states', async context => {
+  const { phone, t } = context;
+  await signInWithRecords(phone);
+  await openFromMore(phone);
+
+  await captureButtonStates(
+    context,
+    'delivery-note-form',
+    SUPPLIER_LIST_URL,
+    t('settings.menu.delivery'),
+  );
+});
+
+defineCaptures('invoice form load states', async context => {
+  const { phone, t } = context;
+  await signInWithRecords(phone);
+
+  await captureLoadStates(context, {
+    name: 'invoice-form',
+    urlPattern: SUPPLIER_LIST_URL,
+    async openScreen() {
+      await openFromMore(phone, matchPrefix(t('settings.menu.purchases')));
+      await phone.tapTab(t('purchasing.tabs.invoices'));
+      await phone.tapButton(/^Sierra Meats/);
+      await phone.tapButton(t('purchasing.editInvoice'));
+    },
   });
 });
 
