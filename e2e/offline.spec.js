@@ -68,6 +68,24 @@ test("a queued ticket's reference finds it before and after it syncs", async ({
   await expect(phone.getButton(/^Burger .* €2.21 #1$/)).toBeVisible();
 });
 
+test('the Sales list is not called empty while it shows a queued sale', async ({
+  phone,
+  page,
+}) => {
+  await sellBurger(phone);
+  await phone.tapButton('New sale');
+  const heldBatches = [];
+  await page.context().route('**/api/sync', route => heldBatches.push(route));
+  await phone.setOffline(false);
+  await expect.poll(() => heldBatches.length).toBe(1);
+
+  await phone.tapTab('Sales');
+
+  await expect(phone.getButton(/^Burger .* Waiting$/)).toBeVisible();
+  await expect(phone.getByRole('progressbar')).toHaveCount(0);
+  await expect(phone.getButton('Show earlier sales')).toHaveCount(0);
+});
+
 test('edits that cannot queue are disabled', async ({ phone }) => {
   await phone.tapTab('Items');
 

@@ -45,7 +45,7 @@ ENUM_NAMES: dict[StrEnum, Translation] = {
     PaymentDirection.COLLECTION: Translation(en="Collection", es="Cobro"),
     PaymentDirection.SUPPLIER_PAYMENT: Translation(en="Supplier payment", es="Pago a proveedor"),
     InvoiceStatus.PENDING: Translation(en="Pending", es="Pendiente"),
-    InvoiceStatus.PARTIAL: Translation(en="Partly paid", es="Pago parcial"),
+    InvoiceStatus.PARTIAL: Translation(en="Partially paid", es="Pago parcial"),
     InvoiceStatus.PAID: Translation(en="Paid", es="Pagada"),
     InvoiceStatus.CANCELLED: Translation(en="Cancelled", es="Anulada"),
     ItemUnit.KG: Translation(en="kg", es="kg"),

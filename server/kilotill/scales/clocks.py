@@ -3,7 +3,6 @@
 from collections.abc import Mapping, Sequence
 from datetime import date, datetime, timedelta
 from uuid import UUID, uuid5
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -19,10 +18,10 @@ from kilotill.stores.models import Store
 # Covers a clock that missed a daylight saving change, shortly before midnight.
 CLOCK_TOLERANCE = timedelta(hours=2)
 FUTURE_TICKETS = Translation(
-    en="A scale ({name}) sent tickets dated in the future, such as {at}. Their sales count at the "
-    "time they arrived. Correct its clock, and don't send those tickets again with another date.",
-    es="Una balanza ({name}) envió tickets con fecha futura, como {at}. Sus ventas cuentan a la "
-    "hora en que llegaron. Corrige su reloj y no reenvíes esos tickets con otra fecha.",
+    en="A scale ({name}) sent tickets dated in the future, such as on {day}. Their sales count at "
+    "the time they arrived. Correct its clock, and don't send those tickets again with another date.",
+    es="Una balanza ({name}) envió tickets con fecha futura, como el {day}. Sus ventas cuentan a "
+    "la hora en que llegaron. Corrige su reloj y no reenvíes esos tickets con otra fecha.",
 )
 
 
@@ -55,7 +54,7 @@ async def report_future_tickets(
             kind=ReviewKind.CLOCK_OFFSET,
             messages=FUTURE_TICKETS.format_texts(
                 name=", ".join(filter(None, [ticket.terminal_ref, stores[ticket.store_id].name])),
-                at=f"{ticket.at.astimezone(ZoneInfo(business.time_zone)):%Y-%m-%d %H:%M}",
+                day=get_local_date(ticket.at, business.time_zone),
             ),
             sale_id=ticket.sale_id,
             at=ticket.received_at,

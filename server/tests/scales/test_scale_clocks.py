@@ -68,5 +68,5 @@ async def test_wrong_clock_is_reported_once_per_scale(owner_client, store, monke
 
     [review_item] = await get_results(owner_client, "/review-items")
     assert review_item["message"].startswith(
-        "A scale (Scale 1, Market Hall) sent tickets dated in the future, such as 2099-01-01 10:00."
+        "A scale (Scale 1, Market Hall) sent tickets dated in the future, such as on 1 Jan 2099."
     )

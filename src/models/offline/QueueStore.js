@@ -20,6 +20,12 @@ export const QueueStore = types
       const memberId = getRoot(self).profile.member?.id;
       return self.entries.filter(entry => entry.author.id === memberId);
     },
+    /** Returns this member's queued sales whose reference starts with `search`. */
+    searchSales(search) {
+      return self.ownEntries.filter(entry =>
+        entry.ticket?.reference.startsWith(search.toUpperCase()),
+      );
+    },
     get waitingEntries() {
       return self.ownEntries.filter(entry => !entry.rejection);
     },

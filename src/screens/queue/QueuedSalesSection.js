@@ -17,9 +17,7 @@ export const QueuedSalesSection = observer(function QueuedSalesSection({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ticketSheet = useDisclosure();
-  const entries = useAppStore().queue.ownEntries.filter(entry =>
-    entry.ticket?.reference.startsWith(search.toUpperCase()),
-  );
+  const entries = useAppStore().queue.searchSales(search);
 
   return (
     <>

@@ -17,9 +17,10 @@ import { SaleList } from './SaleList';
 
 export const SaleListScreen = observer(function SaleListScreen({ navigation }) {
   const { t } = useTranslation();
-  const { profile, sales } = useAppStore();
+  const { profile, queue, sales } = useAppStore();
   const search = useDebouncedValue(sales.search.trim());
   const today = useToday();
+  const hasQueuedSales = queue.searchSales(search).length > 0;
 
   const emptyState =
     sales.hasDefaultFilters && !search ? (
@@ -63,7 +64,7 @@ export const SaleListScreen = observer(function SaleListScreen({ navigation }) {
       <SaleList
         params={sales.getListParams({ search, today })}
         header={<QueuedSalesSection search={search} />}
-        emptyState={emptyState}
+        emptyState={hasQueuedSales ? null : emptyState}
       />
     </ScreenContainer>
   );
