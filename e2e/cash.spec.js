@@ -68,7 +68,7 @@ test('a correction after closing shows beside the difference', async ({
     isCashRefunded: false,
   });
 
-  await expect(difference).toContainText('Adjusted after closing: €0.00');
+  await expect(difference).toContainText('Adjusted difference: €0.00');
 });
 
 test('cash out above the expected cash shows a warning', async ({ phone }) => {

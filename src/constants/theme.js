@@ -45,7 +45,7 @@ const darkColors = {
   input: '#2B3140',
   text: '#F2F4FA',
   divider: '#363D4E',
-  border: '#454D61',
+  border: '#5C657B',
   track: '#2B3140',
   thumb: '#454D61',
   backdrop: 'rgba(0, 0, 0, 0.6)',

@@ -92,7 +92,7 @@ export const cash = {
     scaleCardBase: 'Out of {{total}} with no payment method',
     scaleCardCorrectionHint:
       'Include late tickets. Only the adjusted difference changes.',
-    adjustedTo: 'Adjusted after closing: {{amount}}',
+    adjustedTo: 'Adjusted difference: {{amount}}',
     movementSheetTitles: {
       in: 'Put cash in the till',
       out: 'Take cash out of the till',
@@ -194,7 +194,7 @@ export const cash = {
     scaleCardBase: 'De {{total}} sin forma de pago',
     scaleCardCorrectionHint:
       'Incluye los tickets tardíos. Solo cambia la diferencia ajustada.',
-    adjustedTo: 'Ajustada tras el cierre: {{amount}}',
+    adjustedTo: 'Diferencia ajustada: {{amount}}',
     movementSheetTitles: {
       in: 'Entrada de efectivo',
       out: 'Salida de efectivo',

@@ -75,7 +75,7 @@ export const common = {
     noConnection: 'No connection',
     noResults: 'No results',
     noResultsHelp: 'Nothing matches your search or filters.',
-    refreshFailed: "This couldn't be updated. Tap to retry.",
+    refreshFailed: "This couldn't be refreshed. Tap to retry.",
     unexpectedError: 'Something went wrong. Try again.',
     unreachable: "Can't reach the server. Check your connection and try again.",
     invalidInteger: 'Enter a whole number.',

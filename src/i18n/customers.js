@@ -42,6 +42,7 @@ export const customers = {
     statementTruncated:
       'These are the latest {{rowCount}} entries. Choose dates to see earlier ones.',
     openingBalance: 'Previous balance',
+    runningBalance: 'Balance {{amount}}',
     closingBalance: 'Balance',
     paymentReceived: 'Payment',
   },
@@ -88,6 +89,7 @@ export const customers = {
     statementTruncated:
       'Estos son los últimos {{rowCount}} movimientos. Elige fechas para ver los anteriores.',
     openingBalance: 'Saldo anterior',
+    runningBalance: 'Saldo {{amount}}',
     closingBalance: 'Saldo',
     paymentReceived: 'Pago',
   },

@@ -64,7 +64,7 @@ export const cutting = {
       'Introduce los pesos para ver el rendimiento y el coste de cada corte. Los cortes en blanco se omiten.',
     yield: 'Rendimiento',
     yieldBadge: 'Rinde {{percent}}',
-    output: '{{output}} en cortes de {{input}}',
+    output: 'De {{input}} salen {{output}} en cortes',
     loss: 'Pérdida',
     totalCost: 'Coste de la pieza',
     salesValue: 'Valor de venta',

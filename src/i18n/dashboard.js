@@ -40,7 +40,7 @@ export const dashboard = {
     averageTicket: 'Ticket medio',
     changeOnLastWeek: '{{change}} vs. {{weekday}} pasado',
     sameAsLastWeek: 'Como el {{weekday}} pasado',
-    cashInTill: 'En caja',
+    cashInTill: 'Caja',
     lowStock: 'Stock bajo',
     salesByHour: 'Ventas por hora',
     latestSales: 'Últimas ventas',

@@ -99,7 +99,7 @@ export const imports = {
       },
       moneyUnit: {
         label: 'Amounts',
-        units: 'Whole units (12.50)',
+        units: 'With decimals (12.50)',
         cents: 'Cents (1250)',
       },
       decimalSeparator: {

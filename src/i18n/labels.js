@@ -160,7 +160,7 @@ export const labels = {
       valueFormat: 'Después del PLU',
       valueExample: '{{digits}} significa {{value}}',
       verifier: 'Dígito verificador',
-      verifierHint: 'Un dígito más justo después del PLU.',
+      verifierHint: 'Un dígito adicional tras el PLU.',
       sampleCode: 'Prueba una etiqueta',
       sampleCodeHint: 'Escanea o escribe sus 13 dígitos para ver cómo se lee.',
       unreadableSample:

@@ -23,6 +23,7 @@ export const purchasing = {
       'Enter costs as they print them, and tax is added on top.',
     balanceDue: 'Balance due',
     overdue: 'Overdue',
+    overdueAmount: '{{amount}} overdue',
     notesToInvoice_one: '{{count}} note to invoice',
     notesToInvoice_other: '{{count}} notes to invoice',
     tabs: {
@@ -176,6 +177,7 @@ export const purchasing = {
       'Introduce los costes tal como vienen y se suma el impuesto.',
     balanceDue: 'Saldo pendiente',
     overdue: 'Vencido',
+    overdueAmount: '{{amount}} vencido',
     notesToInvoice_one: '{{count}} albarán por facturar',
     notesToInvoice_other: '{{count}} albaranes por facturar',
     tabs: {

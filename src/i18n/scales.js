@@ -90,7 +90,7 @@ export const scales = {
     dismissTitle_other: 'Dismiss {{count, number}} tickets of PLU {{plu}}?',
     dismissMessage:
       "{{total}} will never count as sales. This can't be undone.",
-    dismissExample: 'Test weighing',
+    dismissExample: 'For example, test weighing',
     dismissed_one: 'Ticket dismissed',
     dismissed_other: '{{count, number}} tickets dismissed',
   },
@@ -104,7 +104,7 @@ export const scales = {
     noTicketsHelp:
       'Crea una clave para quien conecte tus balanzas, o importa su archivo.',
     unnamedScale: 'Balanza sin nombre',
-    wrongClock: 'Reloj mal',
+    wrongClock: 'Hora errónea',
     files: 'Archivos',
     importTickets: 'Importar tickets',
     exportPriceList: 'Exportar PLU y precios',
@@ -139,7 +139,7 @@ export const scales = {
     paymentPoint: 'Dónde pagan los clientes',
     paymentPointQuestion: '¿Dónde pagan los clientes?',
     paymentPointHelp:
-      'Si tus balanzas envían tickets y además escaneas sus etiquetas, así una pesada no cuenta dos veces.',
+      'Si tus balanzas envían tickets y también escaneas sus etiquetas, elige dónde se cobra para no contar dos veces una pesada.',
     paymentPoints: {
       scale: 'En la balanza',
       counter: 'En el mostrador',
@@ -186,7 +186,7 @@ export const scales = {
     dismissTitle_other: '¿Descartar {{count, number}} tickets del PLU {{plu}}?',
     dismissMessage:
       'Estos {{total}} nunca contarán como ventas. No se puede deshacer.',
-    dismissExample: 'Pesada de prueba',
+    dismissExample: 'Por ejemplo, pesada de prueba',
     dismissed_one: 'Ticket descartado',
     dismissed_other: '{{count, number}} tickets descartados',
   },

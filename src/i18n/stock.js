@@ -170,7 +170,7 @@ export const stock = {
     minimum: 'mín. {{quantity}}',
     incoming: '{{quantity}} en camino a esta tienda',
     soldHere: 'Se vende aquí',
-    soldHereHint: 'En el mostrador, y avisa si falta.',
+    soldHereHint: 'Sale en el mostrador y avisa si falta.',
     notSoldHereHint: 'Fuera del mostrador, y sin avisos.',
     noMovements: 'Aún no hay movimientos',
     noMovementsHelp:

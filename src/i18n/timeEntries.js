@@ -22,7 +22,7 @@ export const timeEntries = {
     flagged: 'Over 16 h',
     flaggedSection: 'Time entries over 16 hours',
     flaggedHelp:
-      'This entry is over 16 hours long. It counts in no total until an owner reviews it.',
+      'This entry is over 16 hours long. It is left out of the totals until an owner reviews it.',
     entryCount_one: '{{count}} entry',
     entryCount_other: '{{count}} entries',
     total: 'Total: {{duration}}',

@@ -22,7 +22,8 @@ export const transfers = {
       draft: 'The stock stays at {{origin}} until you send it.',
       sent: 'The stock has left {{origin}}. It is added to {{destination}} when you receive it.',
       received: 'Everything arrived at {{destination}}.',
-      short: "What didn't arrive is waste of {{origin}}: {{value}} at cost.",
+      short:
+        "What didn't arrive was recorded as waste at {{origin}}: {{value}} at cost.",
       cancelled: 'The stock remains at {{origin}}.',
     },
     instants: {

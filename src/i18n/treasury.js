@@ -33,7 +33,7 @@ export const treasury = {
     reasonExample: 'For example, entered twice',
     reversed: 'Reversed',
     reversedOn: 'Reversed on {{date}}. Reason: {{reason}}',
-    refundQuestion: 'Its till is closed. Is cash changing hands now?',
+    refundQuestion: 'That till is closed. Is cash changing hands now?',
     openTillAndReverse: 'Open till and reverse',
     directions: {
       collection: {
@@ -84,7 +84,7 @@ export const treasury = {
     showAllDates: 'Ver todas las fechas',
     sessionPayments: 'Cobros y pagos',
     method: 'Forma de pago',
-    anyMethod: 'Cualquier forma',
+    anyMethod: 'Cualquier pago',
     methods: {
       cash: 'Efectivo',
       card: 'Tarjeta',

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Icon, Surface, Touchable } from '../components';
 import { radii, shadows, spacing } from '../constants/theme';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { useTheme } from '../hooks/useTheme';
 
 const MAX_LABEL_SCALE = 1.15;
 
@@ -23,13 +24,19 @@ function renderTabBar(props) {
 }
 
 function TabBar({ state, descriptors, navigation, insets }) {
+  const { colors, isDark } = useTheme();
+  // The two-tone variant is too faint on a dark bar.
+  const inactiveVariant = isDark ? 'Bold' : 'Bulk';
   if (useIsKeyboardVisible()) {
     return null;
   }
   return (
     <Surface
       role="tablist"
-      style={[styles.bar, { paddingBottom: insets.bottom }]}
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, borderTopColor: colors.divider },
+      ]}
     >
       {state.routes.map((route, index) => {
         const { title, icon } = descriptors[route.key].options;
@@ -52,7 +59,7 @@ function TabBar({ state, descriptors, navigation, insets }) {
                 icon={icon}
                 color={color}
                 size={24}
-                variant={isFocused ? 'Bold' : 'Bulk'}
+                variant={isFocused ? 'Bold' : inactiveVariant}
               />
             </Surface>
             <AppText
@@ -72,7 +79,7 @@ function TabBar({ state, descriptors, navigation, insets }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', boxShadow: shadows.card },
+  bar: { flexDirection: 'row', borderTopWidth: 1, boxShadow: shadows.card },
   tab: { flex: 1, alignItems: 'center', paddingVertical: spacing.sm },
   indicator: {
     paddingHorizontal: spacing.md,

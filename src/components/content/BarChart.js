@@ -126,7 +126,7 @@ function selectAxisLabels(bars, slotWidth) {
 // Victory's own rounded corners produce an invalid path for a bar shorter than the radius.
 function RoundedBar({ x, y, y0, barWidth, datum }) {
   const { isDark } = useTheme();
-  const mutedOpacity = isDark ? 0.5 : 0.35;
+  const mutedOpacity = isDark ? 0.65 : 0.35;
   const height = datum.y === 0 ? 0 : Math.max(Math.abs(y0 - y), MIN_BAR_HEIGHT);
   return (
     <Rect

@@ -25,7 +25,7 @@ export function Chip({
       aria-label={label}
       aria-selected={isSelected}
       color={isSelected ? 'primaryFill' : 'card'}
-      borderColor={isSelected ? 'primaryFill' : 'divider'}
+      borderColor={isSelected ? 'primaryFill' : 'border'}
       hitSlop={HIT_SLOP}
       onPress={() => onPress()}
       style={[

@@ -17,12 +17,7 @@ export function EmptyState({ icon, tone = 'blue', title, message, children }) {
         color={`${tone}Tint`}
         style={[styles.circle, { width: circleSize, height: circleSize }]}
       >
-        <Icon
-          icon={icon}
-          color={tone === 'blue' ? 'primary' : tone}
-          size={circleSize / 2}
-          variant="Bulk"
-        />
+        <Icon icon={icon} color={tone} size={circleSize / 2} variant="Bulk" />
       </Surface>
       <AppText role="heading" variant="title" align="center">
         {title}

@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   toast: {
-    maxWidth: '100%',
+    width: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -166,6 +166,8 @@ const styles = StyleSheet.create({
     width: 36,
     height: 5,
     alignSelf: 'center',
+    // Balances the header's wider left padding.
+    marginRight: spacing.lg - spacing.sm,
     borderRadius: radii.pill,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },

@@ -28,7 +28,7 @@ export function MethodSelector({ value, onChange }) {
             >
               <Icon
                 icon={icon}
-                color={isSelected ? 'onFill' : 'primary'}
+                color={isSelected ? 'onFill' : 'blue'}
                 variant="Bold"
               />
             </Surface>

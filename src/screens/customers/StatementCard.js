@@ -76,11 +76,9 @@ export const StatementCard = observer(function StatementCard({
             subtitle={formatDate(row.date)}
             value={formatSignedMoney(row.amount)}
             valueColor={row.kind === 'sale' ? 'text' : 'success'}
-            badge={
-              <AppText variant="caption" color="muted" isTabular>
-                {formatMoney(row.balance)}
-              </AppText>
-            }
+            valueCaption={t('customers.runningBalance', {
+              amount: formatMoney(row.balance),
+            })}
           />
         ))}
         <ValueRow

@@ -40,7 +40,12 @@ export const SupplierListScreen = observer(function SupplierListScreen({
           valueColor={getSign(supplier.balance) > 0 ? 'text' : 'muted'}
           badge={
             getSign(supplier.overdueTotal) > 0 && (
-              <Badge title={t('purchasing.overdue')} tone="danger" />
+              <Badge
+                title={t('purchasing.overdueAmount', {
+                  amount: formatMoney(supplier.overdueTotal),
+                })}
+                tone="danger"
+              />
             )
           }
           onPress={() =>
