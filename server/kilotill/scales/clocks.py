@@ -18,10 +18,11 @@ from kilotill.stores.models import Store
 # Covers a clock that missed a daylight saving change, shortly before midnight.
 CLOCK_TOLERANCE = timedelta(hours=2)
 FUTURE_TICKETS = Translation(
-    en="A scale ({name}) sent tickets dated in the future, such as on {day}. Their sales count at "
-    "the time they arrived. Correct its clock, and don't send those tickets again with another date.",
-    es="Una balanza ({name}) envió tickets con fecha futura, como el {day}. Sus ventas cuentan a "
-    "la hora en que llegaron. Corrige su reloj y no reenvíes esos tickets con otra fecha.",
+    en="A scale ({name}) sent tickets dated in the future, such as on {day}. Their sales count "
+    "at the time they arrived. Correct its clock, and don't send those tickets again with "
+    "another date.",
+    es="Una balanza ({name}) envió tickets con fecha futura, como el {day}. Sus ventas cuentan "
+    "a la hora en que llegaron. Corrige su reloj y no reenvíes esos tickets con otra fecha.",
 )
 
 
