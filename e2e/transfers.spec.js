@@ -73,7 +73,7 @@ test('a short receipt records the shortfall as waste', async ({
   await phone.tapButton('Confirm receipt');
 
   await expect(phone.getByRole('group', 'Transfer')).toContainText(
-    'waste of Market Hall: €3.25',
+    'waste at Market Hall: €3.25',
   );
   expect(await getStockQuantities(shop, shop.mince)).toEqual([
     '8.000',
